@@ -33,10 +33,12 @@ const COLOUR_LITERAL = {
   message: "Take colours from constants/theme.",
 };
 
-const BARRELS = ["@expo/vector-icons", "@expo-google-fonts/inter", "date-fns", "date-fns/locale"].map((name) => ({
-  name,
-  message: "This barrel adds megabytes to the bundle. Import the single file.",
-}));
+const BARRELS = ["@expo/vector-icons", "@expo-google-fonts/inter", "date-fns", "date-fns/locale"].map(
+  (name) => ({
+    name,
+    message: "This barrel adds megabytes to the bundle. Import the single file.",
+  }),
+);
 
 const forbidImports = (...patterns) => ({ "no-restricted-imports": ["error", { paths: BARRELS, patterns }] });
 
@@ -57,7 +59,10 @@ export default [
     // Metro resolves the package exports and platform twins that these rules cannot.
     rules: { "import/no-unresolved": "off", "import/namespace": "off" },
   },
-  { files: [...TESTS, "client/*.config.js", "client/plugins/**"], languageOptions: { globals: globals.node } },
+  {
+    files: [...TESTS, "client/*.config.js", "client/plugins/**"],
+    languageOptions: { globals: globals.node },
+  },
   { files: TESTS.map((pattern) => `client/${pattern}`), languageOptions: { globals: globals.jest } },
   {
     files: ["core/**"],
