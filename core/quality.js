@@ -38,3 +38,6 @@ export const volumesOf = (entries) => {
   }
   return { ...volumes, score: volumes.total ? Math.round((volumes.green * 100) / volumes.total) : null };
 };
+
+/** Two decimals, rounded up: 5.001 must not be shown or stored as 5, which is another class. */
+export const roundKeepingClass = (value) => Math.ceil(Number((value * 100).toFixed(8))) / 100;
