@@ -47,7 +47,8 @@
       Mit den Jahren lässt das Durstgefühl oft nach, obwohl der Körper weiterhin Wasser braucht. Feste
       Gewohnheiten werden dann wichtiger als das Bauchgefühl. Bewährt hat sich eine Kanne, die morgens
       gefüllt wird und gut sichtbar auf dem Tisch steht. Das hilft auch Angehörigen, um die du dich
-      kümmerst. Bei Erkrankungen oder regelmäßigen Medikamenten klärt ihr die Menge ärztlich ab.
+      kümmerst. Wer krank ist oder regelmäßig Medikamente nimmt, bespricht die Menge am besten in der
+      Arztpraxis.
     en: >-
       The sense of thirst often fades over the years, although the body still needs water. Fixed habits then
       become more useful than going by feel. A jug that is filled each morning and left in plain sight works
@@ -108,7 +109,7 @@
   body:
     de: >-
       In Besprechungen trinkt man, was auf dem Tisch steht, und das ist oft Kaffee. Folgt ein Termin auf den
-      nächsten, vergehen leicht Stunden ohne Wasser. Dabei sind sie ideale Erinnerungen, denn sie stehen
+      nächsten, vergehen leicht Stunden ohne Wasser. Dabei sind Termine ideale Erinnerungen, denn sie stehen
       schon im Kalender. Nimm in jeden Termin ein volles Glas mit. Wenn du einlädst, stell Wasser für alle
       hin und mach ein paar Minuten früher Schluss.
     en: >-
@@ -140,9 +141,9 @@
   body:
     de: >-
       Am Schreibtisch ist Wasser selten weit weg und wird trotzdem vergessen, weil immer die nächste
-      Nachricht wartet. Was du siehst, trinkst du eher: Die Karaffe neben dem Bildschirm schlägt die Flasche
-      in der Tasche. Füll sie, während der Rechner hochfährt, und noch einmal nach dem Mittagessen. Zweimal
-      500 ml sind schon zwei Drittel von 1,5 Litern.
+      Nachricht wartet. Was du siehst, trinkst du eher: Die Flasche in der Tasche bleibt voll, die Karaffe
+      neben dem Bildschirm wird leer. Füll sie, während der Rechner hochfährt, und noch einmal nach dem
+      Mittagessen. Zweimal 500 ml sind schon zwei Drittel von 1,5 Litern.
     en: >-
       At a desk, water is rarely far away and still gets forgotten, because another message is always
       waiting. You drink what you can see: a jug beside the screen beats a bottle in your bag. Fill it while
@@ -183,7 +184,7 @@
 
 - id: cola
   term: { de: Cola, en: Cola }
-  aliases: [Colamix, Cola-Mix, Coke]
+  aliases: [Colamix, Cola-Mix, cola mix]
   body:
     de: >-
       Klassische Cola ist wegen ihres Zuckers rot. Das Koffein allein, laut EFSA etwa 11 mg pro 100 ml,
@@ -235,8 +236,8 @@
     de: >-
       Fehlt dein Getränk im Katalog, legst du es selbst an. Du brauchst einen Namen, Zucker und Koffein pro
       100 ml, den Alkoholgehalt und die Angabe, ob Süßungsmittel enthalten sind. Die Klasse siehst du schon
-      beim Eintippen. Das lohnt sich auch für deine Lieblingsmarke, denn Rezepturen unterscheiden sich. Nimm
-      bei Sirup und Pulver die Werte des fertig gemischten Getränks.
+      beim Eintippen. Ein eigenes Getränk lohnt sich auch für deine Lieblingsmarke, denn Rezepturen
+      unterscheiden sich. Nimm bei Sirup und Pulver die Werte des fertig gemischten Getränks.
     en: >-
       If your drink is missing from the catalogue, add it yourself. You need a name, the sugar and caffeine
       per 100 ml, the alcohol content and whether it has sweeteners. The class appears as you type. It is
@@ -265,10 +266,10 @@
   aliases: [Mineralstoffe, Natrium, Magnesium, Kalium, Salz, minerals, sodium, salt]
   body:
     de: >-
-      Elektrolyte sind gelöste Mineralstoffe wie Natrium, Kalium und Magnesium. Sie verteilen das Wasser im
-      Körper und halten Nerven und Muskeln am Laufen. Was du an einem gewöhnlichen Tag ausschwitzt, ersetzen
-      deine Mahlzeiten; Pulver und Brausetabletten sind dafür nicht nötig. Schwitzt du stundenlang, denk
-      neben dem Trinken auch ans Essen, etwa an ein belegtes Brot.
+      Elektrolyte sind gelöste Mineralstoffe wie Natrium, Kalium und Magnesium. Sie regeln, wie sich das
+      Wasser im Körper verteilt, und werden von Nerven und Muskeln gebraucht. Was du an einem gewöhnlichen
+      Tag ausschwitzt, ersetzen deine Mahlzeiten; Pulver und Brausetabletten sind dafür nicht nötig.
+      Schwitzt du stundenlang, denk neben dem Trinken auch ans Essen, etwa an ein belegtes Brot.
     en: >-
       Electrolytes are dissolved minerals such as sodium, potassium and magnesium. They distribute water
       around the body and keep nerves and muscles working. Your meals replace what you sweat out on an
@@ -283,13 +284,13 @@
     de: >-
       Energydrinks enthalten meist 32 mg Koffein pro 100 ml, das Höchste, was in Deutschland für
       Erfrischungsgetränke erlaubt ist. Genau 32 mg sind noch gelb; rot werden die üblichen Sorten durch
-      ihren Zucker. Eine 250-ml-Dose liefert 80 mg Koffein, eine 500-ml-Dose 160 mg. Nimm die kleine, misch
-      sie nicht mit Alkohol und trink gegen den Durst Wasser.
+      ihren Zucker. Eine 250-ml-Dose liefert 80 mg Koffein, eine 500-ml-Dose 160 mg. Wenn du einen trinkst,
+      nimm die kleine Dose, misch ihn nicht mit Alkohol und trink gegen den Durst Wasser.
     en: >-
       Most energy drinks have 32 mg of caffeine per 100 ml, the most that Germany allows in a soft drink.
       Exactly 32 mg is still yellow; it is sugar that turns the regular kinds red. A 250 ml can supplies
-      80 mg of caffeine, a 500 ml can 160 mg. Pick the small one, keep it apart from alcohol, and drink
-      water for thirst.
+      80 mg of caffeine, a 500 ml can 160 mg. If you have one, pick the small can, keep it apart from
+      alcohol, and drink water for thirst.
   relatedIds: [caffeine, caffeine-warning, guarana, night-shift]
 
 - id: decaf
@@ -298,14 +299,14 @@
   body:
     de: >-
       Ganz ohne Koffein ist auch entkoffeinierter Kaffee nicht: Laut US-Landwirtschaftsministerium (USDA)
-      bleibt etwa 1 mg pro 100 ml, gegenüber 45 mg im Filterkaffee. Weil für Grün gar kein Koffein enthalten
-      sein darf, ist er gelb. Duft, Tasse und Pause bleiben dir erhalten. Fang mit dem letzten Kaffee des
-      Tages an oder misch das Pulver halb und halb.
+      bleibt etwa 1 mg pro 100 ml übrig, ein Bruchteil des üblichen Gehalts. Weil für Grün gar kein Koffein
+      enthalten sein darf, ist er gelb. Duft, Tasse und Pause bleiben dir erhalten. Fang mit dem letzten
+      Kaffee des Tages an oder misch das Pulver halb und halb.
     en: >-
       Decaf is not entirely free of caffeine. About 1 mg per 100 ml remains, according to the US Department
-      of Agriculture (USDA), compared with 45 mg in filter coffee. Green requires none at all, so decaf is
-      yellow. You keep the aroma, the cup and the break. Start with your last coffee of the day, or mix the
-      grounds half and half.
+      of Agriculture (USDA), a fraction of the usual amount. Green requires none at all, so decaf is yellow.
+      You keep the aroma, the cup and the break. Start with your last coffee of the day, or mix the grounds
+      half and half.
   relatedIds: [filter-coffee, sleep, yellow]
 
 - id: caffeine-warning
@@ -313,15 +314,16 @@
   aliases: [Warnhinweis, Höchstmenge, warning label]
   body:
     de: >-
-      Diesen Warnhinweis tragen Getränke in der EU, wenn sie mehr als 15 mg Koffein pro 100 ml enthalten.
-      Kaffee und Tee sind ausgenommen, obwohl sie stärker sein können. Erfrischungsgetränke dürfen in
-      Deutschland höchstens 32 mg pro 100 ml enthalten. Steht in der Zutatenliste „0,032 %“, sind genau
-      diese 32 mg gemeint. Die Zahl fürs eigene Getränk findest du meist direkt beim Hinweis.
+      Den Warnhinweis „Erhöhter Koffeingehalt“ tragen Getränke in der EU, wenn sie mehr als 15 mg Koffein
+      pro 100 ml enthalten. Kaffee und Tee sind ausgenommen, obwohl sie stärker sein können.
+      Erfrischungsgetränke dürfen in Deutschland höchstens 32 mg pro 100 ml enthalten. Steht in der
+      Zutatenliste „0,032 %“, sind genau diese 32 mg gemeint. Die Zahl fürs eigene Getränk findest du meist
+      direkt beim Hinweis.
     en: >-
-      Drinks in the EU carry this warning when they have more than 15 mg of caffeine per 100 ml. Coffee and
-      tea are exempt, although they can be stronger. In Germany, soft drinks may hold at most 32 mg per
-      100 ml, and "0.032%" among the ingredients means exactly that. For a custom drink, you will usually
-      find the figure next to the warning.
+      Drinks in the EU carry the warning "High caffeine content" when they have more than 15 mg of caffeine
+      per 100 ml. Coffee and tea are exempt, although they can be stronger. In Germany, soft drinks may hold
+      at most 32 mg per 100 ml, and "0.032%" among the ingredients means exactly that. For a custom drink,
+      you will usually find the figure next to the warning.
   relatedIds: [caffeine, energy-drink, ingredient-list]
 
 - id: espresso
@@ -363,8 +365,8 @@
     de: >-
       Bei Fieber, Durchfall oder Erbrechen verliert der Körper mehr Wasser und Salz als sonst. Dein
       gewohntes Tagesziel ist dafür nicht gemacht, und deine Serie darf warten. Hol dir ärztlichen Rat, wenn
-      die Beschwerden stark sind, anhalten oder du nichts bei dir behältst. Außerhalb der Sprechzeiten hilft
-      der Bereitschaftsdienst unter 116117, im Notfall die 112.
+      die Beschwerden stark sind oder anhalten oder wenn du nichts bei dir behältst. Außerhalb der
+      Sprechzeiten hilft der Bereitschaftsdienst unter 116117, im Notfall die 112.
     en: >-
       With fever, diarrhoea or vomiting, the body loses more water and salt than usual. Your everyday target
       is not made for this, and your streak can wait. Ask a doctor if symptoms are severe, if they last, or
@@ -418,7 +420,7 @@
       tiredness or a headache. The German Nutrition Society (DGE) regards less than 1 litre of drinks a day
       as too little. Regular drink breaks help prevent it. If someone seems confused or does not respond, it
       is an emergency: call 112.
-  relatedIds: [thirst, urine-colour, heat, drinking-amount]
+  relatedIds: [thirst, urine-colour, headache, drinking-amount]
 
 - id: free-sugar
   term: { de: Freier Zucker, en: Free sugar }
@@ -457,15 +459,15 @@
   aliases: [Apfelsaft, Orangensaft, Direktsaft, O-Saft, apple juice, orange juice]
   body:
     de: >-
-      Saft besteht ganz aus Frucht und enthält trotzdem oft ähnlich viel Zucker wie Limonade. Die WHO zählt
-      ihn zum freien Zucker, auch wenn nichts zugesetzt ist. Apfel- und Orangensaft liegen über 5 g pro
+      Saft besteht ganz aus Frucht und enthält trotzdem oft ähnlich viel Zucker wie Limonade. Für die WHO
+      ist das freier Zucker, auch wenn nichts zugesetzt ist. Apfel- und Orangensaft liegen über 5 g pro
       100 ml und sind deshalb rot. Genieß Saft im kleinen Glas oder mach daraus eine Schorle mit drei Teilen
       Wasser.
     en: >-
       Juice is all fruit, yet it often holds about as much sugar as a fizzy drink. The WHO counts that as
       free sugar, even when nothing has been added. Apple and orange juice are above 5 g per 100 ml and
       therefore red. Enjoy juice in a small glass, or turn it into a spritzer with three parts water.
-  relatedIds: [spritzer, free-sugar, nectar, smoothie]
+  relatedIds: [spritzer, nectar, smoothie, vegetable-juice]
 
 - id: fructose
   term: { de: Fruchtzucker, en: Fructose }
@@ -505,13 +507,13 @@
   body:
     de: >-
       Auch Gemüse enthält von Natur aus Zucker, nur sehr unterschiedlich viel. Tomatensaft bleibt meist
-      unter 5 g pro 100 ml und ist dann gelb; Karotten- und Rote-Bete-Saft können darüber liegen und rot
-      sein. Oft werden außerdem Salz, Honig oder Fruchtsaft zugesetzt. Vergleich die Etiketten und nimm ein
-      kleines Glas als herzhafte Abwechslung.
+      unter 5 g pro 100 ml und ist dann gelb; Rote-Bete-Saft liegt meist darüber und ist rot. Oft werden
+      außerdem Salz, Honig oder Fruchtsaft zugesetzt. Vergleich die Etiketten und nimm ein kleines Glas als
+      herzhafte Abwechslung.
     en: >-
       Vegetables contain natural sugar too, in very different amounts. Tomato juice usually stays below 5 g
-      per 100 ml and is then yellow; carrot and beetroot juice can be above that and red. Salt, honey or
-      fruit juice is often added as well. Compare the labels, and have a small glass as a savoury change.
+      per 100 ml and is then yellow; beetroot juice is usually above that and red. Salt, honey or fruit
+      juice is often added as well. Compare the labels, and have a small glass as a savoury change.
   relatedIds: [juice, nutrition-table, yellow]
 
 - id: total-water
@@ -560,7 +562,7 @@
       it. How long that takes varies a great deal; there is no magic number of days. Repetition does more
       than ambition. Choose a step that works even on a stressful day, such as a glass of water with
       breakfast.
-  relatedIds: [anchor, if-then-plan, setback]
+  relatedIds: [anchor, if-then-plan, setback, weekend]
 
 - id: morning-glass
   term: { de: Glas am Morgen, en: Morning glass }
@@ -600,13 +602,13 @@
     de: >-
       Trotz seines Namens ist grüner Tee in der App gelb: Er enthält laut US-Landwirtschaftsministerium
       (USDA) etwa 12 mg Koffein pro 100 ml. Für deine Trinkmenge zählt er voll, den Qualitätswert hebt er
-      nicht. Matcha kann deutlich stärker sein. Lass das Wasser vor dem Aufgießen etwas abkühlen, dann wird
-      der Tee weniger bitter und braucht keinen Zucker.
+      nicht. Matcha kann so viel stärker sein, dass er rot wird. Lass das Wasser vor dem Aufgießen etwas
+      abkühlen, dann wird der Tee weniger bitter und braucht keinen Zucker.
     en: >-
       Despite its name, green tea is yellow in the app: it has about 12 mg of caffeine per 100 ml, according
       to the US Department of Agriculture (USDA). It counts fully towards your amount but does not raise
-      your quality score. Matcha can be much stronger. Let the water cool a little before pouring, and the
-      tea will be less bitter and need no sugar.
+      your quality score. Matcha can be strong enough to be red. Let the water cool a little before pouring,
+      and the tea will be less bitter and need no sugar.
   relatedIds: [black-tea, caffeine, yellow]
 
 - id: guarana
@@ -615,12 +617,12 @@
   body:
     de: >-
       Guarana ist eine Kletterpflanze aus dem Amazonasgebiet, deren Samen viel Koffein enthalten. Die
-      Werbung spricht gern von natürlicher oder sanfter Energie. Es ist aber derselbe Stoff wie im Kaffee
+      Werbung spricht gern von natürlicher oder sanfter Energie. Das Koffein ist aber dasselbe wie im Kaffee
       und zählt genauso zu deiner Tagesmenge. Ein Getränk damit ist also mindestens gelb. Entdeckst du
       Guarana in einer Limonade oder Teemischung, such nach der Koffeinangabe.
     en: >-
       Guarana is a climbing plant from the Amazon whose seeds are rich in caffeine. Adverts like to call it
-      natural or gentle energy. It is the same substance as in coffee, though, and adds to your daily total
+      natural or gentle energy. The caffeine is the same as in coffee, though, and adds to your daily total
       in the same way, so a drink with it is at least yellow. If you spot guarana in a soft drink or tea
       blend, look for the caffeine figure.
   relatedIds: [caffeine, mate, energy-drink]
@@ -680,8 +682,8 @@
     de: >-
       Gurkenscheiben, Minze, Ingwer oder etwas Zitrone geben Wasser Aroma, ohne es süß zu machen. Solange
       die Zutaten nur darin ziehen und weder Saft noch Sirup dazukommt, kannst du es als Wasser eintragen.
-      Entgiften kann es nicht, aber Abwechslung bringt es allemal. Wasch die Zutaten, stell die Karaffe kühl
-      und setz sie jeden Tag frisch an.
+      Es entgiftet nicht, aber Abwechslung bringt es allemal. Wasch die Zutaten, stell die Karaffe kühl und
+      setz sie jeden Tag frisch an.
     en: >-
       Cucumber slices, mint, ginger or a little lemon give water flavour without making it sweet. As long as
       they only steep and you add no juice or syrup, you can log it as water. It will not detox you, but it
@@ -695,13 +697,13 @@
     de: >-
       Isotonisch heißt, dass ein Getränk ähnlich viele gelöste Teilchen enthält wie dein Blut. Dafür sorgen
       meist Zucker und Salze. Gedacht ist das für lange, schweißtreibende Belastungen; ein Gesundheitssiegel
-      ist es nicht. Je nach Zuckergehalt sind solche Getränke gelb oder rot. Für den Schreibtisch und die
-      lockere Feierabendrunde reicht Wasser völlig aus.
+      ist es nicht. Die meisten sind gelb, bei mehr als 5 g Zucker pro 100 ml rot. Für den Schreibtisch und
+      die lockere Joggingrunde reicht Wasser völlig aus.
     en: >-
       Isotonic means that a drink has about the same concentration of dissolved particles as your blood,
       usually thanks to sugar and salts. It is designed for long, sweaty efforts and is no badge of health.
-      Depending on their sugar, these drinks are yellow or red. At a desk, or on an easy run after work,
-      water is all you need.
+      Most of these drinks are yellow, or red above 5 g of sugar per 100 ml. At a desk, or on an easy run
+      after work, water is all you need.
   relatedIds: [sport, electrolytes, spritzer]
 
 - id: yoghurt-drinks
@@ -727,8 +729,8 @@
     de: >-
       Kakaogetränkepulver besteht oft zum größten Teil aus Zucker. Zusammen mit dem Milchzucker liegt die
       fertige Tasse meist über 5 g pro 100 ml und ist rot, auch die aus dem Automaten. Ein wenig Koffein
-      bringt die Kakaobohne ebenfalls mit. Rühr deinen Kakao einmal mit ungesüßtem Backkakao an und süß nur
-      so viel nach, wie du wirklich brauchst.
+      bringt die Kakaobohne ebenfalls mit. Rühr dein Getränk einmal mit ungesüßtem Backkakao an und gib nur
+      so viel Zucker dazu, wie du wirklich brauchst.
     en: >-
       Drinking chocolate powder is often mostly sugar. Together with milk's own sugar, the finished cup is
       usually above 5 g per 100 ml and red, including the one from the vending machine. The cocoa bean
@@ -743,8 +745,8 @@
     de: >-
       In der Kälte hast du oft weniger Durst, verlierst aber weiter Wasser: mit jeder Atemwolke und unter
       dicker Kleidung auch durch Schweiß. Auf ein kaltes Getränk hat dann kaum jemand Lust. Alkohol wärmt
-      nur gefühlt, tatsächlich kühlst du damit schneller aus. Nimm auf die Baustelle oder für die Pause vom
-      Kühlhaus eine Thermoskanne mit ungesüßtem Tee mit.
+      nur gefühlt, tatsächlich kühlst du damit schneller aus. Arbeitest du draußen oder im Kühlhaus, pack
+      für die Pausen eine Thermoskanne ungesüßten Tee ein.
     en: >-
       In the cold you often feel less thirsty, but you keep losing water with every cloud of breath and by
       sweating under thick clothes. A cold drink hardly appeals. Alcohol only feels warming; in fact it
@@ -774,13 +776,13 @@
     de: >-
       Koffein macht vorübergehend wacher, ersetzt aber keinen Schlaf. Für gesunde Erwachsene nennt die EFSA
       bis zu 400 mg am Tag und 200 mg auf einmal, in Schwangerschaft und Stillzeit 200 mg am Tag. In der App
-      ergibt Koffein bis einschließlich 32 mg pro 100 ml Gelb, darüber Rot. Zähl einmal alles zusammen:
-      Neben Kaffee liefern auch Tee, Cola, Mate und Energydrinks Koffein.
+      ist ein Getränk mit Koffein mindestens gelb, bei mehr als 32 mg pro 100 ml rot. Zähl einmal alles
+      zusammen: Neben Kaffee liefern auch Tee, Cola, Mate und Energydrinks Koffein.
     en: >-
       Caffeine makes you more alert for a while, but is no substitute for sleep. For healthy adults, EFSA
       gives up to 400 mg a day and 200 mg at once; when pregnant or breastfeeding, 200 mg a day. In the app,
-      caffeine up to and including 32 mg per 100 ml means yellow, and more means red. Add up a whole day:
-      tea, cola, mate and energy drinks count alongside coffee.
+      a drink with caffeine is at least yellow, and red above 32 mg per 100 ml. Add up a whole day: tea,
+      cola, mate and energy drinks count alongside coffee.
   relatedIds: [filter-coffee, sleep, energy-drink, pregnancy]
 
 - id: concentration
@@ -836,8 +838,8 @@
     de: >-
       Dein Körper besteht zu einem großen Teil aus Wasser. Es transportiert Nährstoffe, schafft Abbaustoffe
       fort und hält deine Temperatur stabil. Über Urin, Haut und Atem verlierst du ständig etwas davon,
-      sogar im Schlaf. Einen Vorrat kannst du dir nicht antrinken. Verteile deine Gläser deshalb über den
-      Tag, statt abends alles nachzuholen.
+      sogar im Schlaf. Auf Vorrat trinken kannst du nicht. Verteile deine Gläser deshalb über den Tag, statt
+      abends alles nachzuholen.
     en: >-
       A large part of your body is water. It carries nutrients, clears away waste and keeps your temperature
       steady. You lose a little all the time through urine, skin and breath, even in your sleep. You cannot
@@ -1056,8 +1058,8 @@
   aliases: [Fruchtnektar, Fruchtsaftgetränk, juice drink]
   body:
     de: >-
-      Nektar klingt edel, ist aber mit Wasser verdünnter Saft oder Fruchtmark und darf gesüßt werden. In
-      einem Fruchtsaftgetränk steckt meist noch weniger Frucht. Weniger Frucht bedeutet dabei nicht weniger
+      Nektar klingt edel, besteht aber aus Saft oder Fruchtmark mit Wasser und darf gesüßt werden. In einem
+      Fruchtsaftgetränk steckt meist noch weniger Frucht. Weniger Frucht bedeutet dabei nicht weniger
       Zucker: Viele Sorten liegen über 5 g pro 100 ml und sind rot. Such auf der Packung nach der genauen
       Bezeichnung und vergleich die Zuckerwerte.
     en: >-
@@ -1080,7 +1082,7 @@
       hold water back; drink plenty and they pass more. They need no special detox drinks to do it. With
       advanced kidney disease or on dialysis, the general guide values do not apply: your doctor sets how
       much you drink.
-  relatedIds: [body-water, urine-colour, fluid-restriction]
+  relatedIds: [body-water, urine-colour, overhydration, fluid-restriction]
 
 - id: no-added-sugar
   term: { de: Ohne Zuckerzusatz, en: No added sugar }
@@ -1152,9 +1154,9 @@
   body:
     de: >-
       Jedes Getränk ist grün, gelb oder rot. Dafür prüft die App vier Dinge: Zucker und Koffein pro 100 ml,
-      Alkohol und Süßungsmittel. Der ungünstigste Befund entscheidet; die Portionsgröße spielt keine Rolle.
+      Alkohol und Süßungsmittel. Der ungünstigste Wert entscheidet; die Portionsgröße spielt keine Rolle.
       Die Klassen sind eine einfache Orientierung dieses Programms und kein medizinisches Urteil. Überrascht
-      dich eine Farbe, schau beim Getränk nach, welcher Wert den Ausschlag gegeben hat.
+      dich eine Farbe, schau beim Getränk nach, was den Ausschlag gegeben hat.
     en: >-
       Every drink is green, yellow or red. The app checks four things: sugar and caffeine per 100 ml,
       alcohol and sweeteners. The least favourable result decides, and serving size plays no part. The
@@ -1169,12 +1171,13 @@
     de: >-
       Der Qualitätswert ist der Anteil grüner Getränke an deiner Trinkmenge, gerundet auf einer Skala von 0
       bis 100. Sind von 1.500 ml genau 1.200 ml grün, steht er bei 80. Gelb und Rot zählen nur zur
-      Gesamtmenge; ohne Einträge siehst du einen Strich. Die 100 musst du nicht erreichen. Am schnellsten
-      steigt er, wenn du ein großes Getränk gegen Wasser tauschst.
+      Gesamtmenge; ohne Einträge siehst du einen Strich. Du musst nicht auf 100 kommen. Am schnellsten
+      steigt er, wenn du ein großes gelbes oder rotes Getränk gegen Wasser tauschst.
     en: >-
       Your quality score is the green share of what you drank, rounded, from 0 to 100. If 1,200 ml out of
       1,500 ml is green, it stands at 80. Yellow and red add only to the total, and with no entries you see
-      a dash. You do not have to reach 100. It rises fastest when you swap a large drink for water.
+      a dash. You do not have to reach 100. It rises fastest when you swap a large yellow or red drink for
+      water.
   relatedIds: [quality-class, green, swap]
 
 - id: spring-water
@@ -1233,13 +1236,13 @@
     de: >-
       Rot ist ein Getränk, wenn es Alkohol enthält oder pro 100 ml mehr als 5 g Zucker oder mehr als 32 mg
       Koffein. Ein Grund genügt. So landen sehr verschiedene Getränke in einer Klasse: Bier, Apfelsaft und
-      auch schwarzer Filterkaffee. Rot heißt weder verboten noch gleich ungesund. Trag diese Getränke
-      ehrlich ein, genieß sie bewusst und lösch den Durst mit grünen.
+      auch schwarzer Filterkaffee. Rot ist kein Verbot und heißt nicht, dass sie alle gleich wirken. Trag
+      sie ein wie jedes andere Getränk und lösch den Durst mit grünen.
     en: >-
       A drink is red if it contains alcohol, or more than 5 g of sugar or more than 32 mg of caffeine per
       100 ml. One reason is enough. Very different drinks therefore share the class: beer, apple juice and
-      even black filter coffee. Red means neither forbidden nor equally unhealthy. Log these drinks like any
-      other, enjoy them, and quench your thirst with green ones.
+      even black filter coffee. Red is no ban, nor does it mean that they all have the same effect. Log them
+      like any other drink, and quench your thirst with green ones.
   relatedIds: [quality-class, filter-coffee, juice, alcohol]
 
 - id: setback
@@ -1296,14 +1299,14 @@
   body:
     de: >-
       Die DGE empfiehlt für Schorle einen Teil Saft auf drei Teile Wasser. So bleibt pro Schluck ein Viertel
-      des Zuckers: Aus Saft mit 10 g pro 100 ml wird eine gelbe Schorle mit 2,5 g. Fertige Schorlen
-      enthalten oft viel mehr Saft und können rot sein. Misch selbst: Für einen halben Liter brauchst du
-      125 ml Saft und 375 ml Wasser.
+      des Zuckers: Aus Saft mit 10 g pro 100 ml wird eine gelbe Schorle mit 2,5 g. Gekaufte Apfelschorle
+      enthält meist viel mehr Saft und ist oft rot. Misch selbst: Für einen halben Liter brauchst du 125 ml
+      Saft und 375 ml Wasser.
     en: >-
       For a spritzer, the German Nutrition Society (DGE) recommends one part juice to three parts water.
       Each sip then has a quarter of the sugar: juice with 10 g per 100 ml becomes a yellow drink with
-      2.5 g. Bottled spritzers often contain far more juice and can be red. Mix your own: half a litre takes
-      125 ml of juice and 375 ml of water.
+      2.5 g. Bottled apple spritzer usually has far more juice and is often red. Mix your own: half a litre
+      takes 125 ml of juice and 375 ml of water.
   relatedIds: [juice, sparkling-water, sweet-tooth]
 
 - id: protective-clothing
@@ -1318,8 +1321,8 @@
     en: >-
       Heat builds up under a protective suit, mask and gloves, and every sip becomes a chore. In
       laboratories, clean rooms or near hazardous substances, drinking is often forbidden, and those rules
-      come first. Use the changeovers: one glass before you suit up, another after undressing and washing
-      your hands. If there is no clean place for drinks, raise it at work.
+      come first. Use the changeovers: one glass before you suit up, another once the gear is off and your
+      hands are washed. If there is no clean place for drinks, raise it at work.
   relatedIds: [sweating, drink-break, physical-work]
 
 - id: pregnancy
@@ -1328,14 +1331,14 @@
   body:
     de: >-
       In der Schwangerschaft setzt die EFSA 300 ml mehr Wasser am Tag an, aus Getränken und Essen zusammen.
-      Für Koffein nennt sie höchstens 200 mg täglich, halb so viel wie sonst; Tee und Cola zählen mit. Auf
-      Alkohol wird in dieser Zeit ganz verzichtet. Was für dich passt, auch bei Kräutertees, besprichst du
-      am besten in deiner Arztpraxis oder mit deiner Hebamme.
+      Für Koffein nennt sie höchstens 200 mg täglich, halb so viel wie sonst; Tee und Cola zählen mit. Eine
+      risikofreie Menge Alkohol gibt es nicht, in dieser Zeit erst recht nicht. Was für dich passt, auch bei
+      Kräutertees, besprichst du am besten in deiner Arztpraxis oder mit deiner Hebamme.
     en: >-
       In pregnancy, EFSA allows for an extra 300 ml of water a day, from drinks and food together. For
-      caffeine it gives at most 200 mg a day, half the usual figure, and tea and cola count too. Alcohol is
-      left out altogether during this time. Ask your doctor or midwife what suits you, including which
-      herbal teas.
+      caffeine it gives at most 200 mg a day, half the usual figure, and tea and cola count too. No amount
+      of alcohol is free of risk, least of all now. Ask your doctor or midwife what suits you, including
+      which herbal teas.
   relatedIds: [breastfeeding, caffeine, total-water]
 
 - id: black-tea
@@ -1407,7 +1410,8 @@
     de: >-
       In einem Smoothie steckt oft mehr Obst, als du am Stück essen würdest, und er ist in wenigen Schlucken
       weg. Der Zucker der Früchte kommt mit, deshalb sind die meisten rot. Auch grüne Smoothies bestehen
-      häufig vor allem aus Apfel und Banane. Sieh ihn als Zwischenmahlzeit und lösch den Durst mit Wasser.
+      häufig vor allem aus Apfel und Banane. Sieh einen Smoothie als Zwischenmahlzeit und lösch den Durst
+      mit Wasser.
     en: >-
       A smoothie often holds more fruit than you would eat whole, and it is gone in a few gulps. The sugar
       from the fruit comes along too, so most are red. Even green smoothies are often mainly apple and
@@ -1450,10 +1454,10 @@
   aliases: [Kohlensäure, Selters, Soda, Medium, Wassersprudler, fizzy water, carbonated water]
   body:
     de: >-
-      Das Prickeln im Sprudel kommt von gelöstem Kohlendioxid. Er versorgt dich genauso gut wie stilles
-      Wasser und ist ebenfalls grün, ob gekauft oder selbst gesprudelt. Manchen macht er schneller ein
-      volles Gefühl im Bauch; dann passt Medium besser. Wenn du an Limonade vor allem das Kalte und
-      Spritzige magst, ist eiskalter Sprudel einen Versuch wert.
+      Das Prickeln kommt von gelöstem Kohlendioxid. Sprudel versorgt dich genauso gut wie stilles Wasser und
+      ist ebenfalls grün, ob gekauft oder selbst gesprudelt. Manche bekommen davon schneller ein
+      Völlegefühl; dann passt Medium besser. Wenn du an Limonade vor allem das Kalte und Spritzige magst,
+      ist eiskalter Sprudel einen Versuch wert.
     en: >-
       The bubbles in sparkling water are dissolved carbon dioxide. It hydrates you just as well as still
       water and is green too, whether bought or made at home. Some people feel full sooner and prefer a
@@ -1468,14 +1472,14 @@
     de: >-
       Das Standardglas macht Bier, Wein und Schnaps vergleichbar: Es enthält 10 bis 12 g reinen Alkohol. So
       viel steckt etwa in 300 ml Bier mit 5 % vol oder 125 ml Wein mit 12 % vol. Ausgeschenkt wird oft mehr.
-      Zwei Standardgläser pro Woche bleiben unter den 27 g der DGE, drei nicht. Trag deshalb die
-      tatsächlichen Milliliter ein.
+      Als risikoarm, nicht risikofrei, gelten laut DGE unter 27 g pro Woche; drei Standardgläser liegen
+      schon darüber. Trag am besten die tatsächlichen Milliliter ein.
     en: >-
       A standard drink lets you compare beer, wine and spirits. In Germany it holds 10 to 12 g of pure
-      alcohol, as in about 300 ml of 5% beer or 125 ml of 12% wine. Real servings are often larger. Two
-      standard drinks a week stay under the DGE's 27 g; three do not. So log the millilitres that you
-      actually had.
-  relatedIds: [alcohol, abv, beer, wine]
+      alcohol, as in about 300 ml of 5% beer or 125 ml of 12% wine. Real servings are often larger. The DGE
+      rates under 27 g a week as low risk, though not risk-free; three standard drinks exceed that. Log the
+      millilitres that you actually had.
+  relatedIds: [abv, beer, wine, spirits]
 
 - id: stevia
   term: { de: Stevia, en: Stevia }
@@ -1499,9 +1503,9 @@
   body:
     de: >-
       Stilles Wasser enthält keine oder kaum Kohlensäure. Viele trinken davon leichter ein ganzes Glas, weil
-      nichts im Bauch drückt oder aufstößt. Das ist praktisch beim Sport, bei körperlicher Arbeit und wenn
-      du viel sprichst. Die Temperatur ist Geschmackssache. Findest du es fad, probier es gut gekühlt oder
-      mit einem Zweig Minze.
+      es nicht im Bauch drückt und man nicht aufstoßen muss. Das ist praktisch beim Sport, bei körperlicher
+      Arbeit und wenn du viel sprichst. Die Temperatur ist Geschmackssache. Findest du es fad, probier es
+      gut gekühlt oder mit einem Zweig Minze.
     en: >-
       Still water has little or no fizz. Many people find a whole glass easier to finish, since there is no
       bloating or burping. That helps during sport, physical work or a day of talking. Temperature is a
@@ -1530,7 +1534,7 @@
     de: >-
       Süßungsmittel machen Getränke ohne Zucker süß. In der App führen sie mindestens zu Gelb, für sich
       allein aber nie zu Rot. Die WHO rät seit 2023 davon ab, Süßstoffe zur Gewichtskontrolle einzusetzen.
-      Das ist kein Urteil über ihre Giftigkeit und gilt nicht für Menschen mit Diabetes. Nutz sie, wenn du
+      Das ist keine Bewertung ihrer Sicherheit und gilt nicht für Menschen mit Diabetes. Nutz sie, wenn du
       magst, als Zwischenschritt auf dem Weg zu Ungesüßtem.
     en: >-
       Sweeteners make drinks sweet without sugar. In the app they mean at least yellow, but never red on
@@ -1564,10 +1568,10 @@
       Einstellungen, gilt es ab heute; frühere Tage behalten ihres. Wähl eines, das zu einem normalen Tag
       passt. Bei Herz-, Nieren- oder Lebererkrankungen legt deine Ärztin oder dein Arzt die Menge fest.
     en: >-
-      Your daily target is the amount that you aim to drink each day. It starts at 1,500 ml and can be 1,000
-      to 4,000 ml. Every logged drink counts. A change in Settings applies from today, and earlier days keep
-      their own target. Choose one that fits an ordinary day. With heart, kidney or liver disease, your
-      doctor sets the amount.
+      Your daily target is the amount that you aim to drink each day. The default is 1,500 ml, and you can
+      set 1,000 to 4,000 ml. Every logged drink counts. A change in Settings applies from today, and earlier
+      days keep their own target. Choose one that fits an ordinary day. With heart, kidney or liver disease,
+      your doctor sets the amount.
   relatedIds: [drinking-amount, streak, fluid-restriction]
 
 - id: team
@@ -1575,12 +1579,12 @@
   aliases: [Kollegen, Kolleginnen, gemeinsam, Teeküche, workmates]
   body:
     de: >-
-      Trinken steckt an: Schenkt sich jemand Wasser ein, greifen oft auch die anderen zum Glas. Eine
-      gemeinsame Karaffe oder eine Teekiste für alle bewirkt deshalb mehr als gute Ratschläge. Verzichtet
-      auf Ranglisten und Kommentare, denn der Bedarf ist verschieden und manches privat. Frag beim nächsten
-      Gang zum Wasserhahn einfach, wem du etwas mitbringen kannst.
+      Gute Gewohnheiten stecken an: Schenkt sich jemand Wasser ein, greifen oft auch die anderen zum Glas.
+      Eine gemeinsame Karaffe oder eine Teekiste für alle bewirkt deshalb mehr als gute Ratschläge.
+      Verzichtet auf Ranglisten und Kommentare, denn der Bedarf ist verschieden und manches privat. Frag
+      beim nächsten Gang zum Wasserhahn einfach, wem du etwas mitbringen kannst.
     en: >-
-      Drinking is catching: when one person pours some water, others often reach for their glass too. A
+      Good habits are catching: when one person pours some water, others often reach for their glass too. A
       shared jug or a box of teas for everyone therefore does more than good advice. Skip league tables and
       comments, since needs differ and some reasons are private. Next time you head for the tap, simply ask
       who else would like some.
@@ -1624,8 +1628,8 @@
     de: >-
       Die DGE empfiehlt Erwachsenen rund 1,5 Liter Getränke am Tag; weniger als 1 Liter ist zu wenig. Bei
       schwerer Arbeit oder Sport kommen 0,5 bis 1 Liter pro Stunde dazu. Für Menschen mit Herz-, Nieren-
-      oder Lebererkrankungen gilt die ärztliche Vorgabe. Leichter wird es in Gläsern gedacht: sechsmal
-      250 ml, je zwei am Vormittag, am Nachmittag und gegen Abend.
+      oder Lebererkrankungen gilt die ärztliche Vorgabe. Rechne am besten in Gläsern: sechs zu 250 ml, je
+      zwei am Vormittag, am Nachmittag und gegen Abend.
     en: >-
       The German Nutrition Society (DGE) advises adults to drink about 1.5 litres a day; under 1 litre is
       too little. Hard work or sport adds 0.5 to 1 litre an hour. People with heart, kidney or liver disease
@@ -1669,7 +1673,7 @@
   body:
     de: >-
       Die Farbe deines Urins verrät grob, ob du genug trinkst. Hellgelb spricht dafür, Dunkelgelb eher
-      dagegen. Morgens ist er von Natur aus kräftiger gefärbt, und auch Rote Bete, Vitaminpräparate oder
+      dagegen. Morgenurin ist von Natur aus kräftiger gefärbt, und auch Rote Bete, Vitaminpräparate oder
       Medikamente können den Ton verändern. Achte deshalb lieber tagsüber darauf. Eine auffällige Farbe, die
       du dir nicht erklären kannst, lässt du am besten ärztlich abklären.
     en: >-
@@ -1780,15 +1784,15 @@
   body:
     de: >-
       Klare Flasche, Frucht auf dem Etikett: Das sieht nach Wasser aus, ist aber oft ein gesüßtes
-      Erfrischungsgetränk. Nur mit Aroma bleibt es grün. Mit Süßungsmitteln oder bis zu 5 g Zucker pro
-      100 ml wird es gelb, mit mehr Zucker rot. Dreh die Flasche vor dem Kauf um und lies Zutatenliste und
-      Nährwerttabelle.
+      Erfrischungsgetränk. Ist bloß Aroma zugesetzt, bleibt es grün. Mit Süßungsmitteln oder bis zu 5 g
+      Zucker pro 100 ml wird es gelb, mit mehr Zucker rot. Dreh die Flasche vor dem Kauf um und lies
+      Zutatenliste und Nährwerttabelle.
     en: >-
       A clear bottle with fruit on the label looks like water, but is often a sweetened soft drink. With
       flavouring alone it stays green. Sweeteners, or up to 5 g of sugar per 100 ml, make it yellow, and
       more sugar makes it red. Turn the bottle round before you buy, and read the ingredients and the
       nutrition table.
-  relatedIds: [infused-water, ingredient-list, yellow]
+  relatedIds: [infused-water, vitamin-drinks, ingredient-list, yellow]
 
 - id: water-hardness
   term: { de: Wasserhärte, en: Hard water }
@@ -1813,12 +1817,13 @@
     de: >-
       Ein Glas Wein mit 200 ml und 12 % vol enthält rund 19 g Alkohol, deutlich mehr als ein Standardglas.
       Auch für Rotwein gilt: Eine risikofreie Menge gibt es nicht. Weinschorle bleibt rot, denn Wasser
-      verdünnt den Alkohol nur. Bestell das kleine Glas, dazu eine Karaffe Wasser, und lass dir erst
-      nachschenken, wenn es leer ist.
+      verdünnt den Alkohol nur. Wenn du Wein trinkst, bestell das kleine Glas und eine Karaffe Wasser dazu.
+      Ohne Nachschenken behältst du leichter den Überblick.
     en: >-
       A 200 ml glass of 12% wine holds about 19 g of alcohol, well over one standard drink. Red wine is no
       exception to the rule that no amount is free of risk. A wine spritzer stays red, as water only dilutes
-      the alcohol. Order the small glass with a jug of water, and skip top-ups so that you can keep count.
+      the alcohol. If you have wine, order the small glass with a jug of water, and skip top-ups so that you
+      can keep count.
   relatedIds: [alcohol, standard-glass, saying-no]
 
 - id: if-then-plan
@@ -1832,9 +1837,9 @@
       auf und häng ihn dorthin, wo er gebraucht wird.
     en: >-
       "I want to drink more" leaves open when and how. An if-then plan settles that in advance: "If I am
-      waiting for the coffee, then I drink a glass of water." It works for obstacles too: "If I forget my
-      bottle, then I fetch a cup straight away." Write one such sentence and put it up where you will need
-      it.
+      waiting for the coffee, then I will drink a glass of water." It works for obstacles too: "If I forget
+      my bottle, then I will fetch a cup straight away." Write one such sentence and put it up where you
+      will need it.
   relatedIds: [anchor, habit, saying-no]
 
 - id: sugar-cube
@@ -1873,7 +1878,7 @@
   aliases: [Matetee, Mate-Limonade, mate tea]
   body:
     de: >-
-      Mate wird aus den Blättern eines südamerikanischen Strauchs aufgegossen. Er wirkt wie ein Kräutertee,
+      Mate wird aus den Blättern eines südamerikanischen Strauchs aufgegossen. Er sieht aus wie Kräutertee,
       enthält aber Koffein und ist deshalb nie grün. Wie stark er ist, hängt sehr von der Zubereitung ab. In
       Mate-Limonade kommt meist Zucker dazu, auch wenn sie herb schmeckt. Lies dort beide Werte ab und
       rechne sie auf die ganze Flasche hoch.
@@ -1921,13 +1926,13 @@
   body:
     de: >-
       Für die Klasse eines Getränks zählt sein gesamter Zucker, egal ob er aus Rüben, Obst oder Milch
-      stammt. Jede Menge über null bis einschließlich 5 g pro 100 ml ergibt Gelb, alles darüber Rot.
-      Getrunken fällt Zucker kaum auf, weil er schnell geschluckt ist und wenig sättigt. Schau zuerst bei
-      dem süßen Getränk nach, das du am häufigsten trinkst.
+      stammt. Schon wenig Zucker macht es mindestens gelb. Rot wird es bei mehr als 5 g pro 100 ml; genau
+      5 g reichen dafür nicht. Getrunken fällt Zucker kaum auf, weil er schnell geschluckt ist und wenig
+      sättigt. Schau zuerst bei dem süßen Getränk nach, das du am häufigsten trinkst.
     en: >-
-      A drink's class depends on all its sugar, whether that comes from beet, fruit or milk. Anything above
-      zero, up to and including 5 g per 100 ml, means yellow; more means red. Sugar in drinks is easy to
-      miss, as it goes down quickly and hardly fills you. Start by checking the sweet drink that you have
+      A drink's class depends on all its sugar, whether that comes from beet, fruit or milk. Any sugar makes
+      it at least yellow. It turns red above 5 g per 100 ml, but not at exactly 5 g. Sugar in drinks is easy
+      to miss, as it goes down quickly and hardly fills you. Start by checking the sweet drink that you have
       most often.
   relatedIds: [free-sugar, sugar-cube, nutrition-table, quality-class]
 
@@ -1936,14 +1941,15 @@
   aliases: [wenig Zucker, zuckerreduziert, weniger süß, reduced sugar]
   body:
     de: >-
-      Als „zuckerarm“ gilt in der EU ein Getränk mit höchstens 2,5 g Zucker pro 100 ml. Dieser Zucker ergibt
-      Gelb, und ein ganzer Liter kann immerhin 25 g enthalten. „Zuckerreduziert“ ist etwas anderes: Es heißt
-      nur, dass vergleichbare Produkte mehr haben, und kann trotzdem rot sein. Verlass dich im Zweifel auf
-      die Zahl in der Nährwerttabelle.
+      Als „zuckerarm“ gilt in der EU ein Getränk mit höchstens 2,5 g Zucker pro 100 ml. Auch wenig Zucker
+      macht es mindestens gelb, und ein Liter kann immerhin 25 g enthalten. „Zuckerreduziert“ heißt dagegen
+      nur, dass vergleichbare Produkte mehr haben; so ein Getränk kann trotzdem rot sein. Verlass dich im
+      Zweifel auf die Zahl in der Nährwerttabelle.
     en: >-
-      In the EU, a "low sugar" drink has at most 2.5 g of sugar per 100 ml. That sugar means yellow, and a
-      whole litre can still hold 25 g. "Reduced sugar" is different: it only says that similar products have
-      more, and the drink may still be red. When in doubt, trust the number in the nutrition table.
+      In the EU, a "low sugar" drink has at most 2.5 g of sugar per 100 ml. Even a little sugar makes it at
+      least yellow, and a whole litre can still hold 25 g. "Reduced sugar" is different: it only says that
+      similar products have more, and the drink may still be red. When in doubt, trust the number in the
+      nutrition table.
   relatedIds: [sugar-free, no-added-sugar, serving-size]
 
 - id: sugar-free
