@@ -1,0 +1,28 @@
+/** A group that matches one of the given alternatives. */
+export const anyOf = (...alternatives) => `(?:${alternatives.join("|")})`;
+
+/** A pattern that finds any of the alternatives as whole words. */
+export const words = (...alternatives) => new RegExp(`\\b${anyOf(...alternatives)}(?![a-z\\d])`, "g");
+
+/** Every match as { start, end, text, groups }. */
+export const spansOf = (plain, pattern) =>
+  Array.from(plain.matchAll(pattern), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+    text: match[0],
+    groups: match.slice(1),
+  }));
+
+/** Blanks the spans out and keeps every position, so that later rules cannot read the same words again. */
+export const without = (plain, spans) => {
+  const characters = plain.split("");
+  for (const { start, end } of spans) characters.fill("#", start, end);
+  return characters.join("");
+};
+
+export const mentions = (plain, pattern) => plain.search(pattern) >= 0;
+
+export const NUMBER = "\\d+(?:[.,]\\d+){0,2}";
+
+/** What may stand before an amount. An upper bound is read as the bound itself, never as zero. */
+export const ABOUT = "(?:(?:<|unter|weniger als|less than|max\\.?|ca\\.?|approx\\.?|about|etwa) ?)?";
