@@ -44,6 +44,8 @@ const readRows = (text, header, columns, maxRows) => {
   const { keys, delimiter } = header;
   const positions = columns.map((column) => keys.indexOf(keyOf(column)));
   const namedWidth = keys.findLastIndex((key) => key !== "") + 1;
+  // Copies of one object share its shape, which is far smaller than objects grown key by key.
+  const blankCells = Object.fromEntries(columns.map((column) => [column, ""]));
   const rows = [];
   const widths = new Set();
   let line = header.line - 1;
@@ -57,9 +59,9 @@ const readRows = (text, header, columns, maxRows) => {
     if (record.slice(namedWidth).some(isFilled)) return { code: "extraCells", line };
     if (record.length > keys.length) firstWideLine ??= line;
     widths.add(record.length);
-    const cells = {};
+    const cells = { ...blankCells };
     for (let index = 0; index < columns.length; index++) {
-      cells[columns[index]] = positions[index] < 0 ? "" : (record[positions[index]] ?? "").trim();
+      if (positions[index] >= 0) cells[columns[index]] = (record[positions[index]] ?? "").trim();
     }
     rows.push({ line, cells });
     return undefined;
