@@ -1,0 +1,26 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+// Raise the number whenever the shape of compiled content changes, so that an old copy is never misread.
+const FILE = "last-good-content.v1.json";
+
+/** Replaces the copy in one step, so neither a crash nor another process can see half of it. */
+export const saveLastGood = async (dataDir, content) => {
+  const file = path.join(dataDir, FILE);
+  const draft = `${file}.${randomUUID()}.tmp`;
+  await mkdir(dataDir, { recursive: true });
+  try {
+    // Private, because it holds the programme codes and the registrants' links.
+    await writeFile(draft, JSON.stringify(content), { flush: true, mode: 0o600 });
+    await rename(draft, file);
+  } finally {
+    await rm(draft, { force: true });
+  }
+};
+
+/** The copy, or null if there is no usable one. */
+export const loadLastGood = (dataDir) =>
+  readFile(path.join(dataDir, FILE), "utf8")
+    .then(JSON.parse)
+    .catch(() => null);

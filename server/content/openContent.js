@@ -1,0 +1,77 @@
+import path from "node:path";
+import { compileContent } from "./compileContent.js";
+import { supportedLanguage } from "./languages.js";
+import { loadLastGood, saveLastGood } from "./lastGood.js";
+import { describeProblems, errorsOf } from "./problems.js";
+import { VIDEO_FOLDER } from "./sections/videos.js";
+import { contentHandler } from "./serving/contentHandler.js";
+import { createEdition } from "./serving/edition.js";
+import { mediaRouter } from "./serving/mediaRouter.js";
+import { fingerprintOf, watchFolder } from "./watchFolder.js";
+
+const SHOWN_ERRORS_MAX = 10;
+
+/**
+ * Serves a content folder and follows its edits. While the folder has errors, the last good content stays live.
+ * Rejects if it has errors and there has never been good content.
+ */
+export const openContent = async ({ contentDir, dataDir, logger, now = () => new Date() }) => {
+  let edition = null;
+
+  /** Makes the folder live if it has no errors, and otherwise returns them. */
+  const publish = async () => {
+    const { content, problems } = compileContent(contentDir, now());
+    if (content === null) return errorsOf(problems);
+    // Saved first, so that whatever anyone has seen survives a restart.
+    await saveLastGood(dataDir, content).catch((error) =>
+      logger.error({ err: error }, "The content could not be kept for a restart"),
+    );
+    edition = createEdition(content, now());
+    logger.info({ warnings: problems.length }, "Content is live");
+    return [];
+  };
+
+  // Places only: a cause can quote a programme code or a registrants' link.
+  const logErrors = (errors) =>
+    logger.error(
+      { errors: errors.length, at: errors.slice(0, SHOWN_ERRORS_MAX).map(({ file, line }) => ({ file, line })) },
+      "The content folder has errors, so the last good content stays live. The content check lists them.",
+    );
+
+  const fingerprint = await fingerprintOf(contentDir);
+  const startErrors = await publish();
+  if (startErrors.length > 0) {
+    const lastGood = await loadLastGood(dataDir);
+    if (lastGood === null) {
+      const list = describeProblems(startErrors.slice(0, SHOWN_ERRORS_MAX));
+      throw new Error(`The content in ${contentDir} has errors, and there is no earlier good content.\n\n${list}`);
+    }
+    logErrors(startErrors);
+    edition = createEdition(lastGood, now());
+  }
+
+  const close = watchFolder(contentDir, fingerprint, async () => {
+    try {
+      const errors = await publish();
+      if (errors.length > 0) logErrors(errors);
+    } catch (error) {
+      logger.error({ err: error }, "The content folder could not be read, so the last good content stays live");
+    }
+  });
+
+  const currentEdition = () => {
+    const moment = now();
+    if (!edition.holdsAt(moment)) edition = createEdition(edition.content, moment);
+    return edition;
+  };
+
+  return {
+    serveContent: contentHandler(currentEdition, logger),
+    hasCode: (code) => edition.programmeOf(code) !== undefined,
+    media: mediaRouter(path.resolve(contentDir, VIDEO_FOLDER), (file) => edition.mediaFiles.has(file)),
+    programmes: () => edition.content.programmes.map(({ code, timeZone, chatHours }) => ({ code, timeZone, chatHours })),
+    workshops: () => currentEdition().sessions,
+    tips: (language) => edition.content.quizQuestions.map(({ tip }) => tip[supportedLanguage(language)]),
+    close,
+  };
+};

@@ -1,0 +1,72 @@
+import { z } from "zod";
+import { checkIds } from "../reading/crossChecks.js";
+import { fault, group, ID, id, optional, positiveNumber, text, translated } from "../reading/fields.js";
+import { readYamlList } from "../reading/yamlFile.js";
+
+export const VIDEO_FOLDER = "videos";
+
+const scene = group({
+  seconds: positiveNumber,
+  caption: translated,
+  headline: optional(translated),
+  picture: optional(text),
+});
+
+const video = group({
+  id,
+  title: translated,
+  scenes: z.array(scene).refine((scenes) => scenes.length > 0, fault("has no scene", "Add one for each caption.")),
+});
+
+/** The file name for each language. */
+const findFiles = (folder, place, extension, what) => {
+  const [de, en] = [`${place.text}.de.${extension}`, `${place.text}.en.${extension}`];
+  const exists = (name) => folder.sizeOf(`${VIDEO_FOLDER}/${name}`) > 0;
+  const remedy = `Put a file of this name into ${VIDEO_FOLDER}/.`;
+  if (!exists(de)) place.error(`The ${what} ${de} is missing or empty.`, remedy);
+  if (exists(en)) return { de, en };
+  place.warn(`The ${what} ${en} is missing or empty, so the German one is shown.`, remedy);
+  return { de, en: de };
+};
+
+/** Returns the videos, and their ids (null if the list is unreadable). */
+export const readVideos = (folder) => {
+  const entries = readYamlList(folder, `${VIDEO_FOLDER}/videos.yaml`);
+  if (entries === null) return { videos: [], videoIds: null };
+  const videos = entries.map((entry) => {
+    const place = entry.at("id");
+    return {
+      ...entry.parse(video),
+      ...(ID.pattern.test(place.text) && {
+        file: findFiles(folder, place, "mp4", "video"),
+        thumbnail: findFiles(folder, place, "jpg", "thumbnail"),
+      }),
+    };
+  });
+  return { videos, videoIds: checkIds(entries) };
+};
+
+export const mediaFilesOf = (videos) =>
+  new Set(videos.flatMap(({ file, thumbnail }) => [...Object.values(file), ...Object.values(thumbnail)]));
+
+const captionsIn = (language, scenes) => {
+  let toSec = 0;
+  return scenes.map(({ seconds, caption }) => {
+    const fromSec = toSec;
+    toSec = Number((fromSec + seconds).toFixed(2));
+    return { fromSec, toSec, text: caption[language] };
+  });
+};
+
+export const videosIn = (language, videos) =>
+  videos.map(({ id, title, scenes, file, thumbnail }) => {
+    const captions = captionsIn(language, scenes);
+    return {
+      id,
+      title: title[language],
+      durationSec: Math.round(captions.at(-1).toSec),
+      url: `/media/${file[language]}`,
+      thumbUrl: `/media/${thumbnail[language]}`,
+      captions,
+    };
+  });
