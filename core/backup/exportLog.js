@@ -3,6 +3,7 @@ import { wallTimeOf } from "../days.js";
 import { qualityOf } from "../quality.js";
 import { targetOn } from "../targets.js";
 import { EXACT_COLUMNS, FIXED_COLUMNS } from "./columns.js";
+import { remembering } from "./remembering.js";
 import { writeInstant, writeOffset } from "./timeCells.js";
 
 // Excel splits at its region's list separator: a semicolon wherever the comma is the decimal mark, and here.
@@ -37,9 +38,10 @@ export const startLogExport = ({ targets, decimalMark, region }) => {
       ? { delimiter: ";", decimalMark }
       : { delimiter: SEMICOLON_REGIONS.includes(region) ? ";" : ",", decimalMark: "." };
   const parts = [writeTable([...FIXED_COLUMNS, ...EXACT_COLUMNS], [], format)];
+  const targetFor = remembering((day) => targetOn(targets, day));
   return {
     add: (entries) => {
-      const rows = entries.map((entry) => rowOf(entry, targetOn(targets, entry.day)));
+      const rows = entries.map((entry) => rowOf(entry, targetFor(entry.day)));
       parts.push(writeRows(rows, format));
     },
     text: () => parts.join(""),

@@ -22,10 +22,13 @@ export const derivedId = (text) => {
 
 export const isDerivedId = (id) => id[13] === "-" && id[14] === DERIVED_VERSION;
 
+// Other programs swap spaces for non-breaking ones, and split an umlaut into letter and dots.
+const plain = (name) => name.normalize("NFC").replace(/\s+/g, " ");
+
 /** What tells entries apart in a file without ids. It leaves out decimals, which spreadsheets round. */
 export const entryKeyOf = ({ takenAt, amountMl, name }) =>
-  `${Math.floor(takenAt / MINUTE_MS)} ${amountMl} ${name}`;
+  `${Math.floor(takenAt / MINUTE_MS)} ${amountMl} ${plain(name)}`;
 
 /** What tells drinks apart in a file without ids. */
 export const drinkKeyOf = (drink) =>
-  `${INGREDIENTS.map((ingredient) => drink[ingredient]).join(" ")} ${drink.name}`;
+  `${INGREDIENTS.map((ingredient) => drink[ingredient]).join(" ")} ${plain(drink.name)}`;

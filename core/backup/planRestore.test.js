@@ -35,6 +35,15 @@ test("of two equal rows without ids, the one that the phone lacks is added", asy
   assert.deepEqual([preview.newCount, preview.existingCount], [1, 2]);
 });
 
+test("other spellings of the same name or id double nothing", async () => {
+  const tea = entryAt(1, "2027-01-06T08:00", { name: "Grüner Tee" });
+  const texts = [
+    edited(stripped(exported([tea])), { drink: "Gru\u0308ner\u00A0Tee" }),
+    edited(exported([tea]), { entry_id: tea.id.toUpperCase() }),
+  ];
+  for (const text of texts) assert.deepEqual((await plan(text, phoneWith([tea]))).entries, []);
+});
+
 test("equal entries with ids of their own are different glasses", async () => {
   assert.deepEqual((await plan(exported([GLASSES[0]]), phoneWith([GLASSES[1]]))).entries, [GLASSES[0]]);
 });

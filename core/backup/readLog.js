@@ -25,14 +25,14 @@ const refusal = ({ code, line = null, columns = [null] }) => ({
 const exportedWallClock = (values) => values.taken_at + values.utc_offset * MINUTE_MS;
 
 /** The exact instant, unless a person has changed the date or time that the row shows. */
-const takenAtOf = (values, day) => {
-  const shown = Date.parse(day) + values.time - values.utc_offset * MINUTE_MS;
+const takenAtOf = (values, midnight) => {
+  const shown = midnight + values.time - values.utc_offset * MINUTE_MS;
   const exact = values.taken_at;
   return exact !== null && Math.floor(exact / MINUTE_MS) === Math.floor(shown / MINUTE_MS) ? exact : shown;
 };
 
-const entryOf = (values, day, now) => {
-  const takenAt = takenAtOf(values, day);
+const entryOf = (values, day, midnight, now) => {
+  const takenAt = takenAtOf(values, midnight);
   return {
     id: values.entry_id,
     drinkId: values.drink_id,
@@ -58,6 +58,7 @@ const createLog = (now, report) => {
   const targets = new Map();
   const targetsOfMovedRows = new Map();
 
+  const utcMidnightOf = remembering(Date.parse);
   const drinkIdFor = remembering((key) => CUSTOM_ID_PREFIX + derivedId(key));
 
   const fillIds = (entry) => {
@@ -70,7 +71,8 @@ const createLog = (now, report) => {
   };
 
   const add = (row, values, day) => {
-    const entry = entryOf(values, day, now);
+    const midnight = utcMidnightOf(day);
+    const entry = entryOf(values, day, midnight, now);
     if (entry.takenAt > now)
       return report(row, entry.takenAt - values.time > now ? "date" : "time", "inFuture");
     fillIds(entry);
@@ -80,7 +82,7 @@ const createLog = (now, report) => {
 
     // A row that a person moved to another day still carries the target of its old day.
     const wasMoved =
-      values.taken_at !== null && Math.floor(exportedWallClock(values) / DAY_MS) * DAY_MS !== Date.parse(day);
+      values.taken_at !== null && Math.floor(exportedWallClock(values) / DAY_MS) * DAY_MS !== midnight;
     if (wasMoved) targetsOfMovedRows.set(day, values.target_ml);
     else if (!targets.has(day)) targets.set(day, values.target_ml);
     else if (targets.get(day) !== values.target_ml) report(row, "target_ml", "conflictingTarget");

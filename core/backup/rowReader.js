@@ -18,7 +18,7 @@ const readName = (text) => {
 
 const readId = (text) => {
   if (text === "") return { value: null };
-  const id = unguardText(text);
+  const id = unguardText(text).toLowerCase();
   return ID.test(id) ? { value: id } : { error: "notAnId" };
 };
 
