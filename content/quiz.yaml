@@ -30,8 +30,8 @@
       en: Orange juice
     - de: Fettarme Milch
       en: Low-fat milk
-    - de: Eistee
-      en: Iced tea
+    - de: Pfirsich-Eistee
+      en: Peach iced tea
     - de: Mineralwasser
       en: Mineral water
       correct: true
@@ -98,7 +98,7 @@
     de: Du vergisst bei der Arbeit oft das Trinken. Was hilft am ehesten?
     en: You often forget to drink at work. What is most likely to help?
   options:
-    - de: Wasser in Sichtweite stellen
+    - de: Wasser bereitstellen
       en: Keeping water in sight
       correct: true
     - de: Abends alles nachholen
@@ -239,8 +239,8 @@
 - id: caffeine-per-day
   level: 2
   text:
-    de: Bis zu wie viel Koffein am Tag gilt für gesunde Erwachsene als unbedenklich?
-    en: Up to how much caffeine a day is considered safe for healthy adults?
+    de: Bis zu wie viel Koffein am Tag nennt die EU-Behörde EFSA für gesunde Erwachsene?
+    en: Up to how much caffeine a day does the EU authority EFSA give for healthy adults?
   options:
     - de: 100 mg
       en: 100 mg
@@ -317,7 +317,7 @@
     en: Who should have a doctor set the amount they drink?
   options:
     - de: Menschen im Schichtdienst
-      en: People who work night shifts
+      en: People who work in shifts
     - de: Menschen, die vegan leben
       en: People on a vegan diet
     - de: Menschen mit Herzschwäche
@@ -565,7 +565,7 @@
     - de: 5,0 g
       en: 5.0 g
   tip:
-    de: „Zuckerarm“ heißt bei Getränken bis zu 2,5 g Zucker pro 100 ml, „zuckerfrei“ bis zu 0,5 g. Ein zuckerarmer Liter kann also 25 g enthalten.
+    de: „Zuckerarm“ heißt bei Getränken bis zu 2,5 g Zucker pro 100 ml, „zuckerfrei“ bis zu 0,5 g. In einem Liter können trotz „zuckerarm“ also 25 g stecken.
     en: For drinks, “low sugar” means up to 2.5 g per 100 ml and “sugar-free” up to 0.5 g. So a litre of a low-sugar drink can hold 25 g.
 
 - id: exactly-five-grams
@@ -582,8 +582,8 @@
     - de: Rot
       en: Red
   tip:
-    de: Genau 5 g Zucker pro 100 ml sind in der App noch gelb, erst darüber wird es rot. Oft genügt ein Schuss Wasser, um die Farbe zu wechseln.
-    en: Exactly 5 g of sugar per 100 ml is still yellow in the app; red starts above that. A splash of water is often enough to change the colour.
+    de: Genau 5 g Zucker pro 100 ml sind in der App noch gelb, erst darüber wird es rot. Liegt deine Schorle knapp über der Grenze, hilft ein Schuss Wasser.
+    en: Exactly 5 g of sugar per 100 ml is still yellow in the app; red starts above that. If your spritzer is just over the line, a splash of water helps.
 
 - id: espresso-or-filter
   level: 4
@@ -597,7 +597,7 @@
       en: The espresso, about three times as much
     - de: Beide enthalten ungefähr gleich viel
       en: They both have roughly the same
-    - de: Der Filterkaffee, gut doppelt so viel
+    - de: Der Kaffee, gut doppelt so viel
       en: The filter coffee, over twice as much
       correct: true
   tip:
@@ -665,7 +665,7 @@
   level: 4
   text:
     de: Welche dieser Zutaten ist ein Süßstoff?
-    en: Which of these ingredients is a sweetener rather than a sugar or other additive?
+    en: Which of these ingredients is a sugar-free sweetener?
   options:
     - de: Saccharose
       en: Sucrose
@@ -700,8 +700,8 @@
 - id: caffeine-bedtime
   level: 4
   text:
-    de: Für welche Menge Koffein kurz vor dem Zubettgehen nennt die EFSA mögliche Schlafstörungen?
-    en: What amount of caffeine close to bedtime does EFSA say can already disturb sleep?
+    de: Koffein kurz vor dem Zubettgehen kann den Schlaf stören. Welche Menge nennt die EFSA dafür?
+    en: Caffeine close to bedtime can disturb sleep. What amount does EFSA name for this?
   options:
     - de: 10 mg
       en: 10 mg
@@ -865,7 +865,7 @@
     - de: Rund 95 g, riskanter Bereich
       en: About 95 g, in the risky range
   tip:
-    de: Drei halbe Liter Bier mit 5 % vol enthalten rund 59 g Alkohol. 27 bis 81 g pro Woche gelten als moderates Risiko, mehr als riskant.
+    de: Drei halbe Liter Bier mit 5 % vol enthalten rund 59 g Alkohol. Bei 27 bis 81 g pro Woche gilt das Risiko als moderat, darüber wird es riskant.
     en: Three half-litres of 5% beer hold about 59 g of alcohol. From 27 to 81 g a week counts as moderate risk, and more than that as risky.
 
 - id: breastfeeding-extra

@@ -36,7 +36,7 @@
     de: Das erste Glas
     en: The first glass
   task:
-    de: Stell dir vor dem Schlafengehen ein Glas Wasser bereit und trink es gleich nach dem Aufstehen.
+    de: Stell ein Glas Wasser bereit, bevor du schlafen gehst, und trink es gleich nach dem Aufstehen.
     en: Put out a glass of water before you go to bed, and drink it as soon as you get up.
   videoId: habits
 
@@ -266,7 +266,7 @@
     de: Was sich verändert hat
     en: What has changed
   task:
-    de: Vergleiche in der Vier-Wochen-Ansicht des Logbuchs Woche 1 mit der letzten Woche und benenne einen Fortschritt.
+    de: Vergleiche in der Vier-Wochen-Ansicht des Logbuchs Woche 1 mit der aktuellen Woche und benenne einen Fortschritt.
     en: In the Logbook’s four-week view, compare week 1 with the latest week and name one step forward.
   videoId: drink-classes
 

@@ -170,7 +170,7 @@
         en: Filter coffee is red too
       caption:
         de: Er hat etwa 45 mg Koffein pro 100 ml. Rot ist kein Verbot, und zu deiner Trinkmenge zählt er trotzdem.
-        en: It has about 45 mg of caffeine per 100 ml. Red is not a ban, and it still counts towards your amount.
+        en: It has about 45 mg of caffeine per 100 ml. Red is not a ban, and coffee still counts towards your amount.
     - seconds: 10
       picture: water, water, water, coffee, equals, score-75
       headline:
@@ -231,7 +231,7 @@
         de: Milch ist ein Sonderfall
         en: Milk is a special case
       caption:
-        de: Ihr eigener Zucker ist kein freier Zucker. Für Grün, Gelb oder Rot rechnet die App ihn trotzdem mit.
+        de: Der natürliche Zucker der Milch ist kein freier Zucker. Für Grün, Gelb oder Rot rechnet die App ihn trotzdem mit.
         en: Its own sugar is not free sugar. The app still counts it when deciding on green, yellow or red.
     - seconds: 10
       picture: juice, plus, water, water, water
@@ -433,7 +433,7 @@
         de: Hol dir Unterstützung
         en: Help is there for you
       caption:
-        de: Fällt dir weniger schwer, helfen Arztpraxis und Suchtberatung. Trinkst du täglich viel, hör nur mit ärztlicher Begleitung auf.
+        de: Fällt dir der Verzicht schwer, helfen Arztpraxis und Suchtberatung. Trinkst du täglich viel, hör nur mit ärztlicher Begleitung auf.
         en: If cutting down is hard, a doctor or counselling service can help. If you drink heavily every day, get medical advice before you stop.
 
 - id: habits
