@@ -1,0 +1,25 @@
+import expressStaticGzip from "express-static-gzip";
+import { Refusal } from "../errors.js";
+
+// Expo puts a content hash into the name of every file under these folders.
+const HASHED = /^\/(_expo|assets)\//;
+
+const setHeaders = (res) =>
+  res.setHeader(
+    "Cache-Control",
+    HASHED.test(res.req.path) ? "public, max-age=31536000, immutable" : "no-cache",
+  );
+
+export const addWebRoutes = (app, { settings }) => {
+  app.use(
+    expressStaticGzip(settings.webDir, {
+      enableBrotli: true,
+      orderPreference: ["br"],
+      serveStatic: { setHeaders, redirect: false },
+    }),
+  );
+
+  app.get("/", () => {
+    throw new Refusal("notFound", "The web app is not built. Run npm start, or set WEB_DIR.");
+  });
+};

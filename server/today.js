@@ -1,0 +1,5 @@
+import { DateTime } from "luxon";
+import { DEFAULT_TIME_ZONE } from "../core/chatHours.js";
+
+/** The calendar day in Germany, wherever the server stands. */
+export const germanDayOf = (date) => DateTime.fromJSDate(date, { zone: DEFAULT_TIME_ZONE }).toISODate();
