@@ -56,11 +56,9 @@ export const startServer = async (settings, options = {}) => {
   try {
     const database = await openDatabase(settings);
     cleanUps.push(database.close);
-    const content = await openContent({
-      contentDir: settings.contentDir,
-      dataDir: settings.dataDir,
-      logger,
-      now,
+    const { contentDir, dataDir } = settings;
+    const content = await openContent({ contentDir, dataDir, logger, now }).catch((error) => {
+      throw new OperatorError(error.message, { cause: error });
     });
     cleanUps.push(() => content.close());
     const limiters = createLimiters({ ...RATES, ...rates });

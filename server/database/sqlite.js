@@ -3,8 +3,6 @@ import path from "node:path";
 
 const PRAGMAS = ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON", "secure_delete = ON"];
 
-export const ensureDataDir = (dataDir) => mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-
 const prepareConnection = (connection, done) => {
   try {
     for (const pragma of PRAGMAS) connection.pragma(pragma);
@@ -25,7 +23,7 @@ export const sqliteEngine = (dataDir) => {
     config: {
       client: "better-sqlite3",
       connection: () => {
-        ensureDataDir(dataDir);
+        mkdirSync(dataDir, { recursive: true, mode: 0o700 });
         return { filename };
       },
       useNullAsDefault: true,

@@ -4,12 +4,11 @@ import { lockSession } from "./lockSession.js";
 
 // The schedule lives in the content. The workshops table holds what must outlast an edit: the count of seats.
 export const seatModel = ({ db }, now) => {
+  // The caller holds the sessions' rows, so nobody else releases these seats meanwhile.
   const release = async (trx, query) => {
-    const released = await query.delete().returning("workshop_id");
-    for (const id of released.map((seat) => seat.workshop_id).sort()) {
-      await trx("workshops").where({ id }).decrement("registered");
-    }
-    return released.length;
+    const workshopIds = await query.clone().pluck("workshop_id");
+    await query.delete();
+    for (const id of workshopIds.sort()) await trx("workshops").where({ id }).decrement("registered");
   };
 
   return {

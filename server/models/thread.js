@@ -12,9 +12,13 @@ export const threadOf = (row) => ({
 
 export const threadModel = ({ db, publish }) => {
   const erase = async (trx, query) => {
-    const erased = await query.delete().returning("id");
-    for (const { id } of erased) await publish(trx, { type: "threadErased", threadId: id });
-    return erased.length;
+    // Locking spares a thread from expiry when its new message commits first.
+    const ids = await query.forUpdate().pluck("id");
+    for (const id of ids) {
+      await trx("threads").where({ id }).delete();
+      await publish(trx, { type: "threadErased", threadId: id });
+    }
+    return ids.length;
   };
 
   return {
@@ -32,10 +36,8 @@ export const threadModel = ({ db, publish }) => {
 
     /** Erases up to `limit` threads that have been quiet for too long, and returns how many. */
     eraseExpired: (trx, limit, date) => {
-      const expired = () =>
-        trx("threads").where("last_message_at", "<=", date.getTime() - KEPT_MS.threadAfterLastMessage);
-      // The outer condition spares a thread whose new message commits while this waits for its row.
-      return erase(trx, expired().whereIn("id", expired().select("id").limit(limit)));
+      const quietSince = date.getTime() - KEPT_MS.threadAfterLastMessage;
+      return erase(trx, trx("threads").where("last_message_at", "<=", quietSince).limit(limit));
     },
   };
 };
