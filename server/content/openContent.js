@@ -11,6 +11,14 @@ import { fingerprintOf, watchFolder } from "./watchFolder.js";
 
 const SHOWN_ERRORS_MAX = 10;
 
+class BrokenContent extends Error {
+  constructor(contentDir, errors) {
+    const shown = errors.slice(0, SHOWN_ERRORS_MAX);
+    super(`The content in ${contentDir} has errors. The content check lists all of them.\n\n${describeProblems(shown)}`);
+    this.places = shown.map(({ file, line }) => ({ file, line }));
+  }
+}
+
 /**
  * Serves a content folder and follows its edits. While the folder has errors, the last good content stays live.
  * Rejects if it has errors and there has never been good content.
@@ -18,46 +26,32 @@ const SHOWN_ERRORS_MAX = 10;
 export const openContent = async ({ contentDir, dataDir, logger, now = () => new Date() }) => {
   let edition = null;
 
-  /** Makes the folder live if it has no errors, and otherwise returns them. */
   const publish = async () => {
     const { content, problems } = compileContent(contentDir, now());
-    if (content === null) return errorsOf(problems);
+    if (content === null) throw new BrokenContent(contentDir, errorsOf(problems));
     // Saved first, so that whatever anyone has seen survives a restart.
     await saveLastGood(dataDir, content).catch((error) =>
       logger.error({ err: error }, "The content could not be kept for a restart"),
     );
     edition = createEdition(content, now());
     logger.info({ warnings: problems.length }, "Content is live");
-    return [];
   };
 
-  // Places only: a cause can quote a programme code or a registrants' link.
-  const logErrors = (errors) =>
+  // Places only, because a cause can quote a programme code or a registrants' link.
+  const logRefusal = (error) =>
     logger.error(
-      { errors: errors.length, at: errors.slice(0, SHOWN_ERRORS_MAX).map(({ file, line }) => ({ file, line })) },
+      error instanceof BrokenContent ? { places: error.places } : { err: error },
       "The content folder has errors, so the last good content stays live. The content check lists them.",
     );
 
   const fingerprint = await fingerprintOf(contentDir);
-  const startErrors = await publish();
-  if (startErrors.length > 0) {
+  await publish().catch(async (error) => {
     const lastGood = await loadLastGood(dataDir);
-    if (lastGood === null) {
-      const list = describeProblems(startErrors.slice(0, SHOWN_ERRORS_MAX));
-      throw new Error(`The content in ${contentDir} has errors, and there is no earlier good content.\n\n${list}`);
-    }
-    logErrors(startErrors);
+    if (lastGood === null) throw error;
+    logRefusal(error);
     edition = createEdition(lastGood, now());
-  }
-
-  const close = watchFolder(contentDir, fingerprint, async () => {
-    try {
-      const errors = await publish();
-      if (errors.length > 0) logErrors(errors);
-    } catch (error) {
-      logger.error({ err: error }, "The content folder could not be read, so the last good content stays live");
-    }
   });
+  const close = watchFolder(contentDir, fingerprint, () => publish().catch(logRefusal));
 
   const currentEdition = () => {
     const moment = now();

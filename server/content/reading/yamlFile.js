@@ -82,10 +82,6 @@ export const readYaml = (folder, file) => {
 
 /** The places of the entries in a YAML list file, or null once it is reported as unreadable. */
 export const readYamlList = (folder, file) => {
-  if (/quiz|units|videos/.test(file) && folder.sizeOf(file) === null) {
-    folder.at(file).warn("The file is missing, so its section is empty.", "Create it.");
-    return null;
-  }
   const root = readYaml(folder, file);
   if (root === null) return null;
   if (Array.isArray(root.value)) return root.items();
