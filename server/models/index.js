@@ -6,7 +6,7 @@ import { sessionModel } from "./session.js";
 import { threadModel } from "./thread.js";
 
 // Two habits keep transactions safe on both engines. Each starts with a write, since SQLite only waits for
-// its lock then. Each locks in the order session, thread or seat, workshop, so PostgreSQL cannot deadlock.
+// its lock then. Each locks in the order session, thread or seat, workshop, against deadlocks.
 export const createModels = (database, now) => {
   const threads = threadModel(database);
   const seats = seatModel(database, now);
