@@ -11,7 +11,9 @@ const setHeaders = (res) =>
   );
 
 export const addWebRoutes = (app, { settings }) => {
-  app.use(
+  // As a route, Express refuses a malformed path before the library answers it in plain text.
+  app.get(
+    "/{*file}",
     expressStaticGzip(settings.webDir, {
       enableBrotli: true,
       orderPreference: ["br"],
