@@ -23,6 +23,8 @@ const SLIPS = {
   "an empty text": [edited("glossary.yaml", "body: Text", "body:"), /^error glossary.yaml:8 "body" is empty/],
   "a key written twice": [edited("glossary.yaml", "body: Text", "body: Text\n  body: More"), /^error glossary.yaml:9 This key appears twice/],
   "a comma inside braces": [edited("glossary.yaml", "Macht wach.", "Wach, oder nicht"), /^error glossary.yaml:3 .*text with a comma/],
+  "a tab as indent": [edited("glossary.yaml", "  body: Text", "\tbody: Text"), /^error glossary.yaml:8 .*a tab/],
+  "a no-break space after a key": [edited("glossary.yaml", "id: caffeine", "id:\u00a0caffeine"), /^error glossary.yaml:1 .*no-break space/],
   "a colon in plain text": [edited("glossary.yaml", "body: Text", "body: Merke: trinken"), /^error glossary.yaml:8 .*"quotes"/],
   "emphasis at the start of plain text": [edited("glossary.yaml", "body: Text", "body: *Wichtig*"), /^error glossary.yaml:8 .*"quotes"/],
   "a colour without quotes": [sponsorWith("brandColor: #0B6E6B\n"), /^error sponsors\/alpha\/sponsor.yaml:4 "#0B6E6B" would be left out/],

@@ -13,7 +13,6 @@ const SYNTAX = {
     "This key appears twice in the same entry.",
     'Remove one of them. If a new entry starts here, begin it with "- ".',
   ],
-  TAB_AS_INDENT: ["The line is indented with a tab.", "Indent with spaces."],
   MISSING_CHAR: [
     "A quote, bracket, colon or dash is missing here or further up.",
     "Close what was opened, and compare the entry with its neighbours.",
@@ -26,6 +25,24 @@ const SYNTAX = {
 
 // One slip confuses the parser for the rest of the file, so more reports than this would mislead.
 const SYNTAX_REPORTS_MAX = 5;
+
+// These look like spaces, and the parser often stumbles only on a neighbouring line.
+const FALSE_SPACE = /^ *[\t\u00a0]|^[ -]*\w*[:-]\u00a0/gm;
+const FALSE_SPACE_PROBLEM = [
+  "The line has a tab or a no-break space where a plain space is needed.",
+  "Delete the gaps at its start and after the colon, and type them again with the space bar.",
+];
+
+const reportSyntax = (text, faults, source) => {
+  const falseSpaces = [...text.matchAll(FALSE_SPACE)].map(({ index }) => [index, FALSE_SPACE_PROBLEM]);
+  const found = falseSpaces.length > 0 ? falseSpaces : faults.map(({ pos, code }) => [pos[0], SYNTAX[code]]);
+  const lines = new Set();
+  for (const [offset, problem = UNCLEAR_LAYOUT] of found.sort(([a], [b]) => a - b)) {
+    const line = source.lineAt(offset);
+    if (!lines.has(line) && lines.size < SYNTAX_REPORTS_MAX) source.at(line).error(...problem);
+    lines.add(line);
+  }
+};
 
 /** Reports what is valid YAML but rarely what an editor meant. Returns whether the file can be read on. */
 const checkNodes = (document, at) => {
@@ -65,10 +82,7 @@ export const readYaml = (folder, file) => {
   const atOffset = (offset) => source.at(source.lineAt(offset));
 
   const faults = [...document.errors, ...document.warnings];
-  const faultsByLine = new Map(faults.reverse().map((fault) => [source.lineAt(fault.pos[0]), fault]));
-  for (const [line, { code }] of [...faultsByLine].sort(([a], [b]) => a - b).slice(0, SYNTAX_REPORTS_MAX)) {
-    source.at(line).error(...(SYNTAX[code] ?? UNCLEAR_LAYOUT));
-  }
+  if (faults.length > 0) reportSyntax(text, faults, source);
   if (faults.some(({ code }) => code !== "DUPLICATE_KEY")) return null;
   if (!checkNodes(document, (node) => atOffset(node.range[0]))) return null;
 

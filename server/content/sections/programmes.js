@@ -6,7 +6,7 @@ import { readYamlList } from "../reading/yamlFile.js";
 const FILE = "programmes.yaml";
 
 /** Codes ignore case and surrounding spaces. */
-export const normaliseCode = (code) => code.trim().normalize().toUpperCase();
+export const normaliseCode = (code) => code.trim().normalize("NFKC").toUpperCase();
 
 const slot = fields
   .group({ weekday: fields.weekday, from: fields.time, to: fields.endTime })

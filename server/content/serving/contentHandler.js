@@ -13,7 +13,7 @@ const sendError = (res, status, error, message) => {
   res.end(JSON.stringify({ error, message }));
 };
 
-/** The plain node:http handler for GET /content. */
+/** The plain node:http handler for GET /content. A 404 is sent before it returns, so callers can count it. */
 export const contentHandler = (currentEdition, logger) => async (req, res) => {
   const query = new URLSearchParams(req.url.slice(req.url.indexOf("?") + 1));
   const edition = currentEdition();

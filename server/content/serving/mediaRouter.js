@@ -9,13 +9,11 @@ const REFUSALS = {
 /** Serves the files in `root` that `isListed` names, with range requests. */
 export const mediaRouter = (root, isListed) => {
   const refuse = (res, status) => res.status(status).type("json").json(REFUSALS[status]);
-  // The web app may live on another origin than its server.
-  const headers = { "Cross-Origin-Resource-Policy": "cross-origin" };
 
   return Router()
     .get("/:file", (req, res, next) => {
       if (!isListed(req.params.file)) return next();
-      res.sendFile(req.params.file, { root, headers }, (error) => {
+      res.sendFile(req.params.file, { root }, (error) => {
         // Players abort requests whenever they seek.
         if (!error || res.headersSent || error.code === "ECONNABORTED") return;
         if (error.status in REFUSALS) refuse(res, error.status);
