@@ -1,4 +1,4 @@
-export const AMOUNT_ML = { min: 10, max: 2000 };
+export const AMOUNT_ML = { min: 10, max: 2000, default: 250 };
 export const TARGET_ML = { min: 1000, max: 4000, default: 1500 };
 export const BACKFILL_DAYS = 7;
 export const START_DAYS = { back: 27, ahead: 60 };

@@ -1,0 +1,14 @@
+import { isContent } from "@drinking-habit/core/contentShape";
+import { request, RequestError } from "./http";
+
+/** Resolves with the content file and its `etag`, or with null when the given ETag is still current. */
+export const fetchContent = async ({ code, language, etag }) => {
+  const { status, headers, data } = await request(
+    "GET",
+    `/content?code=${encodeURIComponent(code.trim())}&lang=${language}`,
+    { headers: etag ? { "If-None-Match": etag } : {} },
+  );
+  if (status === 304) return null;
+  if (!isContent(data)) throw new RequestError("badResponse", status);
+  return { ...data, etag: headers.get("ETag") };
+};

@@ -1,0 +1,64 @@
+import { serverUrl } from "./serverUrl";
+
+const TIMEOUT_MS = 10_000;
+
+/** `code` is the server's error code, or "unreachable", "timeout", "stopped" or "badResponse". */
+export class RequestError extends Error {
+  constructor(code, status = null) {
+    super(code);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+const inFlight = new Set();
+
+export const stopAllRequests = () => {
+  for (const stop of inFlight) stop("stopped");
+};
+
+const exchange = async (url, init) => {
+  const controller = new AbortController();
+  let cause = "unreachable";
+  const stop = (why) => {
+    cause = why;
+    controller.abort();
+  };
+  const timer = setTimeout(stop, TIMEOUT_MS, "timeout");
+  inFlight.add(stop);
+  try {
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    return { response, text: await response.text() };
+  } catch {
+    throw new RequestError(cause);
+  } finally {
+    clearTimeout(timer);
+    inFlight.delete(stop);
+  }
+};
+
+/** Resolves with { status, headers, data } for 2xx and 304, and rejects with a RequestError otherwise. */
+export const request = async (method, path, { body, token, headers } = {}) => {
+  const { response, text } = await exchange(serverUrl(path), {
+    method,
+    body: body && JSON.stringify(body),
+    headers: {
+      ...(body && { "Content-Type": "application/json" }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+    credentials: "omit",
+    // The browser's cache would outlive "delete all data".
+    cache: "no-store",
+  });
+  const { status } = response;
+  if (status === 204 || status === 304) return { status, headers: response.headers, data: null };
+  let data;
+  try {
+    data = JSON.parse(text);
+  } catch {
+    throw new RequestError("badResponse", status);
+  }
+  if (!response.ok) throw new RequestError(data?.error ?? "badResponse", status);
+  return { status, headers: response.headers, data };
+};

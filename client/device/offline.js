@@ -1,0 +1,2 @@
+/** A phone keeps the app and its data by itself. */
+export const keepAvailableOffline = () => {};

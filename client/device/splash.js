@@ -1,0 +1,4 @@
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+
+export const holdSplash = () => preventAutoHideAsync().catch(() => {});
+export const hideSplash = hide;

@@ -1,0 +1,3 @@
+// The page's own night background stands in for a splash screen.
+export const holdSplash = () => {};
+export const hideSplash = () => {};

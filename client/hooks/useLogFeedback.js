@@ -1,0 +1,29 @@
+import { showToast } from "../components";
+import { feelSuccess } from "../device/haptics";
+import { useLocale } from "../state/locale";
+import { useLogActions } from "../state/log";
+
+/** Confirms committed changes to the log, each with its Undo. */
+const useLogFeedback = () => {
+  const { t, format } = useLocale();
+  const { removeEntry, saveEntry } = useLogActions();
+
+  const reportFailure = () => showToast(t.common.saveFailed, { isError: true });
+  const confirm = (text, entry, undo) => {
+    feelSuccess();
+    const action = { label: t.common.undo, onPress: () => undo().catch(reportFailure), testID: "undo" };
+    // The new total is drawn first, and the toast a frame later.
+    requestAnimationFrame(() =>
+      setTimeout(() => showToast(text(entry.name, format.ml(entry.amountMl)), { action })),
+    );
+  };
+
+  return {
+    reportFailure,
+    confirmAdded: (entry) => confirm(t.log.added, entry, () => removeEntry(entry)),
+    confirmChanged: (entry, previous) => confirm(t.log.changed, entry, () => saveEntry(previous, entry)),
+    confirmRemoved: (entry) => confirm(t.log.removed, entry, () => saveEntry(entry)),
+  };
+};
+
+export default useLogFeedback;

@@ -1,0 +1,21 @@
+export default {
+  phase: {
+    upcoming: ({ daysToGo }) => (daysToGo === 1 ? "Morgen geht’s los" : `Start in ${daysToGo} Tagen`),
+    running: ({ week, dayNumber }) => `Woche ${week} · Tag ${dayNumber} von 28`,
+    completed: () => "Programm abgeschlossen",
+  },
+  ring: (amount, target, classes) => `Heute ${amount} von ${target}. ${classes}`,
+  streak: "Serie",
+  toGo: (amount) => `Noch ${amount} bis zum Tagesziel.`,
+  met: "Tagesziel erreicht. Gut gemacht!",
+  metPlainly: "Die Menge für heute ist erreicht.",
+  quickLog: "Schnell eintragen",
+  logOf: (name, amount, quality) => `${name}, ${amount}, ${quality}, eintragen`,
+  entries: "Heute getrunken",
+  noEntries: "Noch nichts eingetragen. Wie wäre es mit einem Glas Wasser?",
+  allEntries: (count) => `Alle ${count} im Logbuch`,
+  settings: "Einstellungen",
+  chat: "Chat mit einer Fachkraft",
+  workshops: "Workshops",
+  feedback: "Feedback zur App",
+};

@@ -1,0 +1,15 @@
+import common from "./common";
+import consent from "./consent";
+import home from "./home";
+import log from "./log";
+import onboarding from "./onboarding";
+import quality from "./quality";
+
+export default {
+  common,
+  consent,
+  home,
+  log,
+  onboarding,
+  quality,
+};

@@ -1,0 +1,21 @@
+export default {
+  phase: {
+    upcoming: ({ daysToGo }) => (daysToGo === 1 ? "Starts tomorrow" : `Starts in ${daysToGo} days`),
+    running: ({ week, dayNumber }) => `Week ${week} · Day ${dayNumber} of 28`,
+    completed: () => "Programme completed",
+  },
+  ring: (amount, target, classes) => `Today ${amount} of ${target}. ${classes}`,
+  streak: "Streak",
+  toGo: (amount) => `${amount} to go today.`,
+  met: "Daily target met. Well done!",
+  metPlainly: "Today’s amount is reached.",
+  quickLog: "Log with one tap",
+  logOf: (name, amount, quality) => `${name}, ${amount}, ${quality}, log it`,
+  entries: "Today’s drinks",
+  noEntries: "Nothing logged yet. How about a glass of water?",
+  allEntries: (count) => `All ${count} in the logbook`,
+  settings: "Settings",
+  chat: "Chat with a health expert",
+  workshops: "Workshops",
+  feedback: "Feedback on the app",
+};

@@ -1,0 +1,30 @@
+import { dateAt } from "@drinking-habit/core/days";
+
+/** Numbers and dates for one locale. Formatters are costly to make, so each is made on first use. */
+export const formatFor = (tag) => {
+  const made = new Map();
+  const formatter = (Kind, options) => {
+    const key = JSON.stringify(options);
+    if (!made.has(key)) made.set(key, new Kind(tag, options));
+    return made.get(key);
+  };
+  const number = (value, digits = 0, useGrouping = true) =>
+    formatter(Intl.NumberFormat, { maximumFractionDigits: digits, useGrouping }).format(value);
+  const day = (options) => (value) => formatter(Intl.DateTimeFormat, options).format(dateAt(value));
+
+  return {
+    number,
+    /** A number as it goes into a text field. */
+    typed: (value) => number(value, 10, false),
+    ml: (value) => `${number(value)}\u00a0ml`,
+    grams: (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0g`,
+    mg: (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0mg`,
+    score: (score) => String(score ?? "–"),
+    range: ({ min = 0, max }) => ({ min: number(min), max: number(max) }),
+    longDay: day({ weekday: "long", day: "numeric", month: "long" }),
+    shortDay: day({ weekday: "short", day: "numeric", month: "short" }),
+    dayAndMonth: day({ day: "numeric", month: "short" }),
+    fullDate: day({ day: "numeric", month: "short", year: "numeric" }),
+    weekday: day({ weekday: "short" }),
+  };
+};

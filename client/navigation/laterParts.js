@@ -1,0 +1,9 @@
+// Everything that Home does not need. On the web this is a second download, and each part is evaluated on first use.
+export default {
+  Background: () => require("../state/Background").default,
+
+  Onboarding: () => require("../screens/Onboarding/OnboardingScreen").default,
+  Consent: () => require("../screens/Onboarding/ConsentScreen").default,
+  LogDrink: () => require("../screens/LogDrink/LogDrinkScreen").default,
+  PickDrink: () => require("../screens/LogDrink/PickDrinkScreen").default,
+};

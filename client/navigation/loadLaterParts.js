@@ -1,0 +1,5 @@
+import laterParts from "./laterParts";
+
+export const loadedParts = () => laterParts;
+
+export const loadLaterParts = async () => laterParts;

@@ -1,0 +1,26 @@
+import { Component } from "react";
+import { Button } from "../../components";
+import { Restart } from "../../state/restart";
+import FaultPage from "./FaultPage";
+
+// React offers error boundaries to classes only.
+class ErrorBoundary extends Component {
+  static contextType = Restart;
+
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <FaultPage fault="crash">
+        {(t) => <Button label={t.common.retry} onPress={() => this.context()} />}
+      </FaultPage>
+    );
+  }
+}
+
+export default ErrorBoundary;

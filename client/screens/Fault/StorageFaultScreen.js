@@ -1,0 +1,15 @@
+import { Button } from "../../components";
+import { isLockedElsewhere, retryOpening } from "../../device/databaseLock";
+import { useRestart } from "../../state/restart";
+import FaultPage from "./FaultPage";
+
+const StorageFaultScreen = ({ error }) => {
+  const restart = useRestart();
+  return (
+    <FaultPage fault={isLockedElsewhere(error) ? "otherTab" : "storage"}>
+      {(t) => <Button label={t.common.retry} onPress={() => retryOpening(restart)} />}
+    </FaultPage>
+  );
+};
+
+export default StorageFaultScreen;

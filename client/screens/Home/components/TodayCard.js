@@ -1,0 +1,50 @@
+import { QUALITIES } from "@drinking-habit/core/quality";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText, Card, QualityBadge, Row, ScoreFigure, StreakFigure } from "../../../components";
+import { colors, space } from "../../../constants/theme";
+import { useLocale } from "../../../state/locale";
+import { useTodayFigures } from "../../../state/todayFigures";
+import AmountRing from "./AmountRing";
+
+// The screen's and the card's margins, and the column of figures.
+const BESIDE_RING = 182;
+
+const TodayCard = () => {
+  const { t, format } = useLocale();
+  const { volumes, targetMl, met, streak, hasAlcohol } = useTodayFigures();
+  const diameter = Math.max(132, Math.min(200, useWindowDimensions().width - BESIDE_RING));
+  const praise = hasAlcohol ? t.home.metPlainly : t.home.met;
+
+  return (
+    <Card hero>
+      <Row wrap gap="lg" style={styles.top}>
+        <AmountRing volumes={volumes} targetMl={targetMl} diameter={diameter} />
+        <View style={styles.figures}>
+          <ScoreFigure score={volumes.score} testID="today-score" />
+          <StreakFigure streak={streak} testID="streak" />
+        </View>
+      </Row>
+      <View style={styles.foot}>
+        <AppText variant="label" testID="today-status">
+          {met ? praise : t.home.toGo(format.ml(targetMl - volumes.total))}
+        </AppText>
+        <Row wrap spread>
+          {QUALITIES.map((quality) => (
+            <Row key={quality} gap="xs">
+              <QualityBadge quality={quality} variant="caption" />
+              <AppText variant="caption">{format.number(volumes[quality])}</AppText>
+            </Row>
+          ))}
+        </Row>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { justifyContent: "space-around" },
+  figures: { gap: space.lg, maxWidth: "100%" },
+  foot: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+});
+
+export default TodayCard;

@@ -1,0 +1,143 @@
+import { copyOfDrink, drinkOfEntry } from "@drinking-habit/core/entries";
+import { AMOUNT_ML } from "@drinking-habit/core/limits";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+import { Button, hideToast, Row, Sheet } from "../../components";
+import { space } from "../../constants/theme";
+import useLogFeedback from "../../hooks/useLogFeedback";
+import { useDrinks } from "../../state/drinks";
+import { useLocale } from "../../state/locale";
+import { useLogActions } from "../../state/log";
+import DrinkPicker from "./components/DrinkPicker";
+import EntryForm from "./components/EntryForm";
+
+/** Params: `entry` to edit one; `drink` to start with that drink, also when another screen hands one back. */
+const LogDrinkScreen = ({ navigation, route }) => {
+  const { entry, drink: handedDrink } = route.params ?? {};
+  const { t } = useLocale();
+  const { findDrink } = useDrinks();
+  const { addEntry, saveEntry, removeEntry, lastAmountOf } = useLogActions();
+  const { confirmAdded, confirmChanged, confirmRemoved, reportFailure } = useLogFeedback();
+  const [choice, setChoice] = useState(
+    entry ? { drink: drinkOfEntry(entry), offeredMl: entry.amountMl } : null,
+  );
+  const [query, setQuery] = useState("");
+  const [draft, setDraft] = useState({});
+  const isFinished = useRef(false);
+
+  const pick = useCallback(
+    async (drink) => {
+      Keyboard.dismiss();
+      const lastMl = entry?.amountMl ?? (await lastAmountOf(drink.id).catch(() => null));
+      setChoice({ drink, offeredMl: lastMl ?? drink.servingMl ?? AMOUNT_ML.default });
+    },
+    [entry, lastAmountOf],
+  );
+
+  useEffect(hideToast, []);
+
+  useEffect(() => {
+    if (handedDrink) pick(handedDrink);
+    else if (handedDrink === null) setChoice(null);
+  }, [handedDrink, pick]);
+
+  // The sheet stays tappable while it slides away, so the first write has to be its last.
+  const finishWith = async (write) => {
+    if (isFinished.current) return;
+    isFinished.current = true;
+    try {
+      await write();
+    } catch (error) {
+      isFinished.current = false;
+      throw error;
+    }
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  const save = ({ amountMl, stamp }) =>
+    finishWith(async () => {
+      if (!entry) return confirmAdded(await addEntry({ drink: choice.drink, amountMl, stamp }));
+      confirmChanged(
+        await saveEntry({ ...entry, ...copyOfDrink(choice.drink), amountMl, ...stamp }, entry),
+        entry,
+      );
+    });
+
+  const remove = () =>
+    finishWith(async () => {
+      await removeEntry(entry);
+      confirmRemoved(entry);
+    }).catch(reportFailure);
+
+  if (!choice) {
+    return (
+      <Sheet title={t.log.addDrink}>
+        <DrinkPicker query={query} onQueryChange={setQuery} onPick={pick} />
+        <Button
+          kind="quiet"
+          icon="plus"
+          label={t.log.newCustomDrink}
+          onPress={() => navigation.navigate("CustomDrink", { name: query.trim() })}
+          style={styles.create}
+          testID="new-custom-drink"
+        />
+      </Sheet>
+    );
+  }
+
+  const { drink } = choice;
+  const customDrink = findDrink(drink.id)?.isCustom ? findDrink(drink.id) : null;
+  return (
+    <Sheet fitsContent title={drink.name} onBack={entry ? undefined : () => setChoice(null)}>
+      <EntryForm
+        {...choice}
+        entry={entry}
+        draft={draft}
+        onDraftChange={setDraft}
+        onSave={save}
+        onDetails={(amountMl) => navigation.navigate("DrinkDetail", { drink, amountMl, isFromSheet: true })}
+      >
+        {(entry || customDrink) && (
+          <Row wrap style={styles.actions}>
+            {entry && (
+              <Button
+                kind="quiet"
+                icon="repeat"
+                label={t.log.changeDrink}
+                onPress={() => setChoice(null)}
+                testID="change-drink"
+              />
+            )}
+            {customDrink && (
+              <Button
+                kind="quiet"
+                icon="edit-2"
+                label={t.log.editCustomDrink}
+                onPress={() =>
+                  navigation.navigate("CustomDrink", { drink: customDrink, isForOldEntry: Boolean(entry) })
+                }
+                testID="edit-custom-drink"
+              />
+            )}
+            {entry && (
+              <Button
+                kind="quiet"
+                icon="trash-2"
+                label={t.log.delete}
+                onPress={remove}
+                testID="delete-entry"
+              />
+            )}
+          </Row>
+        )}
+      </EntryForm>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  create: { marginVertical: space.xs },
+  actions: { justifyContent: "center", rowGap: 0 },
+});
+
+export default LogDrinkScreen;

@@ -1,0 +1,38 @@
+import { qualityOf } from "@drinking-habit/core/quality";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { AppText, QualityBadge, Touchable } from "../../../components";
+import { colors, space } from "../../../constants/theme";
+import { useLocale } from "../../../state/locale";
+
+const DrinkOption = ({ drink, onPick }) => {
+  const { t } = useLocale();
+  const quality = qualityOf(drink);
+  return (
+    <Touchable
+      label={`${drink.name}, ${t.quality.name[quality]}`}
+      onPress={() => onPick(drink)}
+      style={styles.option}
+      testID="drink-option"
+    >
+      <AppText style={styles.name}>{drink.name}</AppText>
+      <QualityBadge quality={quality} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  name: { flex: 1 },
+});
+
+export default memo(DrinkOption);

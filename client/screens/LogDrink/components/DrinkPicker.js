@@ -1,0 +1,98 @@
+import { CATEGORIES } from "@drinking-habit/core/categories";
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, EmptyState, SearchField } from "../../../components";
+import List from "../../../components/List";
+import { space } from "../../../constants/theme";
+import { useDrinkSearch, useDrinks } from "../../../state/drinks";
+import { useLocale } from "../../../state/locale";
+import { useRecentDrinks } from "../../../state/usualDrinks";
+import CategoryChips from "./CategoryChips";
+import DrinkOption from "./DrinkOption";
+
+// Rows are drinks, and plain strings for the headings between them.
+const rowType = (row) => (typeof row === "string" ? "heading" : "drink");
+const section = (heading, drinks) => (drinks.length > 0 ? [heading, ...drinks] : []);
+
+/** Search, categories and the list of drinks, the recent ones first. */
+const DrinkPicker = ({ query, onQueryChange, onPick }) => {
+  const { t } = useLocale();
+  const { catalogue, customDrinks } = useDrinks();
+  const search = useDrinkSearch();
+  const recent = useRecentDrinks();
+  const [category, setCategory] = useState("all");
+  const list = useRef(null);
+  const wanted = useDeferredValue(query.trim());
+
+  const categories = useMemo(
+    () => ["all", ...(customDrinks.length > 0 ? ["custom"] : []), ...CATEGORIES],
+    [customDrinks],
+  );
+
+  const rows = useMemo(() => {
+    if (wanted) return search(wanted);
+    const drinksIn = (name) =>
+      name === "custom" ? customDrinks : catalogue.filter((drink) => drink.category === name);
+    if (category !== "all") return drinksIn(category);
+    if (!recent) return [];
+    const others = (name) => drinksIn(name).filter((drink) => !recent.includes(drink));
+    return [
+      ...section(t.log.recent, recent),
+      ...categories.flatMap((name) => section(t.log.category[name], others(name))),
+    ];
+  }, [wanted, search, category, categories, catalogue, customDrinks, recent, t]);
+
+  const renderRow = useCallback(
+    ({ item }) =>
+      rowType(item) === "heading" ? (
+        <AppText variant="overline" tone="muted" role="heading" aria-level={2} style={styles.heading}>
+          {item}
+        </AppText>
+      ) : (
+        <DrinkOption drink={item} onPick={onPick} />
+      ),
+    [onPick],
+  );
+
+  const chooseCategory = useCallback(
+    (name) => {
+      onQueryChange("");
+      setCategory(name);
+    },
+    [onQueryChange],
+  );
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [wanted, category]);
+
+  return (
+    <View style={styles.picker}>
+      <SearchField
+        autoFocus
+        label={t.log.search}
+        value={query}
+        onChangeText={onQueryChange}
+        onSubmitEditing={() => {
+          const best = query.trim() && search(query)[0];
+          if (best) onPick(best);
+        }}
+        style={styles.search}
+        testID="drink-search"
+      />
+      <CategoryChips categories={categories} value={wanted ? "all" : category} onChange={chooseCategory} />
+      {wanted !== "" && rows.length === 0 && (
+        <EmptyState icon="search" title={t.log.noMatch} message={t.log.noMatchHint} />
+      )}
+      <List ref={list} data={rows} renderItem={renderRow} getItemType={rowType} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: { flex: 1, overflow: "hidden" },
+  search: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+});
+
+export default DrinkPicker;

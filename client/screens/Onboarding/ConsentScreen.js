@@ -1,0 +1,113 @@
+import { TARGET_ML } from "@drinking-habit/core/limits";
+import { readMillilitres } from "@drinking-habit/core/numbers";
+import { isAllowedStartDate, startDateRange } from "@drinking-habit/core/programmeDay";
+import { useState } from "react";
+import {
+  AppText,
+  Button,
+  Card,
+  Choices,
+  DateTimeField,
+  Notice,
+  Screen,
+  TargetField,
+  Toggle,
+} from "../../components";
+import useTask from "../../hooks/useTask";
+import { useToday } from "../../state/clock";
+import { useContent } from "../../state/content";
+import { useLocale } from "../../state/locale";
+import { useProfile } from "../../state/profile";
+import AccentTitle from "./components/AccentTitle";
+
+const readTarget = (text) =>
+  text.trim() === "" ? { value: TARGET_ML.default } : readMillilitres(text, TARGET_ML);
+
+const ConsentScreen = () => {
+  const { t, format } = useLocale();
+  const { content } = useContent();
+  const { join } = useProfile();
+  const today = useToday();
+  const [pushConsent, setPushConsent] = useState(false);
+  const [chatConsent, setChatConsent] = useState(false);
+  const [targetText, setTargetText] = useState(String(TARGET_ML.default));
+  const [pickedDate, setPickedDate] = useState(null);
+  const [wasTried, setWasTried] = useState(false);
+
+  const target = readTarget(targetText);
+  const startDate = pickedDate ?? today;
+  const range = startDateRange(today);
+  const isDateAllowed = isAllowedStartDate(startDate, today);
+
+  const joining = useTask(async () => {
+    setWasTried(true);
+    if (target.error || !isDateAllowed) return;
+    await join({
+      programmeCode: content.programme.code,
+      startDate,
+      dailyTargetMl: target.value,
+      pushConsent,
+      chatConsent,
+    });
+  });
+
+  return (
+    <Screen title={t.onboarding.step(2, 2)}>
+      <AccentTitle parts={t.consent.title} aria-level={2} />
+      <AppText tone="muted">{t.consent.intro}</AppText>
+      <Card>
+        <Toggle
+          label={t.consent.push}
+          description={t.consent.pushDescription}
+          value={pushConsent}
+          onChange={setPushConsent}
+          testID="consent-push"
+        />
+        <Toggle
+          label={t.consent.chat}
+          description={t.consent.chatDescription}
+          value={chatConsent}
+          onChange={setChatConsent}
+          testID="consent-chat"
+        />
+      </Card>
+      <Card>
+        <TargetField value={targetText} onChangeText={setTargetText} error={wasTried && target.error} />
+        <AppText variant="label">{t.consent.start}</AppText>
+        <Choices
+          label={t.consent.start}
+          options={[
+            { value: false, label: t.common.today },
+            { value: true, label: t.consent.pickDate, testID: "pick-start-date" },
+          ]}
+          value={pickedDate !== null}
+          onChange={(picks) => setPickedDate(picks ? startDate : null)}
+        />
+        {pickedDate !== null && (
+          <DateTimeField
+            mode="date"
+            label={t.consent.startDate}
+            value={pickedDate}
+            onChange={setPickedDate}
+            {...range}
+            error={
+              wasTried &&
+              !isDateAllowed &&
+              t.consent.startDateError(format.fullDate(range.min), format.fullDate(range.max))
+            }
+            testID="start-date"
+          />
+        )}
+      </Card>
+      {joining.error && <Notice isError>{t.common.saveFailed}</Notice>}
+      <Button
+        label={t.consent.continue}
+        busy={joining.isBusy}
+        onPress={joining.run}
+        testID="consent-continue"
+      />
+    </Screen>
+  );
+};
+
+export default ConsentScreen;

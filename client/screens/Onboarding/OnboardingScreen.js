@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button, Field, Notice, Row, Screen } from "../../components";
+import { space } from "../../constants/theme";
+import useTask from "../../hooks/useTask";
+import { useContent } from "../../state/content";
+import { useLocale } from "../../state/locale";
+import IntroCards from "./components/IntroCards";
+
+const OnboardingScreen = ({ navigation }) => {
+  const { t, language } = useLocale();
+  const { loadContent } = useContent();
+  const [code, setCode] = useState("");
+  const [wasBlank, setWasBlank] = useState(false);
+
+  const joining = useTask(async () => {
+    setWasBlank(code.trim() === "");
+    if (code.trim() === "") return;
+    await loadContent(code, language);
+    navigation.navigate("Consent");
+  });
+
+  const isUnknown = joining.error?.code === "unknownCode";
+  const failure =
+    joining.error && !isUnknown && (t.onboarding.failure[joining.error.code] ?? t.onboarding.failure.other);
+
+  return (
+    <Screen>
+      <View style={styles.page}>
+        <AppText variant="overline" tone="muted" role="heading" aria-level={1} centred>
+          {t.common.appName}
+        </AppText>
+        <IntroCards />
+        <Field
+          label={t.onboarding.code}
+          hint={t.onboarding.codeHint}
+          error={(wasBlank && t.onboarding.blankCode) || (isUnknown && t.onboarding.unknownCode)}
+          value={code}
+          onChangeText={setCode}
+          onSubmitEditing={() => joining.run()}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="go"
+          testID="programme-code"
+        />
+        {failure && <Notice isError>{failure}</Notice>}
+        <Button
+          label={failure ? t.common.retry : t.onboarding.join}
+          busy={joining.isBusy}
+          onPress={joining.run}
+          testID="join"
+        />
+        <Notice icon="lock">{t.onboarding.privacy}</Notice>
+        <Row wrap style={styles.links}>
+          <Button
+            kind="quiet"
+            label={t.onboarding.readPrivacy}
+            onPress={() => navigation.navigate("Privacy")}
+            testID="open-privacy"
+          />
+          <Button
+            kind="quiet"
+            label={t.onboarding.expert}
+            onPress={() => navigation.navigate("Expert")}
+            testID="open-expert"
+          />
+        </Row>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: "center", gap: space.lg, paddingTop: space.md },
+  links: { justifyContent: "center" },
+});
+
+export default OnboardingScreen;

@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { keepAvailableOffline } from "../device/offline";
+import ContentRefresh from "./ContentRefresh";
+import { useProfile } from "./profile";
+
+/** The work that needs no screen. It mounts once the first screen has been drawn. */
+const Background = () => {
+  const hasJoined = useProfile().profile !== null;
+
+  useEffect(() => {
+    if (hasJoined) keepAvailableOffline();
+  }, [hasJoined]);
+
+  return (
+    hasJoined && (
+      <>
+        <ContentRefresh />
+      </>
+    )
+  );
+};
+
+export default Background;

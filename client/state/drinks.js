@@ -1,0 +1,68 @@
+import { mergeCatalogues } from "@drinking-habit/core/catalogue";
+import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/customDrink";
+import { createSearch } from "@drinking-habit/core/search";
+import { randomUUID } from "expo-crypto";
+import { useMemo, useReducer } from "react";
+import bundled from "../assets/catalogue.json";
+import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
+import { withDatabase, withTransaction } from "../storage/database";
+import { correctEntriesOf, countEntriesOf } from "../storage/entries";
+import { useContent } from "./content";
+import { useLocale } from "./locale";
+import { useLogActions } from "./log";
+import { createTopic, merge } from "./topic";
+
+/** { catalogue, customDrinks, findDrink, saveCustomDrink, countEntries, reloadCustomDrinks } */
+const [Drinks, useDrinks] = createTopic();
+
+export const DrinksProvider = ({ initialCustomDrinks, children }) => {
+  const [{ stored }, update] = useReducer(merge, { stored: initialCustomDrinks });
+  const { content } = useContent();
+  const { language } = useLocale();
+  const { reloadLog } = useLogActions();
+
+  const value = useMemo(() => {
+    const catalogue = mergeCatalogues(bundled[language], content.drinks, content.language === language);
+    const customDrinks = stored
+      .filter(({ archived }) => !archived)
+      .map((drink) => ({ ...drink, isCustom: true }));
+    const byId = new Map([...catalogue, ...customDrinks].map((drink) => [drink.id, drink]));
+    const reloadCustomDrinks = async () => update({ stored: await withDatabase(readCustomDrinks) });
+
+    return {
+      catalogue,
+      customDrinks,
+      reloadCustomDrinks,
+      findDrink: (id) => byId.get(id),
+      countEntries: (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId)),
+      saveCustomDrink: async (fields, { correctPast = false } = {}) => {
+        const drink = { archived: false, ...fields, id: fields.id ?? CUSTOM_ID_PREFIX + randomUUID() };
+        await withTransaction(async (db) => {
+          await saveCustomDrinks(db, [drink]);
+          if (correctPast) await correctEntriesOf(db, drink);
+        });
+        await reloadCustomDrinks();
+        if (correctPast) await reloadLog();
+        return drink;
+      },
+    };
+  }, [content, language, stored, reloadLog]);
+
+  return <Drinks value={value}>{children}</Drinks>;
+};
+
+const searches = new WeakMap();
+
+/** `search(query)` over custom and catalogue drinks. Its index is built once, and not before it is needed. */
+export const useDrinkSearch = () => {
+  const drinks = useDrinks();
+  if (!searches.has(drinks)) {
+    searches.set(
+      drinks,
+      createSearch([...drinks.customDrinks, ...drinks.catalogue], ({ name }) => name),
+    );
+  }
+  return searches.get(drinks);
+};
+
+export { useDrinks };

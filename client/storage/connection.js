@@ -1,0 +1,36 @@
+/** Plain queries on an expo-sqlite database. Statements stay prepared: on the web each step is a trip to a worker. */
+export const connect = (database) => {
+  const statements = new Map();
+
+  const execute = async (sql, params, read) => {
+    if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
+    const statement = statements.get(sql);
+    try {
+      return await read(await statement.executeAsync(params));
+    } catch (error) {
+      // A statement that failed repeats its error when it is reset or finalised.
+      statements.delete(sql);
+      await statement.finalizeAsync().catch(() => {});
+      throw error;
+    }
+  };
+
+  const connection = {
+    exec: (sql) => database.execAsync(sql),
+    run: (sql, params = []) => execute(sql, params, ({ changes }) => changes),
+    all: (sql, params = []) => execute(sql, params, (result) => result.getAllAsync()),
+    inTransaction: async (task) => {
+      await connection.exec("BEGIN");
+      try {
+        const result = await task(connection);
+        await connection.exec("COMMIT");
+        return result;
+      } catch (error) {
+        // After a full disk SQLite has rolled back by itself, and the first error is the one that matters.
+        await connection.exec("ROLLBACK").catch(() => {});
+        throw error;
+      }
+    },
+  };
+  return connection;
+};

@@ -1,0 +1,54 @@
+import { defineTable } from "./table";
+
+const DRINK_COLUMNS = ["name", "sugarG100", "milkSugarG100", "caffeineMg100", "alcoholPct", "sweetener"];
+
+// Habits are read from the latest entries only, so the cost does not grow with the years.
+const HABIT_WINDOW = 300;
+
+const table = defineTable("entries", {
+  columns: ["id", "drinkId", ...DRINK_COLUMNS, "amountMl", "takenAt", "utcOffsetMin", "day", "createdAt"],
+  flags: ["sweetener"],
+});
+
+export const saveEntries = table.save;
+
+export const deleteEntry = (db, id) => db.run("DELETE FROM entries WHERE id = ?", [id]);
+
+/** Newest first. */
+export const readEntries = (db, { firstDay, lastDay }) =>
+  table.select(db, "WHERE day BETWEEN ? AND ? ORDER BY day DESC, takenAt DESC, createdAt DESC", [
+    firstDay,
+    lastDay,
+  ]);
+
+export const readFirstDay = async (db) => (await db.all("SELECT min(day) AS day FROM entries"))[0].day;
+
+/** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */
+export const readDayTotals = (db, today, limit) =>
+  db.all(
+    `SELECT day, CAST(julianday(?) - julianday(day) AS INTEGER) AS daysAgo, sum(amountMl) AS totalMl
+     FROM entries WHERE day < ? GROUP BY day ORDER BY day DESC LIMIT ?`,
+    [today, today, limit],
+  );
+
+/** [{ drinkId, amountMl, count, lastAt }] for each drink-and-amount pair in use. */
+export const readUses = (db) =>
+  db.all(
+    `SELECT drinkId, amountMl, count(*) AS count, max(createdAt) AS lastAt
+     FROM (SELECT * FROM entries ORDER BY day DESC, takenAt DESC LIMIT ${HABIT_WINDOW})
+     GROUP BY drinkId, amountMl`,
+  );
+
+export const readLastAmount = async (db, drinkId) => {
+  const sql = "SELECT amountMl FROM entries WHERE drinkId = ? ORDER BY createdAt DESC LIMIT 1";
+  return (await db.all(sql, [drinkId]))[0]?.amountMl ?? null;
+};
+
+export const countEntriesOf = async (db, drinkId) =>
+  (await db.all("SELECT count(*) AS count FROM entries WHERE drinkId = ?", [drinkId]))[0].count;
+
+export const correctEntriesOf = (db, drink) =>
+  db.run(
+    `UPDATE entries SET ${DRINK_COLUMNS.map((column) => `${column} = ?`).join(", ")} WHERE drinkId = ?`,
+    [...DRINK_COLUMNS.map((column) => drink[column]), drink.id],
+  );

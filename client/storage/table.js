@@ -1,0 +1,21 @@
+/** Reading and saving a table's rows as objects whose keys are its columns. `flags` are the boolean columns. */
+export const defineTable = (name, { columns, flags = [] }) => {
+  const pairs = columns.map((column) => `'${column}', ${column}`).join(", ");
+  const values = columns.map((column) => `value ->> '${column}'`).join(", ");
+
+  // Rows travel as one JSON text, which crosses to the database far faster than cell by cell.
+  return {
+    select: async (db, clause = "", params = []) => {
+      const sql = `SELECT json_group_array(json_object(${pairs})) AS json FROM (SELECT * FROM ${name} ${clause})`;
+      const [{ json }] = await db.all(sql, params);
+      const rows = JSON.parse(json);
+      for (const row of rows) for (const flag of flags) row[flag] = row[flag] === 1;
+      return rows;
+    },
+    /** Inserts the rows, replacing any with the same key. */
+    save: (db, rows) =>
+      db.run(`INSERT OR REPLACE INTO ${name} (${columns.join(", ")}) SELECT ${values} FROM json_each(?)`, [
+        JSON.stringify(rows),
+      ]),
+  };
+};

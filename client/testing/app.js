@@ -1,0 +1,73 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import App from "../App";
+import { wipeDatabase } from "../storage/database";
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** A Wednesday morning in Berlin. */
+export const NOW = new Date("2027-01-06T10:30:00+01:00");
+
+// Only the date is fake: requests to the real server need real timers.
+const REAL = [
+  "hrtime",
+  "nextTick",
+  "performance",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "cancelAnimationFrame",
+  "requestIdleCallback",
+  "cancelIdleCallback",
+  "setImmediate",
+  "clearImmediate",
+  "setInterval",
+  "clearInterval",
+  "setTimeout",
+  "clearTimeout",
+];
+
+export const tap = async (id) => {
+  const [element] = await screen.findAllByTestId(id);
+  await act(async () => fireEvent.press(element));
+};
+
+export const fill = async (id, text) => fireEvent.changeText(await screen.findByTestId(id), String(text));
+
+export const expectText = (id, text) =>
+  waitFor(() => expect(screen.getAllByTestId(id)[0]).toHaveTextContent(text));
+
+/** Starts the app on what is stored, as after closing it. */
+export const startApp = async () => {
+  render(<App />);
+  await act(async () => {});
+};
+
+/** Starts a fresh install at NOW and goes through onboarding; `toggles` are the consents to switch on. */
+export const joinFresh = async (toggles = []) => {
+  jest.useFakeTimers({ now: NOW, doNotFake: REAL });
+  await wipeDatabase();
+  await startApp();
+  await fill("programme-code", "DEMO");
+  await tap("join");
+  for (const toggle of toggles) await tap(toggle);
+  await tap("consent-continue");
+  await screen.findByTestId("today-amount");
+};
+
+export const chooseDrink = async (search) => {
+  await tap("add-drink");
+  await fill("drink-search", search);
+  await act(async () => fireEvent(screen.getByTestId("drink-search"), "submitEditing"));
+};
+
+/** Chooses a moment in the platform's own date or time picker. */
+export const pickMoment = async (id, date) => {
+  if (Platform.OS === "ios") {
+    const picker = await screen.findByTestId(id);
+    return act(async () => picker.props.onChange({ nativeEvent: { timestamp: date.getTime() } }));
+  }
+  const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+  await tap(id);
+  await act(async () => open.mock.lastCall[0].onChange({ type: "set" }, date));
+};

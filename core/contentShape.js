@@ -1,0 +1,53 @@
+const text = (value) => typeof value === "string";
+const amount = (value) => Number.isFinite(value) && value >= 0;
+const flag = (value) => typeof value === "boolean";
+const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem);
+const recordOf = (fields) => {
+  const checks = Object.entries(fields);
+  return (value) =>
+    typeof value === "object" && value !== null && checks.every(([key, is]) => is(value[key]));
+};
+
+const reference = recordOf({ value: amount, source: text });
+
+/** For each section of the content file, whether a value has the shape that the app relies on. */
+export const SECTION_SHAPES = {
+  language: text,
+  programme: recordOf({
+    code: text,
+    timeZone: text,
+    chatHours: listOf(recordOf({ weekday: amount, from: text, to: text })),
+  }),
+  sponsor: recordOf({ id: text, name: text, description: text, contactText: text }),
+  trainingUnits: listOf(recordOf({ week: amount, day: amount, title: text, body: text, task: text })),
+  glossary: listOf(recordOf({ id: text, term: text, letter: text, body: text, relatedIds: listOf(text) })),
+  videos: listOf(recordOf({ id: text, title: text, durationSec: amount, url: text })),
+  quizQuestions: listOf(
+    recordOf({ id: text, level: amount, text, options: listOf(text), correctIndex: amount, tip: text }),
+  ),
+  drinks: listOf(
+    recordOf({
+      id: text,
+      name: text,
+      aliases: listOf(text),
+      category: text,
+      servingMl: amount,
+      sugarG100: amount,
+      milkSugarG100: amount,
+      caffeineMg100: amount,
+      alcoholPct: amount,
+      sweetener: flag,
+    }),
+  ),
+  workshops: listOf(recordOf({ id: text, topic: text, startsAt: text })),
+  references: recordOf({
+    freeSugarDayG: reference,
+    freeSugarBetterDayG: reference,
+    caffeineDayMg: reference,
+    caffeineNearBedtimeMg: reference,
+    alcoholLowRiskWeekG: reference,
+    alcoholRiskyWeekG: reference,
+  }),
+};
+
+export const isContent = recordOf(SECTION_SHAPES);

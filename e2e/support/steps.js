@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { eventually } from "../../server/testing/eventually.js";
+
+/** The element with this test id on the screen in front; covered screens stay in the page. */
+export const byId = (page, id) => page.locator(`[data-testid="${id}"]:not([inert] *)`);
+
+export const tap = (page, id) => byId(page, id).first().click();
+
+export const fill = (page, id, text) => byId(page, id).fill(String(text));
+
+/** Waits until the first element with this id has exactly this text, or text that matches this pattern. */
+export const expectText = (page, id, expected) =>
+  eventually(async () => {
+    const text = (await byId(page, id).first().textContent()).replace(/\s+/g, " ").trim();
+    if (expected instanceof RegExp) assert.match(text, expected);
+    else assert.equal(text, expected);
+  });
+
+export const expectCount = (page, id, count) =>
+  eventually(async () => assert.equal(await byId(page, id).count(), count));
+
+/** Waits until the screen in front, a dialog or a toast shows this text. */
+export const expectShown = (page, text) =>
+  page.getByText(text).and(page.locator(":not([inert] *)")).first().waitFor();
+
+export const join = async (page, { code = "DEMO", target, startDate, push, chat } = {}) => {
+  await fill(page, "programme-code", code);
+  await tap(page, "join");
+  if (push) await tap(page, "consent-push");
+  if (chat) await tap(page, "consent-chat");
+  if (target !== undefined) await fill(page, "daily-target", target);
+  if (startDate) {
+    await tap(page, "pick-start-date");
+    await fill(page, "start-date", startDate);
+  }
+  await tap(page, "consent-continue");
+  await byId(page, "today-amount").waitFor();
+};
+
+/** Opens the sheet and picks the best match for the search. */
+export const chooseDrink = async (page, search) => {
+  await tap(page, "add-drink");
+  await fill(page, "drink-search", search);
+  await byId(page, "drink-search").press("Enter");
+  await byId(page, "amount").waitFor();
+};
+
+export const saveEntry = async (page, { amount, date, time } = {}) => {
+  if (amount !== undefined) await fill(page, "amount", amount);
+  if (date) await fill(page, "taken-date", date);
+  if (time) await fill(page, "taken-time", time);
+  await tap(page, "save-entry");
+};
+
+export const logDrink = async (page, search, fields) => {
+  await chooseDrink(page, search);
+  await saveEntry(page, fields);
+  await byId(page, "save-entry").waitFor({ state: "detached" });
+};
