@@ -1,4 +1,5 @@
 import log from "./001-log";
+import learning from "./002-learning";
 
 /** Migration n brings the database to version n. A released migration never changes. */
-export default [log];
+export default [log, learning];
