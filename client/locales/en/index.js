@@ -1,6 +1,7 @@
 import common from "./common";
 import consent from "./consent";
 import home from "./home";
+import links from "./links";
 import log from "./log";
 import onboarding from "./onboarding";
 import quality from "./quality";
@@ -9,6 +10,7 @@ export default {
   common,
   consent,
   home,
+  links,
   log,
   onboarding,
   quality,

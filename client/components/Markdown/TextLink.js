@@ -1,0 +1,29 @@
+import { isAllowedLink } from "@drinking-habit/core/links";
+import { StyleSheet, Text } from "react-native";
+import { colors } from "../../constants/theme";
+import useOpenLink from "../../hooks/useOpenLink";
+
+/** A link inside running text. With an address that the app may not open, it is only its words. */
+const TextLink = ({ url, children }) => {
+  const openLink = useOpenLink();
+  if (!isAllowedLink(url)) return children;
+  return (
+    <Text
+      role="link"
+      onPress={() => openLink(url)}
+      // On the web, text is pressed by pointer only.
+      onKeyDown={(event) => {
+        if (event.key !== "Enter") return;
+        event.preventDefault();
+        openLink(url);
+      }}
+      style={styles.link}
+    >
+      {children}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({ link: { color: colors.accentLight, textDecorationLine: "underline" } });
+
+export default TextLink;

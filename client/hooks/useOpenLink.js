@@ -1,0 +1,39 @@
+import { isAllowedLink } from "@drinking-habit/core/links";
+import { Platform, StyleSheet } from "react-native";
+import { AppText, showToast, useAsk } from "../components";
+import { leaveTo } from "../device/links";
+import { useLocale } from "../state/locale";
+
+/** `openLink(url)` shows the address and leaves the app only once the user agrees. */
+const useOpenLink = () => {
+  const { t } = useLocale();
+  const ask = useAsk();
+
+  return async (url) => {
+    if (!isAllowedLink(url)) return showToast(t.links.refused, { isError: true });
+    const scheme = url.slice(0, url.indexOf(":")).toLowerCase();
+    // Android finds an app only for a scheme in lower case.
+    const address = scheme + url.slice(scheme.length);
+    const texts = t.links[scheme];
+    const agrees = await ask({
+      title: texts.title,
+      message: (
+        <>
+          <AppText variant="strong" selectable style={styles.address} testID="link-address">
+            {address.replace(/^(mailto|tel):/, "")}
+          </AppText>
+          {`\n\n${texts.note}`}
+        </>
+      ),
+      actions: [{ label: texts.open, value: true, testID: "open-link" }],
+    });
+    if (agrees) await leaveTo(address).catch(() => showToast(texts.failed, { isError: true }));
+  };
+};
+
+const styles = StyleSheet.create({
+  // A hyphen added at a line's end would read as part of the address.
+  address: Platform.select({ web: { hyphens: "manual" }, default: {} }),
+});
+
+export default useOpenLink;
