@@ -35,6 +35,7 @@ const writeServiceWorker = async () => {
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     clientsClaim: true,
+    importScripts: ["notificationTaps.js"],
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });

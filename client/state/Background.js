@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { keepAvailableOffline } from "../device/offline";
 import ContentRefresh from "./ContentRefresh";
 import { useProfile } from "./profile";
+import PushSync from "./PushSync";
 
 /** The work that needs no screen. It mounts once the first screen has been drawn. */
 const Background = () => {
@@ -15,6 +16,7 @@ const Background = () => {
     hasJoined && (
       <>
         <ContentRefresh />
+        <PushSync />
       </>
     )
   );

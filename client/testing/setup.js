@@ -23,6 +23,8 @@ for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "Materia
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
 }
 
+jest.mock("expo-notifications", () => require("./notificationCentre"));
+
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 
 jest.mock("expo-localization", () => ({

@@ -4,6 +4,7 @@ import home from "./home";
 import links from "./links";
 import log from "./log";
 import onboarding from "./onboarding";
+import push from "./push";
 import quality from "./quality";
 
 export default {
@@ -13,5 +14,6 @@ export default {
   links,
   log,
   onboarding,
+  push,
   quality,
 };

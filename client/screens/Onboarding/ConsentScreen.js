@@ -18,6 +18,7 @@ import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useProfile } from "../../state/profile";
+import PushToggle from "../Push/PushToggle";
 import AccentTitle from "./components/AccentTitle";
 
 const readTarget = (text) =>
@@ -56,13 +57,7 @@ const ConsentScreen = () => {
       <AccentTitle parts={t.consent.title} aria-level={2} />
       <AppText tone="muted">{t.consent.intro}</AppText>
       <Card>
-        <Toggle
-          label={t.consent.push}
-          description={t.consent.pushDescription}
-          value={pushConsent}
-          onChange={setPushConsent}
-          testID="consent-push"
-        />
+        <PushToggle value={pushConsent} onChange={setPushConsent} />
         <Toggle
           label={t.consent.chat}
           description={t.consent.chatDescription}

@@ -1,0 +1,14 @@
+export default {
+  title: "Dein Tagesquiz",
+  needsOpenPage: "Im Browser erscheinen Mitteilungen nur, solange diese Seite geöffnet ist.",
+  time: "Uhrzeit",
+  timeIncomplete: (saved) => `Bitte gib Stunde und Minute an. Bis dahin bleibt es bei ${saved} Uhr.`,
+  denied: "Dein Handy lässt keine Mitteilungen dieser App zu. Erlaube sie in den Systemeinstellungen.",
+  openSettings: "Einstellungen öffnen",
+  deniedInBrowser:
+    "Dein Browser lässt keine Mitteilungen dieser Seite zu. Erlaube sie über das Symbol neben der Adresse.",
+  checkAgain: "Erneut prüfen",
+  unsupported:
+    "Dieser Browser kann keine Mitteilungen anzeigen. Das Tagesquiz findest du immer auf der Startseite.",
+  waiting: "Keine Verbindung. Die nächsten Tipps werden geladen, sobald sie wieder da ist.",
+};

@@ -1,0 +1,57 @@
+import { isTime } from "@drinking-habit/core/days";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { DateTimeField, Notice } from "../../components";
+import { space } from "../../constants/theme";
+import { useLocale } from "../../state/locale";
+import { useProfile } from "../../state/profile";
+import { usePushStatus } from "../../state/push";
+import PushToggle from "./PushToggle";
+
+/** The daily push's consent and time, for a card in Settings. Each change is saved at once. */
+const PushSettings = () => {
+  const { t } = useLocale();
+  const { profile, updateProfile } = useProfile();
+  const { permission, hasFailed } = usePushStatus();
+  const [time, setTime] = useState(profile.pushTime);
+  const [isUnsaved, setIsUnsaved] = useState(false);
+
+  const save = (changes) =>
+    updateProfile(changes).then(
+      () => setIsUnsaved(false),
+      () => setIsUnsaved(true),
+    );
+
+  const changeTime = (pushTime) => {
+    setTime(pushTime);
+    if (isTime(pushTime)) save({ pushTime });
+  };
+
+  return (
+    <View style={styles.section}>
+      <PushToggle value={profile.pushConsent} onChange={(pushConsent) => save({ pushConsent })} />
+      {profile.pushConsent && permission === "granted" && (
+        <>
+          <DateTimeField
+            mode="time"
+            label={t.push.time}
+            value={time}
+            onChange={changeTime}
+            error={!isTime(time) && t.push.timeIncomplete(profile.pushTime)}
+            testID="push-time"
+          />
+          {hasFailed && (
+            <Notice icon="wifi-off" testID="push-waiting">
+              {t.push.waiting}
+            </Notice>
+          )}
+        </>
+      )}
+      {isUnsaved && <Notice isError>{t.common.saveFailed}</Notice>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ section: { gap: space.md } });
+
+export default PushSettings;
