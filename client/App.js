@@ -11,7 +11,7 @@ import { Restart } from "./state/restart";
 import { loadStartup } from "./state/startup";
 
 const App = ({ firstStartup }) => {
-  const [{ startup, error }, setOutcome] = useState({});
+  const [{ startup, error, stop }, setOutcome] = useState({});
 
   const showWhenLoaded = useCallback((loading) => {
     loading
@@ -24,13 +24,12 @@ const App = ({ firstStartup }) => {
 
   useEffect(() => showWhenLoaded(firstStartup ?? loadStartup()), [showWhenLoaded, firstStartup]);
 
-  const restart = useCallback(
-    (whileStopped) => {
-      setOutcome({});
-      showWhenLoaded(Promise.resolve().then(whileStopped).then(loadStartup));
-    },
-    [showWhenLoaded],
-  );
+  // As an effect, the task starts only once the screens and their background work are gone.
+  useEffect(() => {
+    if (stop) showWhenLoaded(Promise.resolve().then(stop.whileStopped).then(loadStartup));
+  }, [showWhenLoaded, stop]);
+
+  const restart = useCallback((whileStopped) => setOutcome({ stop: { whileStopped } }), []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
