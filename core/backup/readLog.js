@@ -22,6 +22,10 @@ const refusal = ({ code, line = null, columns = [null] }) => ({
   problems: columns.map((column) => ({ line, column, code, value: null })),
 });
 
+/** { problems } for a file that is too large to be read, else null. */
+export const refusalForSize = (byteCount) =>
+  byteCount > RESTORE_MAX.bytes ? refusal({ code: "fileTooLarge" }) : null;
+
 const exportedWallClock = (values) => values.taken_at + values.utc_offset * MINUTE_MS;
 
 /** The exact instant, unless a person has changed the date or time that the row shows. */
@@ -99,7 +103,8 @@ const createLog = (now, report) => {
  * with up to PROBLEMS_MAX of them. What does not apply to a problem is null.
  */
 export const readLog = async (bytes, { now, onProgress = () => {} }) => {
-  if (bytes.byteLength > RESTORE_MAX.bytes) return refusal({ code: "fileTooLarge" });
+  const tooLarge = refusalForSize(bytes.byteLength);
+  if (tooLarge) return tooLarge;
   await onProgress(0);
   const { rows, error } = readTable(bytes, TABLE);
   if (error) return refusal(error);

@@ -5,6 +5,8 @@ const SEPARATOR_LINE = /^"?sep=(.)/i;
 const HEADER_WITHIN = { lines: 50, characters: 65_536 };
 // Empty rows do not count towards maxRows, but no spreadsheet has more rows than this.
 const LAST_SHEET_LINE = 1_048_576;
+// Rows are measured after each chunk of this size, so that no endless row is ever split into cells.
+const LONGEST_ROW = 262_144;
 
 const decode = (bytes) => {
   try {
@@ -67,15 +69,28 @@ const readRows = (text, header, columns, maxRows) => {
     return undefined;
   };
 
-  Papa.parse(text.slice(header.start), {
+  const table = text.slice(header.start);
+  let rowStart = 0;
+  let chunksEnd = 0;
+  Papa.parse(table, {
     delimiter,
     newline: "\n",
     // Fast mode would split the whole text into lines before a limit can stop it.
     fastMode: false,
-    step: ({ data, errors }, parser) => {
+    step: ({ data, errors, meta }, parser) => {
       line += 1;
+      rowStart = meta.cursor;
       error = take(data, errors);
       if (error) parser.abort();
+    },
+    chunkSize: LONGEST_ROW,
+    chunk: (_, parser) => {
+      chunksEnd = Math.min(chunksEnd + LONGEST_ROW, table.length);
+      if (chunksEnd - rowStart <= LONGEST_ROW) return;
+      // An open quotation mark, too, makes one row of all that follows.
+      const { errors } = Papa.parse(table.slice(rowStart, chunksEnd), { delimiter, newline: "\n" });
+      error = { code: errors.length > 0 ? "brokenQuotes" : "rowTooLong", line: line + 1 };
+      parser.abort();
     },
   });
   if (error) return { error };
@@ -90,7 +105,7 @@ const readRows = (text, header, columns, maxRows) => {
  * optional column are "". `line` is the row number that a spreadsheet shows.
  *
  * Returns { rows: [{ line, cells: { column: trimmed text } }] } or { error: { code, line?, columns? } } with
- * notUtf8, emptyFile, missingColumns, duplicateColumns, brokenQuotes, extraCells or tooManyRows.
+ * notUtf8, emptyFile, missingColumns, duplicateColumns, brokenQuotes, extraCells, rowTooLong or tooManyRows.
  */
 export const readTable = (bytes, { required, optional = [], maxRows = Infinity }) => {
   const text = decode(bytes);

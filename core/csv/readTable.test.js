@@ -54,3 +54,20 @@ for (const [text, error] of BROKEN) {
   test(`${JSON.stringify(text)} is ${error.code}`, () =>
     assert.deepEqual(read(text, { maxRows: 3 }), { error }));
 }
+
+test("an endless row is refused where it starts, also if quoted line breaks hide its length", () => {
+  for (const row of [",".repeat(5_000_000), `"\n"${",".repeat(4092)}`.repeat(1000)]) {
+    assert.deepEqual(read(`name,sugar_g\na,1\n${row}`), { error: { code: "rowTooLong", line: 3 } });
+  }
+  const unclosed = `name,sugar_g\na,1\n"${"b,2\n".repeat(500_000)}`;
+  assert.deepEqual(read(unclosed), { error: { code: "brokenQuotes", line: 3 } });
+});
+
+test("a long table is read the same wherever its chunks end", () => {
+  const row = '"a ""b""\n,c" ,"1"\n';
+  for (let shift = 0; shift < row.length; shift++) {
+    const { rows } = read(`name,sugar_g${" ".repeat(shift)}\n${row.repeat(15_000)}`);
+    assert.equal(rows.at(-1).line, 15_001);
+    assert.deepEqual([...new Set(rows.map(({ cells }) => cells.name + cells.sugar_g))], ['a "b"\n,c1']);
+  }
+});

@@ -19,6 +19,7 @@ export const tableProblem = ({ code, columns = [] }) =>
       "The row has more cells than the header, so its values may have slipped into the wrong columns.",
       'Remove notes beside the table. In a text editor, put "quotes" around a cell that has a comma in it.',
     ],
+    rowTooLong: ["The row is far too long for a drink.", "Remove it, or the cells that do not belong to it."],
     tooManyRows: [`There are more than ${DRINKS_MAX.toLocaleString("en")} drinks.`, "Remove rarely used ones."],
   })[code];
 
