@@ -12,12 +12,21 @@ export class RequestError extends Error {
 }
 
 const inFlight = new Set();
+let isStopped = false;
 
-export const stopAllRequests = () => {
+/** Stops the requests in flight, and refuses new ones until the task has ended. */
+export const withRequestsStopped = async (task) => {
+  isStopped = true;
   for (const stop of inFlight) stop("stopped");
+  try {
+    await task();
+  } finally {
+    isStopped = false;
+  }
 };
 
 const exchange = async (url, init) => {
+  if (isStopped) throw new RequestError("stopped");
   const controller = new AbortController();
   let cause = "unreachable";
   const stop = (why) => {

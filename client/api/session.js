@@ -42,5 +42,15 @@ export const requestInSession = async (pseudonym, method, path, options) => {
   }
 };
 
+/**
+ * What gives access to this device's session, or null: its token, or else the device key, because a request for a
+ * token may have reached the server although its answer never came back.
+ */
+export const sessionAccess = async () => {
+  await opening?.catch(() => {});
+  const [token, deviceKey] = await Promise.all([existingToken(), readSecret("deviceKey")]);
+  return token ? { token } : deviceKey && { deviceKey };
+};
+
 /** Forgets this device's identity, so that the next session is a new one. */
 export const forgetSession = () => Promise.all([removeSecret("deviceKey"), removeSecret("token")]);

@@ -29,6 +29,7 @@ const AFTER_JOINING = screens(
   "Sponsor",
 
   "Settings",
+  "Credits",
 
   "DailyQuiz",
 

@@ -6,4 +6,9 @@ export default {
   Consent: () => require("../screens/Onboarding/ConsentScreen").default,
   LogDrink: () => require("../screens/LogDrink/LogDrinkScreen").default,
   PickDrink: () => require("../screens/LogDrink/PickDrinkScreen").default,
+
+  Settings: () => require("../screens/Settings/SettingsScreen").default,
+  Privacy: () => require("../screens/Settings/PrivacyScreen").default,
+  Credits: () => require("../screens/Settings/CreditsScreen").default,
+  ExportButton: () => require("../screens/Settings/components/ExportButton").default,
 };

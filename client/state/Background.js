@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { keepAvailableOffline } from "../device/offline";
 import ContentRefresh from "./ContentRefresh";
+import FinishDeletion from "./FinishDeletion";
 import { useProfile } from "./profile";
 import PushSync from "./PushSync";
 
@@ -13,12 +14,15 @@ const Background = () => {
   }, [hasJoined]);
 
   return (
-    hasJoined && (
-      <>
-        <ContentRefresh />
-        <PushSync />
-      </>
-    )
+    <>
+      <FinishDeletion />
+      {hasJoined && (
+        <>
+          <ContentRefresh />
+          <PushSync />
+        </>
+      )}
+    </>
   );
 };
 

@@ -21,6 +21,15 @@ export const readEntries = (db, { firstDay, lastDay }) =>
     lastDay,
   ]);
 
+/** The entries that follow the given one, or the first ones, oldest first. */
+export const readEntriesAfter = (db, entry, limit) =>
+  table.select(db, "WHERE (day, takenAt, id) > (?, ?, ?) ORDER BY day, takenAt, id LIMIT ?", [
+    ...(entry ? [entry.day, entry.takenAt, entry.id] : ["", 0, ""]),
+    limit,
+  ]);
+
+export const countEntries = async (db) => (await db.all("SELECT count(*) AS count FROM entries"))[0].count;
+
 export const readFirstDay = async (db) => (await db.all("SELECT min(day) AS day FROM entries"))[0].day;
 
 /** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */

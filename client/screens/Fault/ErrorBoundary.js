@@ -1,7 +1,10 @@
 import { Component } from "react";
 import { Button } from "../../components";
+import { later } from "../../navigation/later";
 import { Restart } from "../../state/restart";
 import FaultPage from "./FaultPage";
+
+const ExportButton = later("ExportButton", { isSilent: true });
 
 // React offers error boundaries to classes only.
 class ErrorBoundary extends Component {
@@ -17,7 +20,12 @@ class ErrorBoundary extends Component {
     if (!this.state.hasFailed) return this.props.children;
     return (
       <FaultPage fault="crash">
-        {(t) => <Button label={t.common.retry} onPress={() => this.context()} />}
+        {(t) => (
+          <>
+            <ExportButton />
+            <Button label={t.common.retry} onPress={() => this.context()} />
+          </>
+        )}
       </FaultPage>
     );
   }
