@@ -25,6 +25,15 @@ const precompress = async (file) => {
   writeFileSync(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 };
 
+const refuseCommonChunk = () => {
+  const chunk = filesIn(WEB_BUILD).find((file) => /__common-\w+\.js$/.test(file));
+  if (!chunk) return;
+  throw new Error(
+    `SQLite's worker needs the modules in ${chunk} and cannot load them. ` +
+      "Require them in client/navigation/loadLaterParts.web.js.",
+  );
+};
+
 const writeServiceWorker = async () => {
   const { generateSW } = await import("workbox-build");
   await generateSW({
@@ -52,6 +61,7 @@ export const ensureWebBuild = () => {
     async () => {
       console.error("Building the web app …");
       runExpo(["export", "--platform", "web", "--output-dir", WEB_BUILD]);
+      refuseCommonChunk();
       await writeServiceWorker();
       await Promise.all(
         filesIn(WEB_BUILD)

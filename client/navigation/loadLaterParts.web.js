@@ -1,3 +1,8 @@
+// Expo moves what only the later parts and SQLite's worker share into a file that the worker never loads.
+// What the first download holds stays in the worker, and both use these helpers for private fields.
+require("@babel/runtime/helpers/classPrivateFieldLooseBase");
+require("@babel/runtime/helpers/classPrivateFieldLooseKey");
+
 let parts = null;
 
 export const loadedParts = () => parts;
