@@ -1,5 +1,5 @@
 import { ensureWebBuild } from "./buildWeb.js";
 import { ensureDependencies } from "./install.js";
 
-await ensureDependencies();
+ensureDependencies();
 await ensureWebBuild();

@@ -48,12 +48,15 @@ export const checkContent = (folder, { env = process.env, print = console.log } 
   return content ? 0 : 1;
 };
 
-if (process.argv[1] && realpathSync(process.argv[1]) === fileURLToPath(import.meta.url)) {
+/** The "content:check" command, to run alone or to mount with addCommand. */
+export const checkContentCommand = () =>
   new Command("content:check")
     .description("Reports every problem in a content folder.")
     .argument("[folder]", "the content folder; by default CONTENT_DIR, or else the project's own")
     .action((folder) => {
       process.exitCode = checkContent(folder);
-    })
-    .parse();
+    });
+
+if (process.argv[1] && realpathSync(process.argv[1]) === fileURLToPath(import.meta.url)) {
+  checkContentCommand().parse();
 }
