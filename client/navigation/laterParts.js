@@ -2,6 +2,11 @@
 export default {
   Background: () => require("../state/Background").default,
 
+  Chat: () => require("../screens/Chat/ChatScreen").default,
+  Expert: () => require("../screens/Expert/ExpertScreen").default,
+  Workshops: () => require("../screens/Workshops/WorkshopsScreen").default,
+  Feedback: () => require("../screens/Feedback/FeedbackScreen").default,
+
   Onboarding: () => require("../screens/Onboarding/OnboardingScreen").default,
   Consent: () => require("../screens/Onboarding/ConsentScreen").default,
   LogDrink: () => require("../screens/LogDrink/LogDrinkScreen").default,

@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 import { keepAvailableOffline } from "../device/offline";
+import ChatService from "./chat/ChatService";
 import ContentRefresh from "./ContentRefresh";
 import FinishDeletion from "./FinishDeletion";
+import FeedbackDelivery from "./FeedbackDelivery";
 import { useProfile } from "./profile";
 import PushSync from "./PushSync";
 
@@ -20,6 +22,8 @@ const Background = () => {
         <>
           <ContentRefresh />
           <PushSync />
+          <ChatService />
+          <FeedbackDelivery />
         </>
       )}
     </>

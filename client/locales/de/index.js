@@ -1,7 +1,10 @@
 import backup from "./backup";
+import chat from "./chat";
 import common from "./common";
 import consent from "./consent";
 import credits from "./credits";
+import expert from "./expert";
+import feedback from "./feedback";
 import home from "./home";
 import links from "./links";
 import log from "./log";
@@ -10,12 +13,16 @@ import privacy from "./privacy";
 import push from "./push";
 import quality from "./quality";
 import settings from "./settings";
+import workshops from "./workshops";
 
 export default {
   backup,
+  chat,
   common,
   consent,
   credits,
+  expert,
+  feedback,
   home,
   links,
   log,
@@ -24,4 +31,5 @@ export default {
   push,
   quality,
   settings,
+  workshops,
 };

@@ -1,5 +1,6 @@
 import log from "./001-log";
 import learning from "./002-learning";
+import services from "./003-services";
 
 /** Migration n brings the database to version n. A released migration never changes. */
-export default [log, learning];
+export default [log, learning, services];

@@ -1,0 +1,40 @@
+import { NICKNAME_MAX } from "@drinking-habit/core/limits";
+import { readNickname } from "@drinking-habit/core/messages";
+import { useState } from "react";
+import { Button, Field } from "../../../components";
+import useDiscardGuard from "../../../hooks/useDiscardGuard";
+import { useLocale } from "../../../state/locale";
+
+const NicknameForm = ({ isBusy, onSubmit, onClose }) => {
+  const { t } = useLocale();
+  const [text, setText] = useState("");
+  const [wasTried, setWasTried] = useState(false);
+  const nickname = readNickname(text);
+  useDiscardGuard(text.trim() !== "");
+
+  const submit = () => {
+    setWasTried(true);
+    if (!nickname.error) onSubmit(nickname.value);
+  };
+
+  return (
+    <>
+      <Field
+        label={t.workshops.nickname}
+        hint={t.workshops.nicknameHint}
+        error={wasTried && t.workshops.nicknameError[nickname.error]?.(NICKNAME_MAX)}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="done"
+        testID="nickname"
+      />
+      <Button label={t.workshops.confirm} busy={isBusy} onPress={submit} testID="confirm-registration" />
+      <Button kind="quiet" label={t.common.cancel} onPress={onClose} />
+    </>
+  );
+};
+
+export default NicknameForm;
