@@ -1,7 +1,11 @@
+import { isDay } from "./days.js";
+
 const text = (value) => typeof value === "string";
 const amount = (value) => Number.isFinite(value) && value >= 0;
 const flag = (value) => typeof value === "boolean";
+const day = (value) => text(value) && isDay(value);
 const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem);
+const optional = (is) => (value) => value == null || is(value);
 const recordOf = (fields) => {
   const checks = Object.entries(fields);
   return (value) =>
@@ -18,7 +22,26 @@ export const SECTION_SHAPES = {
     timeZone: text,
     chatHours: listOf(recordOf({ weekday: amount, from: text, to: text })),
   }),
-  sponsor: recordOf({ id: text, name: text, description: text, contactText: text }),
+  sponsor: recordOf({
+    id: text,
+    name: text,
+    description: text,
+    contactText: text,
+    offers: optional(listOf(recordOf({ title: text, text, validUntil: optional(day) }))),
+    questions: optional(listOf(recordOf({ question: text, answer: text }))),
+    contacts: optional(
+      listOf(
+        recordOf({
+          label: text,
+          phone: optional(text),
+          email: optional(text),
+          url: optional(text),
+          hours: optional(text),
+        }),
+      ),
+    ),
+    legalLinks: optional(listOf(recordOf({ label: text }))),
+  }),
   trainingUnits: listOf(recordOf({ week: amount, day: amount, title: text, body: text, task: text })),
   glossary: listOf(recordOf({ id: text, term: text, letter: text, body: text, relatedIds: listOf(text) })),
   videos: listOf(recordOf({ id: text, title: text, durationSec: amount, url: text })),

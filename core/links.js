@@ -12,3 +12,6 @@ const MISLEADING = /[\s\\\p{Cc}\p{Cf}]/u;
 /** Whether content may link to this address: https, mailto and tel only. */
 export const isAllowedLink = (url) =>
   typeof url === "string" && !MISLEADING.test(url) && ALLOWED.some((pattern) => pattern.test(url));
+
+/** "https", "mailto" or "tel", for an allowed link. */
+export const schemeOf = (url) => url.slice(0, url.indexOf(":")).toLowerCase();

@@ -1,0 +1,63 @@
+import { isAllowedLink } from "./links.js";
+
+const LABEL = String.raw`[\p{L}\p{N}-]{1,63}`;
+const PATH = String.raw`[^\s<>"„“”»«]`;
+const EMAIL = String.raw`[\p{L}\p{N}._+-]{1,64}@${LABEL}(?:\.${LABEL})+`;
+const BARE_HOST = String.raw`${LABEL}(?:\.${LABEL}){0,3}\.(?:de|com|org|net|eu|info)(?![\p{L}\p{N}]|\.\p{L})`;
+const WEB = String.raw`(?:[a-z]{2,8}://|www\.)${PATH}+|${BARE_HOST}(?:/${PATH}*)?`;
+const GAP = "[ \u00a0\u202f]";
+// Opening hours may follow a number with only a space or a dash between them, and so may a second number.
+const HOURS = String.raw`24/7|\d\d?(?:[:.]\d\d|(?: ?[–-] ?\d\d?)? ?(?:Uhr|Std|Stunden|h|hours)\b)`;
+const SECOND_NUMBER = String.raw`${GAP}[/–-]${GAP}0[1-9]\d{1,3}${GAP}?\d{3}`;
+const NEXT_GROUP = String.raw`(?!${SECOND_NUMBER})(?:${GAP}?[/–-]${GAP}?|${GAP})(?!${HOURS})\d+`;
+const DIGITS = String.raw`(?:(?:\+\d{1,3}${GAP}?)?\(\d{1,5}\)${GAP}?|\+)?\d+(?:${NEXT_GROUP})*`;
+const CANDIDATE = new RegExp(`(${EMAIL})|(${WEB})|${DIGITS}`, "giu");
+
+const DATE = /^\d\d[/-]\d\d[/-]\d{4}/;
+// With an area or country code, or one of the 116 service numbers.
+const DIALLABLE = /^tel:(?:[+0]\d{6,15}|116\d{3})$/;
+const CLOSING_MARKS = ".,;:!?)]'’";
+
+/** The link that dials a number as people write it. The "(0)" after a country code is not dialled. */
+export const phoneLink = (number) => `tel:${number.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^+\d]/g, "")}`;
+
+const withoutClosingMarks = (address) => {
+  let end = address.length;
+  while (CLOSING_MARKS.includes(address[end - 1])) end -= 1;
+  return address.slice(0, end);
+};
+
+const linkOf = ({ 0: found, 1: email, 2: web, index, input }) => {
+  if (email) return { text: email, url: `mailto:${email}` };
+  if (web) {
+    const text = withoutClosingMarks(web);
+    return { text, url: /^[a-z]+:/i.test(text) ? text : `https://${text}` };
+  }
+  const url = phoneLink(found);
+  const isInsideWord = /\p{L}/u.test(input.charAt(index - 1));
+  return { text: found, url: DIALLABLE.test(url) && !DATE.test(found) && !isInsideWord ? url : null };
+};
+
+/** A plain text as pieces [{ text, url }], where phone numbers, mail and web addresses have a url. */
+export const splitContacts = (text) => {
+  const pieces = [];
+  let done = 0;
+  const addPlain = (end) => end > done && pieces.push({ text: text.slice(done, end), url: null });
+  for (const match of text.matchAll(CANDIDATE)) {
+    const link = linkOf(match);
+    if (!isAllowedLink(link.url)) continue;
+    addPlain(match.index);
+    pieces.push(link);
+    done = match.index + link.text.length;
+  }
+  addPlain(text.length);
+  return pieces;
+};
+
+/** The ways to reach one service contact, as [{ text, url }]. */
+export const linksOfContact = ({ phone, email, url }) =>
+  [
+    phone && { text: phone, url: phoneLink(phone) },
+    email && { text: email, url: `mailto:${email}` },
+    url && { text: url.replace(/^(?:https:\/\/(?:www\.)?|mailto:|tel:)|\/$/gi, ""), url },
+  ].filter((link) => isAllowedLink(link?.url));

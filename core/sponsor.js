@@ -1,0 +1,29 @@
+import { linksOfContact, splitContacts } from "./contacts.js";
+import { schemeOf } from "./links.js";
+
+const EMBEDDED_LOGO = /^data:image\/(?:png|jpeg|svg\+xml);base64,/;
+const SHORTCUT_ORDER = ["tel", "mailto", "https"];
+
+/** Whether the logo is a picture that the content carries itself, so that showing it causes no request. */
+export const isEmbeddedLogo = (logoUrl) => typeof logoUrl === "string" && EMBEDDED_LOGO.test(logoUrl);
+
+/** What stands in for a logo: a leading abbreviation such as "BKK", or the first letters of two words. */
+export const initialsOf = (name) => {
+  const words = name.normalize("NFC").match(/[\p{L}\p{N}]+/gu) ?? [];
+  if (/^\p{Lu}{2,4}$/u.test(words[0] ?? "")) return words[0];
+  const capitalised = words.filter((word) => /^\p{Lu}/u.test(word));
+  return (capitalised.length > 0 ? capitalised : words)
+    .slice(0, 2)
+    .map(([letter]) => letter.toUpperCase())
+    .join("");
+};
+
+/** An offer is current up to and including its last day. */
+export const currentOffers = ({ offers }, today) =>
+  (offers ?? []).filter(({ validUntil }) => !validUntil || validUntil >= today);
+
+/** The sponsor's first phone number, mail address and web address, as far as it names them. */
+export const shortcutsOf = ({ contactText, contacts }) => {
+  const links = [...splitContacts(contactText), ...(contacts ?? []).flatMap(linksOfContact)];
+  return SHORTCUT_ORDER.flatMap((scheme) => links.find(({ url }) => url && schemeOf(url) === scheme) ?? []);
+};
