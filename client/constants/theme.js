@@ -51,6 +51,9 @@ export const fonts = {
 // Phones scale points with the user's text size; browsers scale only rem.
 const scalable = (points) => (Platform.OS === "web" ? `${points / 16}rem` : points);
 
+/** For addresses: a hyphen that a browser adds at a line's end would read as part of them. */
+export const unhyphenated = Platform.OS === "web" ? { hyphens: "manual" } : {};
+
 const textStyle = (fontFamily, fontSize, lineHeight) => ({
   fontFamily,
   fontSize: scalable(fontSize),

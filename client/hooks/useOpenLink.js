@@ -1,6 +1,7 @@
-import { isAllowedLink } from "@drinking-habit/core/links";
-import { Platform, StyleSheet } from "react-native";
+import { isAllowedLink, schemeOf } from "@drinking-habit/core/links";
+import { StyleSheet } from "react-native";
 import { AppText, showToast, useAsk } from "../components";
+import { unhyphenated } from "../constants/theme";
 import { leaveTo } from "../device/links";
 import { useLocale } from "../state/locale";
 
@@ -11,7 +12,7 @@ const useOpenLink = () => {
 
   return async (url) => {
     if (!isAllowedLink(url)) return showToast(t.links.refused, { isError: true });
-    const scheme = url.slice(0, url.indexOf(":")).toLowerCase();
+    const scheme = schemeOf(url);
     // Android finds an app only for a scheme in lower case.
     const address = scheme + url.slice(scheme.length);
     const texts = t.links[scheme];
@@ -31,9 +32,6 @@ const useOpenLink = () => {
   };
 };
 
-const styles = StyleSheet.create({
-  // A hyphen added at a line's end would read as part of the address.
-  address: Platform.select({ web: { hyphens: "manual" }, default: {} }),
-});
+const styles = StyleSheet.create({ address: unhyphenated });
 
 export default useOpenLink;

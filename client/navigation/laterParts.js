@@ -6,6 +6,8 @@ export default {
   Expert: () => require("../screens/Expert/ExpertScreen").default,
   Workshops: () => require("../screens/Workshops/WorkshopsScreen").default,
   Feedback: () => require("../screens/Feedback/FeedbackScreen").default,
+  Sponsor: () => require("../screens/Sponsor/SponsorScreen").default,
+  SponsorCard: () => require("../screens/Sponsor/SponsorCard").default,
 
   Onboarding: () => require("../screens/Onboarding/OnboardingScreen").default,
   Consent: () => require("../screens/Onboarding/ConsentScreen").default,

@@ -30,15 +30,12 @@ const Stack = ({ header, rows }) => (
     {rows.map((cells, row) => (
       <View key={row} role="listitem" style={[styles.record, row > 0 && styles.divided]}>
         {cells.map(({ tokens }, column) => (
-          <AppText key={column} variant={column === 0 ? "label" : "small"}>
-            {header[column].text !== "" && (
-              <AppText variant="small" tone="muted">
-                {inline(header[column].tokens)}
-                {": "}
-              </AppText>
-            )}
-            {inline(tokens)}
-          </AppText>
+          <View key={column}>
+            <AppText variant="caption" tone="muted">
+              {inline(header[column].tokens)}
+            </AppText>
+            <AppText variant={column === 0 ? "label" : "small"}>{inline(tokens)}</AppText>
+          </View>
         ))}
       </View>
     ))}
@@ -58,8 +55,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm, paddingHorizontal: 10, paddingVertical: space.sm },
   header: { backgroundColor: colors.raised },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  cell: { flex: 1 },
-  record: { padding: space.md },
+  cell: { flex: 1, minWidth: 0 },
+  record: { gap: space.xs, padding: space.md },
 });
 
 export default Table;

@@ -1,6 +1,6 @@
 import { isAllowedLink } from "@drinking-habit/core/links";
 import { StyleSheet, Text } from "react-native";
-import { colors } from "../../constants/theme";
+import { colors, unhyphenated } from "../../constants/theme";
 import useOpenLink from "../../hooks/useOpenLink";
 
 /** A link inside running text. With an address that the app may not open, it is only its words. */
@@ -24,6 +24,8 @@ const TextLink = ({ url, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ link: { color: colors.accentLight, textDecorationLine: "underline" } });
+const styles = StyleSheet.create({
+  link: { color: colors.accentLight, textDecorationLine: "underline", ...unhyphenated },
+});
 
 export default TextLink;

@@ -14,6 +14,7 @@ import push from "./push";
 import quality from "./quality";
 import settings from "./settings";
 import workshops from "./workshops";
+import sponsor from "./sponsor";
 
 export default {
   backup,
@@ -32,4 +33,5 @@ export default {
   quality,
   settings,
   workshops,
+  sponsor,
 };

@@ -1,9 +1,12 @@
 import { Screen } from "../../components";
+import { later } from "../../navigation/later";
 import MoreLinks from "./components/MoreLinks";
 import ProgrammeHeader from "./components/ProgrammeHeader";
 import QuickLog from "./components/QuickLog";
 import TodayCard from "./components/TodayCard";
 import TodayEntries from "./components/TodayEntries";
+
+const SponsorCard = later("SponsorCard", { isSilent: true });
 
 const HomeScreen = () => (
   <Screen isTab>
@@ -12,6 +15,7 @@ const HomeScreen = () => (
     <QuickLog />
     <TodayEntries />
     <MoreLinks />
+    <SponsorCard />
   </Screen>
 );
 

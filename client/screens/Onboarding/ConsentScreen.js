@@ -19,6 +19,7 @@ import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useProfile } from "../../state/profile";
 import PushToggle from "../Push/PushToggle";
+import FundedBy from "../Sponsor/FundedBy";
 import AccentTitle from "./components/AccentTitle";
 
 const readTarget = (text) =>
@@ -54,6 +55,7 @@ const ConsentScreen = () => {
 
   return (
     <Screen title={t.onboarding.step(2, 2)}>
+      {content.sponsor && <FundedBy sponsor={content.sponsor} />}
       <AccentTitle parts={t.consent.title} aria-level={2} />
       <AppText tone="muted">{t.consent.intro}</AppText>
       <Card>

@@ -1,0 +1,41 @@
+export default {
+  title: "Dein Sponsor",
+  fundedBy: "Finanziert von",
+  tagline: "Finanziert dein Training.\nDeine Daten bleiben privat.",
+  logoOf: (name) => `Logo von ${name}`,
+  shortcut: { tel: "Anrufen", mailto: "E-Mail", https: "Webseite" },
+  offers: "Angebote",
+  validUntil: (date) => `Gültig bis ${date}`,
+  toOffer: "Zum Angebot",
+  questions: "Fragen und Antworten",
+  contact: "Kontakt",
+  legalOf: (name) => `Rechtliche Angaben von ${name}`,
+  privacy: {
+    title: "Was deine Kasse sieht",
+    answer: "Nichts.",
+    device: {
+      title: "Dein Logbuch bleibt bei dir",
+      text: "Getränke, Fortschritt und Quizantworten sind nur auf diesem Gerät gespeichert.",
+    },
+    anonymous: {
+      title: "Es gibt keine Teilnahmeliste",
+      text: "Du hast kein Konto, und unser Server verknüpft den Programmcode nie mit deinem Gerät.",
+    },
+    services: {
+      title: "Nichts wird weitergegeben",
+      text: "Chat, Workshops und Mitteilungen nutzen ein Pseudonym oder einen Spitznamen. Feedback hat keinen Absender. Nichts davon geht an Kasse oder Arbeitgeber.",
+    },
+    uncounted: {
+      title: "Diese Seite zählt nichts",
+      text: "Sie ist für alle in deinem Programm gleich, egal was du trinkst oder antippst.",
+    },
+    outside:
+      "Deine Kasse erfährt erst von dir, wenn du anrufst, schreibst oder einen ihrer Links öffnest. Die App fragt dich vorher.",
+    notice: "Datenschutz in der App",
+  },
+  missing: {
+    title: "Diese Seite muss neu geladen werden",
+    text: "Geh dafür kurz online. Dein Logbuch ist nicht betroffen.",
+    failed: "Das hat nicht geklappt. Prüfe deine Verbindung und versuche es noch einmal.",
+  },
+};

@@ -1,0 +1,46 @@
+import { currentOffers } from "@drinking-habit/core/sponsor";
+import { Card, Screen } from "../../components";
+import Markdown from "../../components/Markdown";
+import { useToday } from "../../state/clock";
+import { useContent } from "../../state/content";
+import { useLocale } from "../../state/locale";
+import { brandOf } from "./brand";
+import Contact from "./components/Contact";
+import LegalLinks from "./components/LegalLinks";
+import Masthead from "./components/Masthead";
+import Offers from "./components/Offers";
+import PrivacyPromise from "./components/PrivacyPromise";
+import Questions from "./components/Questions";
+import SponsorMissing from "./components/SponsorMissing";
+
+const SponsorPage = ({ sponsor }) => {
+  const brand = brandOf(sponsor);
+  const offers = currentOffers(sponsor, useToday());
+  return (
+    <>
+      <Masthead sponsor={sponsor} brand={brand} />
+      {sponsor.description !== "" && (
+        <Card>
+          <Markdown text={sponsor.description} testID="sponsor-description" />
+        </Card>
+      )}
+      <PrivacyPromise />
+      {offers.length > 0 && <Offers offers={offers} brand={brand} />}
+      {sponsor.questions?.length > 0 && <Questions questions={sponsor.questions} brand={brand} />}
+      <Contact text={sponsor.contactText} contacts={sponsor.contacts ?? []} brand={brand} />
+      {sponsor.legalLinks?.length > 0 && <LegalLinks name={sponsor.name} links={sponsor.legalLinks} />}
+    </>
+  );
+};
+
+const SponsorScreen = () => {
+  const { t } = useLocale();
+  const { sponsor } = useContent().content;
+  return (
+    <Screen title={t.sponsor.title}>
+      {sponsor ? <SponsorPage sponsor={sponsor} /> : <SponsorMissing />}
+    </Screen>
+  );
+};
+
+export default SponsorScreen;

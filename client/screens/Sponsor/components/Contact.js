@@ -1,0 +1,65 @@
+import { linksOfContact, splitContacts } from "@drinking-habit/core/contacts";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card } from "../../../components";
+import TextLink from "../../../components/Markdown/TextLink";
+import { colors, space } from "../../../constants/theme";
+import { useTextScale } from "../../../device/textScale";
+import { useLocale } from "../../../state/locale";
+import LinkRow from "./LinkRow";
+import Section from "./Section";
+
+const ContactText = ({ text }) => {
+  // A phone number that breaks across lines reads as two, but large text leaves it no line of its own.
+  const gap = useTextScale() > 1.3 ? " " : "\u00a0";
+  return (
+    <AppText testID="sponsor-contact-text">
+      {splitContacts(text).map((piece, index) =>
+        piece.url ? (
+          <TextLink key={index} url={piece.url}>
+            {piece.text.replaceAll(" ", gap)}
+          </TextLink>
+        ) : (
+          piece.text
+        ),
+      )}
+    </AppText>
+  );
+};
+
+const ServiceContact = ({ contact, brand }) => (
+  <View style={styles.contact} testID="sponsor-contact">
+    <AppText variant="button" role="heading" aria-level={3}>
+      {contact.label}
+    </AppText>
+    {contact.hours ? (
+      <AppText variant="small" tone="muted">
+        {contact.hours}
+      </AppText>
+    ) : null}
+    {linksOfContact(contact).map(({ text, url }, index) => (
+      <LinkRow key={index} text={text} label={`${contact.label}: ${text}`} url={url} color={brand.accent} />
+    ))}
+  </View>
+);
+
+const Contact = ({ text, contacts, brand }) => (
+  <Section title={useLocale().t.sponsor.contact}>
+    <Card>
+      <ContactText text={text} />
+      {contacts.map((contact, index) => (
+        <ServiceContact key={index} contact={contact} brand={brand} />
+      ))}
+    </Card>
+  </Section>
+);
+
+const styles = StyleSheet.create({
+  contact: {
+    marginBottom: -space.xs,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});
+
+export default Contact;
