@@ -76,3 +76,8 @@ export const weeksCovered = (entries, lastDay) => {
   const firstDay = entries.reduce((first, { day }) => (day < first ? day : first), lastDay);
   return Math.max(1, (daysBetween(firstDay, lastDay) + 1) / 7);
 };
+
+export const alcoholRisk = (weeklyG, { alcoholLowRiskWeekG, alcoholRiskyWeekG }) => {
+  if (weeklyG < alcoholLowRiskWeekG.value) return "low";
+  return weeklyG > alcoholRiskyWeekG.value ? "risky" : "moderate";
+};

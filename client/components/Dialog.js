@@ -14,7 +14,9 @@ const Dialog = ({ title, message, actions, onAnswer }) => (
   >
     <View style={styles.scrim}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" style={!message && styles.message}>
+          {title}
+        </AppText>
         {message && <AppText style={styles.message}>{message}</AppText>}
         {actions.map(({ value, ...button }) => (
           <Button key={button.label} {...button} onPress={() => onAnswer(value)} />

@@ -18,7 +18,7 @@ const Cell = ({ onLayout, ref, style, children }) => {
 
 const KEEP_OFFSET = { disabled: true };
 
-/** A long list that draws only the rows in view. It takes FlashList's props. */
+/** A long list that draws only the rows in view. It takes FlashList's props; `data` must not be a deferred value. */
 const List = (props) => (
   <FlashList
     CellRendererComponent={Cell}

@@ -12,13 +12,16 @@ export const formatFor = (tag) => {
     formatter(Intl.NumberFormat, { maximumFractionDigits: digits, useGrouping }).format(value);
   const day = (options) => (value) => formatter(Intl.DateTimeFormat, options).format(dateAt(value));
 
+  const measure = (unit) => (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0${unit}`;
+
   return {
     number,
     /** A number as it goes into a text field. */
     typed: (value) => number(value, 10, false),
     ml: (value) => `${number(value)}\u00a0ml`,
-    grams: (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0g`,
-    mg: (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0mg`,
+    grams: measure("g"),
+    /** An amount of "freeSugarG", "caffeineMg" or "alcoholG" with its unit. */
+    substance: (name, value) => measure(name === "caffeineMg" ? "mg" : "g")(value),
     score: (score) => String(score ?? "–"),
     range: ({ min = 0, max }) => ({ min: number(min), max: number(max) }),
     longDay: day({ weekday: "long", day: "numeric", month: "long" }),

@@ -3,6 +3,7 @@ import { createStackNavigator, TransitionPresets } from "@react-navigation/stack
 import { useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { colors } from "../constants/theme";
+import { followBackButton } from "../device/backButton";
 import useReducedMotion from "../hooks/useReducedMotion";
 import { useLocale } from "../state/locale";
 import { useProfile } from "../state/profile";
@@ -46,14 +47,6 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.night, primary: colors.accent },
 };
 
-// The browser's back button works, but the address never changes: a reload would send it to the server.
-const LINKING = {
-  enabled: IS_WEB,
-  prefixes: [],
-  getPathFromState: () => "/",
-  getStateFromPath: () => undefined,
-};
-
 const styles = StyleSheet.create({ fill: { flex: 1 }, scrim: { flex: 1, backgroundColor: colors.scrim } });
 
 const SHEET_OPTIONS = {
@@ -76,11 +69,12 @@ const RootNavigator = () => {
     return () => clearTimeout(timer);
   }, []);
 
+  useEffect(() => followBackButton(navigationRef), []);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
-      linking={LINKING}
       documentTitle={{ formatter: () => t.common.appName }}
     >
       <Stack.Navigator

@@ -18,4 +18,10 @@ export default {
   Privacy: () => require("../screens/Settings/PrivacyScreen").default,
   Credits: () => require("../screens/Settings/CreditsScreen").default,
   ExportButton: () => require("../screens/Settings/components/ExportButton").default,
+  DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen").default,
+  CustomDrink: () => require("../screens/CustomDrink/CustomDrinkScreen").default,
+  Mix: () => require("../screens/CustomDrink/MixScreen").default,
+  PerServing: () => require("../screens/CustomDrink/PerServingScreen").default,
+  LabelReader: () => require("../screens/CustomDrink/LabelReaderScreen").default,
+  Logbook: () => require("../screens/Logbook/LogbookScreen").default,
 };

@@ -5,6 +5,9 @@ import consent from "./consent";
 import credits from "./credits";
 import expert from "./expert";
 import feedback from "./feedback";
+import custom from "./custom";
+import detail from "./detail";
+import logbook from "./logbook";
 import home from "./home";
 import links from "./links";
 import log from "./log";
@@ -24,6 +27,9 @@ export default {
   credits,
   expert,
   feedback,
+  custom,
+  detail,
+  logbook,
   home,
   links,
   log,

@@ -11,9 +11,10 @@ import { useLogActions } from "../../state/log";
 import DrinkPicker from "./components/DrinkPicker";
 import EntryForm from "./components/EntryForm";
 
-/** Params: `entry` to edit one; `drink` to start with that drink, also when another screen hands one back. */
+/** Params: `entry` to edit one; `drink` to start with that drink, or null to go back to the list. */
 const LogDrinkScreen = ({ navigation, route }) => {
-  const { entry, drink: handedDrink } = route.params ?? {};
+  const { params } = route;
+  const entry = params?.entry;
   const { t } = useLocale();
   const { findDrink } = useDrinks();
   const { addEntry, saveEntry, removeEntry, lastAmountOf } = useLogActions();
@@ -37,9 +38,9 @@ const LogDrinkScreen = ({ navigation, route }) => {
   useEffect(hideToast, []);
 
   useEffect(() => {
-    if (handedDrink) pick(handedDrink);
-    else if (handedDrink === null) setChoice(null);
-  }, [handedDrink, pick]);
+    if (params?.drink) pick(params.drink);
+    else if (params?.drink === null) setChoice(null);
+  }, [params, pick]);
 
   // The sheet stays tappable while it slides away, so the first write has to be its last.
   const finishWith = async (write) => {

@@ -9,7 +9,7 @@ const SHOWN = 3;
 
 const TodayEntries = () => {
   const { t } = useLocale();
-  const { day, entries } = useLog();
+  const { entries } = useLog();
   const navigation = useNavigation();
   return (
     <Card flush title={t.home.entries}>
@@ -25,7 +25,7 @@ const TodayEntries = () => {
         <Button
           kind="quiet"
           label={t.home.allEntries(entries.length)}
-          onPress={() => navigation.navigate("Logbook", { day })}
+          onPress={() => navigation.navigate("Logbook", { showsToday: true })}
         />
       )}
     </Card>

@@ -1,5 +1,5 @@
 import { CATEGORIES } from "@drinking-habit/core/categories";
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, EmptyState, SearchField } from "../../../components";
 import List from "../../../components/List";
@@ -22,7 +22,7 @@ const DrinkPicker = ({ query, onQueryChange, onPick }) => {
   const recent = useRecentDrinks();
   const [category, setCategory] = useState("all");
   const list = useRef(null);
-  const wanted = useDeferredValue(query.trim());
+  const wanted = query.trim();
 
   const categories = useMemo(
     () => ["all", ...(customDrinks.length > 0 ? ["custom"] : []), ...CATEGORIES],

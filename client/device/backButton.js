@@ -1,0 +1,2 @@
+/** React Navigation handles Android's back button by itself. */
+export const followBackButton = () => () => {};

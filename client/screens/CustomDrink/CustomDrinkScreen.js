@@ -1,0 +1,125 @@
+import { readCustomDrink } from "@drinking-habit/core/customDrink";
+import { DRINK_NAME_MAX } from "@drinking-habit/core/limits";
+import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { useState } from "react";
+import { Button, Card, Field, Note, Notice, QualityVerdict, Screen, Toggle } from "../../components";
+import useDiscardGuard from "../../hooks/useDiscardGuard";
+import useParamChange from "../../hooks/useParamChange";
+import useTask from "../../hooks/useTask";
+import { useLocale } from "../../state/locale";
+import FigureField from "./components/FigureField";
+import Helpers from "./components/Helpers";
+import { formOf } from "./formOf";
+import useCustomDrinkActions from "./useCustomDrinkActions";
+
+const PLAIN_WATER = { sugarG100: 0, caffeineMg100: 0, alcoholPct: 0, sweetener: false };
+const FIGURE_IDS = {
+  sugarG100: "custom-sugar",
+  caffeineMg100: "custom-caffeine",
+  alcoholPct: "custom-alcohol",
+};
+
+/** Params: `name` for a new drink, or `drink` to edit (`isForOldEntry` when the sheet beneath edits an entry). */
+const CustomDrinkScreen = ({ navigation, route }) => {
+  const { name, drink: original, isForOldEntry, picked, filled } = route.params;
+  const { t, format } = useLocale();
+  const [initialForm] = useState(() => ({
+    name: original?.name ?? name,
+    ...formOf(original ?? PLAIN_WATER, format),
+  }));
+  const [form, setForm] = useState(initialForm);
+  const [wasTried, setWasTried] = useState(false);
+  const actions = useCustomDrinkActions(original);
+  const release = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
+
+  const change = (fields) => setForm((current) => ({ ...current, ...fields }));
+  const fill = (fields) => change({ ...fields, name: form.name || (fields.name ?? "") });
+  useParamChange(picked, () => fill({ name: picked.name, ...formOf(picked, format) }));
+  useParamChange(filled, () => fill(filled));
+
+  const read = readCustomDrink(form);
+  const hasErrors = Object.keys(read.errors).length > 0;
+
+  const returnToSheet = (params) => {
+    release();
+    navigation.popTo("LogDrink", params, { merge: true });
+  };
+
+  const saving = useTask(async () => {
+    setWasTried(true);
+    const saved = !hasErrors && (await actions.save({ name: read.name, ...read.ingredients }));
+    if (saved) returnToSheet({ drink: isForOldEntry && !saved.correctPast ? undefined : saved.drink });
+  });
+
+  const archiving = useTask(async () => {
+    await actions.archive();
+    returnToSheet({ drink: isForOldEntry ? undefined : null });
+  });
+
+  const footer = (
+    <>
+      {(saving.error || archiving.error) && <Notice isError>{t.common.saveFailed}</Notice>}
+      {wasTried && hasErrors && <Notice isError>{t.custom.checkFields}</Notice>}
+      <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-custom" />
+    </>
+  );
+
+  return (
+    <Screen title={original ? t.log.editCustomDrink : t.custom.title} footer={footer}>
+      <Field
+        label={t.custom.name}
+        value={form.name}
+        onChangeText={(text) => change({ name: text })}
+        error={
+          (wasTried || read.errors.name === "tooLong") &&
+          t.custom.nameError[read.errors.name]?.(DRINK_NAME_MAX)
+        }
+        testID="custom-name"
+      />
+      <Helpers />
+      {read.ingredients ? (
+        <QualityVerdict drink={read.ingredients} testID="custom-class" />
+      ) : (
+        <Notice testID="custom-class">{t.custom.incomplete}</Notice>
+      )}
+      <Card>
+        {Object.entries(FIGURE_IDS).map(([field, testID]) => (
+          <FigureField
+            key={field}
+            label={t.custom.field[field]}
+            value={form[field]}
+            onChangeText={(text) => change({ [field]: text })}
+            error={read.errors[field]}
+            max={INGREDIENT_MAX[field]}
+            hint={
+              field === "sugarG100" && read.ingredients?.milkSugarG100 > 0
+                ? t.custom.milkSugar(format.grams(read.ingredients.milkSugarG100))
+                : undefined
+            }
+            testID={testID}
+          />
+        ))}
+        <Toggle
+          label={t.custom.sweetener}
+          value={form.sweetener}
+          onChange={(sweetener) => change({ sweetener })}
+          testID="custom-sweetener"
+        />
+      </Card>
+      {original && (
+        <>
+          <Button
+            kind="danger"
+            icon="archive"
+            label={t.custom.archive}
+            onPress={archiving.run}
+            testID="archive-custom"
+          />
+          <Note centred>{t.custom.archiveHint}</Note>
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default CustomDrinkScreen;
