@@ -2,7 +2,7 @@ import { planRestore } from "@drinking-habit/core/backup/planRestore";
 import { readLog, refusalForSize } from "@drinking-habit/core/backup/readLog";
 import { dayOf } from "@drinking-habit/core/days";
 import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
-import { withDatabase, withTransaction } from "../storage/database";
+import { emptyJournal, withDatabase, withTransaction } from "../storage/database";
 import { readTargets, replaceTargets } from "../storage/targets";
 import { forEachEntryPage, saveEntriesInPages } from "../storage/wholeLog";
 import { useDrinks } from "./drinks";
@@ -64,7 +64,13 @@ export const useRestore = () => {
         await replaceTargets(db, plan.targets);
         return plan.entries.length;
       });
-      await Promise.all([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
+      // The entries are committed, so nothing that fails from here on may read as a failed restore.
+      await Promise.allSettled([
+        reloadLog(),
+        reloadTargets(),
+        reloadCustomDrinks(),
+        withDatabase(emptyJournal),
+      ]);
       return added;
     },
   };

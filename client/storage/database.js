@@ -4,7 +4,11 @@ import { migrate } from "./migrate";
 import migrations from "./migrations";
 
 // The web's file system offers WAL only with an exclusive lock. FULL makes a commit survive a power cut.
+// There, each read or write of a page is costly, so pages are large and the cache (64 MB at most) holds a restore.
 const SETTINGS = `
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -65536;
+  PRAGMA wal_autocheckpoint = 100;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
@@ -36,10 +40,13 @@ export const withDatabase = (task) => {
 /** Like withDatabase, for several writes that count all or not at all. */
 export const withTransaction = (task) => withDatabase((db) => db.inTransaction(task));
 
+/** Moves the journal into the database's file, so that the next start need not read it. */
+export const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+
 /** Empties every table and leaves no trace of the rows in the file or its journal. */
 export const wipeDatabase = () =>
   withDatabase(async (db) => {
     const tables = await db.all("SELECT name FROM sqlite_master WHERE type = 'table'");
     await db.inTransaction(() => db.exec(tables.map(({ name }) => `DELETE FROM "${name}";`).join("")));
-    await db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+    await emptyJournal(db);
   });

@@ -2,13 +2,13 @@ import { countEntries, readEntriesAfter, saveEntries } from "./entries";
 
 const PAGE_SIZE = 4000;
 
-/** Awaits visit(entries, shareDone) for each page of the log, oldest first. Resolves with the number of entries. */
+/** Calls visit(entries, shareDone) for each page of the log, oldest first. Resolves with the number of entries. */
 export const forEachEntryPage = async (db, visit) => {
   const count = await countEntries(db);
-  let page = [];
-  for (let done = 0; done < count; done += PAGE_SIZE) {
-    page = await readEntriesAfter(db, page.at(-1), PAGE_SIZE);
-    await visit(page, (done + page.length) / count);
+  let page = await readEntriesAfter(db, null, PAGE_SIZE);
+  for (let done = page.length; page.length > 0; done += page.length) {
+    // The database reads the next page while this one is visited.
+    [page] = await Promise.all([readEntriesAfter(db, page.at(-1), PAGE_SIZE), visit(page, done / count)]);
   }
   return count;
 };
