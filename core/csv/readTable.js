@@ -12,10 +12,18 @@ const decode = (bytes) => {
   try {
     const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
     // UTF-16 without a byte order mark is valid UTF-8, full of NUL characters.
-    return text.includes("\0") ? null : text.replace(/\r\n?/g, "\n");
+    return text.includes("\0") ? null : text;
   } catch {
     return null;
   }
+};
+
+// Replacing tens of millions of line ends would take gigabytes, so they are counted first.
+const hasTooManyReturns = (text) => {
+  let count = 0;
+  for (let at = text.indexOf("\r"); at >= 0 && count <= LAST_SHEET_LINE; at = text.indexOf("\r", at + 1))
+    count++;
+  return count > LAST_SHEET_LINE;
 };
 
 const keyOf = (name) => name.toLowerCase().replace(/[\s_-]/g, "");
@@ -108,8 +116,10 @@ const readRows = (text, header, columns, maxRows) => {
  * notUtf8, emptyFile, missingColumns, duplicateColumns, brokenQuotes, extraCells, rowTooLong or tooManyRows.
  */
 export const readTable = (bytes, { required, optional = [], maxRows = Infinity }) => {
-  const text = decode(bytes);
-  if (text === null) return { error: { code: "notUtf8" } };
+  const saved = decode(bytes);
+  if (saved === null) return { error: { code: "notUtf8" } };
+  if (hasTooManyReturns(saved)) return { error: { code: "tooManyRows" } };
+  const text = saved.replace(/\r\n?/g, "\n");
   if (!isFilled(text)) return { error: { code: "emptyFile" } };
 
   const header = findHeader(text, required);

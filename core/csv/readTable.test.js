@@ -71,3 +71,7 @@ test("a long table is read the same wherever its chunks end", () => {
     assert.deepEqual([...new Set(rows.map(({ cells }) => cells.name + cells.sugar_g))], ['a "b"\n,c1']);
   }
 });
+
+test("more line ends than a spreadsheet has rows are refused", () => {
+  assert.deepEqual(read("\r".repeat(1_048_577)), { error: { code: "tooManyRows" } });
+});
