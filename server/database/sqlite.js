@@ -3,9 +3,25 @@ import path from "node:path";
 
 const PRAGMAS = ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON", "secure_delete = ON"];
 
+const MAX_KEPT_STATEMENTS = 200;
+
+// Knex compiles every query anew, and each statement holds native memory until a full garbage collection.
+const reuseStatements = (connection) => {
+  const compile = connection.prepare.bind(connection);
+  const statements = new Map();
+  connection.prepare = (sql) => {
+    // Some pragmas act while they are compiled.
+    if (/^pragma/i.test(sql)) return compile(sql);
+    if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
+    if (!statements.has(sql)) statements.set(sql, compile(sql));
+    return statements.get(sql);
+  };
+};
+
 const prepareConnection = (connection, done) => {
   try {
     for (const pragma of PRAGMAS) connection.pragma(pragma);
+    reuseStatements(connection);
     done();
   } catch (error) {
     connection.close();
