@@ -7,7 +7,7 @@ export const fold = (text) =>
     .replace(/ß/g, "ss")
     .replace(/([aou])e/g, "$1");
 
-const SEPARATORS = /[\s,.;:!?()[\]"'„“”/+&%–-]+/;
+const SEPARATORS = /[\s|,.;:!?()[\]"'„“”/+&%–-]+/;
 
 // Spaces around every word make "whole word" and "word start" plain substring tests.
 const spaced = (text) => ` ${fold(text).split(SEPARATORS).filter(Boolean).join(" ")} `;

@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { filesIn } from "./files.js";
 import { unlessUpToDate } from "./fingerprint.js";
 import { ROOT, runExpo } from "./run.js";
 
@@ -9,14 +10,6 @@ export const WEB_BUILD = join(ROOT, "dist/web");
 
 const NOT_SOURCE = /(^|[\\/])(node_modules|testing|ios|android|\.expo|catalogue\.json|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|html|wasm|ttf|json)$/;
-
-const filesIn = (path, skipped) => {
-  if (skipped?.test(path)) return [];
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => filesIn(join(path, name), skipped));
-};
 
 const precompress = async (file) => {
   const bytes = readFileSync(file);

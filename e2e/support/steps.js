@@ -57,3 +57,14 @@ export const logDrink = async (page, search, fields) => {
   await saveEntry(page, fields);
   await byId(page, "save-entry").waitFor({ state: "detached" });
 };
+
+/** Scrolls down a long list until it has drawn an element with this id. */
+export const scrollTo = async (page, id) => {
+  await page.mouse.move(100, 300);
+  await eventually(async () => {
+    if ((await byId(page, id).count()) > 0) return;
+    await page.mouse.wheel(0, 150);
+    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+    assert.fail(`${id} is not in the list`);
+  });
+};

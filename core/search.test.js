@@ -1,0 +1,40 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createSearch } from "./search.js";
+
+const search = createSearch(
+  [
+    { name: "Mineralwasser" },
+    { name: "Wassermelonensaft" },
+    { name: "Stilles Wasser" },
+    { name: "Sprudel", aliases: ["Wasser mit Kohlensäure", "Sparkling water"] },
+    { name: "Körperwasser" },
+    { name: "Weißbier (0,0 %)" },
+    { name: "Café Crème" },
+  ],
+  ({ name }) => name,
+);
+const found = (query) => search(query).map(({ name }) => name);
+
+test("whole words rank before word starts, and those before other matches", () => {
+  assert.deepEqual(found("wasser"), [
+    "Stilles Wasser",
+    "Sprudel",
+    "Wassermelonensaft",
+    "Mineralwasser",
+    "Körperwasser",
+  ]);
+});
+
+test("case, accents, umlaut spellings and word order do not matter", () => {
+  for (const query of ["Kör", "koerper", "KORPER", "Körper".normalize("NFD")])
+    assert.deepEqual(found(query), ["Körperwasser"]);
+  assert.deepEqual(found("weissbier"), ["Weißbier (0,0 %)"]);
+  assert.deepEqual(found("creme cafe"), ["Café Crème"]);
+  assert.deepEqual(found("water spark"), ["Sprudel"]);
+});
+
+test("a blank query finds everything, and pattern characters are plain text", () => {
+  assert.equal(found("  ").length, 7);
+  assert.deepEqual(found(".*"), []);
+});

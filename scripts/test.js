@@ -1,0 +1,52 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { availableParallelism, tmpdir } from "node:os";
+import { join } from "node:path";
+import { ensureChromium } from "./chromium.js";
+import { filesIn } from "./files.js";
+import { ensureDependencies } from "./install.js";
+import { CLIENT, ROOT, runExpo, runNode, runTool } from "./run.js";
+
+const runTestsIn = (folders, concurrency) => {
+  const files = folders
+    .flatMap((folder) => filesIn(join(ROOT, folder), /node_modules$/))
+    .filter((file) => file.endsWith(".test.js"));
+  runNode(["--test", "--test-reporter=spec", `--test-concurrency=${concurrency}`, ...files]);
+};
+
+const STAGES = {
+  lint: () => {
+    runTool("eslint", [".", "--max-warnings", "0"]);
+    runTool("prettier", ["--check", "."]);
+  },
+  node: async () => {
+    const { ensurePostgres } = await import("../server/testing/postgres.js");
+    ensurePostgres();
+    runTestsIn(["core", "server", "scripts", "bin"], availableParallelism());
+  },
+  phone: () =>
+    runTool("jest", ["--maxWorkers", String(Math.min(4, availableParallelism()))], { cwd: CLIENT }),
+  bundles: () => {
+    const output = mkdtempSync(join(tmpdir(), "drinking-habit-bundles-"));
+    // Hermes's compiler is not built for Linux on Arm.
+    const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+    runExpo(["export", "--platform", "ios", "--platform", "android", "--output-dir", output, ...bytecode]);
+    rmSync(output, { recursive: true });
+  },
+  browser: async () => {
+    ensureChromium();
+    await import("./build.js");
+    runTestsIn(["e2e"], Math.ceil(availableParallelism() / 2));
+  },
+};
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
+if (!wanted.every((stage) => Object.hasOwn(STAGES, stage))) {
+  console.error(`Usage: npm test -- [${Object.keys(STAGES).join("] [")}]`);
+  process.exit(2);
+}
+
+await ensureDependencies();
+for (const stage of wanted) {
+  console.log(`\n== ${stage} ==`);
+  await STAGES[stage]();
+}
