@@ -151,7 +151,7 @@ test("the week shows its score, lever, intake, late caffeine and comparison, and
 
   await page.mouse.wheel(0, -9000);
   await byId(page, "amount-chart").click({ position: { x: 20, y: 100 } });
-  await expectText(page, "period-title", "Thu 31 Dec");
+  await expectText(page, "period-title", "31 Dec 2026");
   await expectText(page, "period-amount", "1,000");
   assert.equal(await byId(page, "period-earlier").isDisabled(), true);
 });

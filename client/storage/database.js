@@ -3,13 +3,14 @@ import { connect } from "./connection";
 import { migrate } from "./migrate";
 import migrations from "./migrations";
 
-// The web's file system offers WAL only with an exclusive lock. FULL makes a commit survive a power cut.
-// There, each read or write of a page is costly, so pages are large and the cache (64 MB at most) holds a restore.
+// The web's file system offers WAL only with an exclusive lock, which must come before the first read.
+// FULL makes a commit survive a power cut.
+// On the web each read or write of a page is costly, so pages are large and the cache (64 MB at most) holds a restore.
 const SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA page_size = 32768;
   PRAGMA cache_size = -65536;
   PRAGMA wal_autocheckpoint = 100;
-  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;`;

@@ -4,7 +4,7 @@ import { LocaleProvider, useLocale } from "../../state/locale";
 const Page = ({ fault, children }) => {
   const { t } = useLocale();
   return (
-    <Screen footer={children(t)}>
+    <Screen isRoot title={t.common.appName} footer={children(t)}>
       <EmptyState
         icon="alert-circle"
         title={t.common.fault[`${fault}Title`]}

@@ -24,7 +24,7 @@ const SwapsCard = ({ drink, amountMl, onChoose }) => {
             divided
             title={swap.name}
             subtitle={saving}
-            label={`${swap.name}, ${t.quality.name[qualityOf(swap)]}, ${saving}`}
+            label={`${swap.name}, ${saving}, ${t.quality.name[qualityOf(swap)]}`}
             trailing={<QualityBadge quality={qualityOf(swap)} />}
             onPress={() => onChoose(swap)}
             testID="swap"
