@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space } from "../constants/theme";
+import AboveKeyboard from "./AboveKeyboard";
 import Header from "./Header";
 
 /**
@@ -27,7 +28,7 @@ const Screen = ({
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill} testID={testID}>
+    <AboveKeyboard style={styles.fill} testID={testID}>
       <View style={[styles.column, isWide && styles.wide, clearance]}>
         {title !== undefined && <Header title={title} isRoot={isRoot} onBack={onBack} action={action} />}
         {scrolls ? (
@@ -40,7 +41,7 @@ const Screen = ({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, size, space } from "../constants/theme";
 import { useLocale } from "../state/locale";
+import AboveKeyboard from "./AboveKeyboard";
 import Header from "./Header";
 import IconButton from "./IconButton";
 
@@ -12,7 +13,7 @@ const Sheet = ({ title, onBack, fitsContent, children }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
+    <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -36,7 +37,7 @@ const Sheet = ({ title, onBack, fitsContent, children }) => {
         />
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 
