@@ -1,18 +1,28 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { dateAt, dayOf, timeOf } from "@drinking-habit/core/days";
+import { addDays, dateAt, dayOf, timeOf } from "@drinking-habit/core/days";
 import { Platform, Pressable, StyleSheet, Text } from "react-native";
 import { colors, size } from "../constants/theme";
 
-// Any day without a clock change serves to carry a time.
-const TIME_CARRIER_DAY = "2000-01-15";
+// iOS reuses a closed picker for the next one. It reads a limit that is then missing as 1970, and applies the new
+// value under the old limits. So every picker has limits, and a time rides on a day that all limits include.
+const EARLIEST_DAY = "2000-01-01";
+const LATEST_DAY = "2099-12-31";
+
+const hasClockChange = (day) =>
+  dateAt(day, "00:00").getTimezoneOffset() !== dateAt(day, "23:59").getTimezoneOffset();
+
+const momentWithTime = (time) => {
+  const today = dayOf(new Date());
+  return dateAt(hasClockChange(today) ? addDays(today, -1) : today, time);
+};
 
 /** The platform's picker for a day ("YYYY-MM-DD") or a time ("HH:MM"). `shown` is the value in words. */
 const DateTimeInput = ({ mode, value, shown, min, max, onChange, label, language, style, testID }) => {
   const picker = {
     mode,
-    value: mode === "date" ? dateAt(value) : dateAt(TIME_CARRIER_DAY, value),
-    minimumDate: min && dateAt(min, "00:00"),
-    maximumDate: max && dateAt(max, "23:59"),
+    value: mode === "date" ? dateAt(value) : momentWithTime(value),
+    minimumDate: dateAt(min ?? EARLIEST_DAY, "00:00"),
+    maximumDate: dateAt(max ?? LATEST_DAY, "23:59"),
     onChange: (event, date) => {
       if (event.type === "set") onChange(mode === "date" ? dayOf(date) : timeOf(date));
     },
