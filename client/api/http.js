@@ -1,6 +1,10 @@
+import { Platform } from "react-native";
 import { serverUrl } from "./serverUrl";
 
 const TIMEOUT_MS = 10_000;
+
+// The system's cache would outlive "delete all data". A phone's fetch does not pass `cache` on, so it needs the header.
+const UNCACHED = Platform.OS === "web" ? { cache: "no-store" } : { headers: { "Cache-Control": "no-store" } };
 
 /** `code` is the server's error code, or "unreachable", "timeout", "stopped" or "badResponse". */
 export class RequestError extends Error {
@@ -54,11 +58,11 @@ export const request = async (method, path, { body, token, headers } = {}) => {
     headers: {
       ...(body && { "Content-Type": "application/json" }),
       ...(token && { Authorization: `Bearer ${token}` }),
+      ...UNCACHED.headers,
       ...headers,
     },
     credentials: "omit",
-    // The browser's cache would outlive "delete all data".
-    cache: "no-store",
+    cache: UNCACHED.cache,
   });
   const { status } = response;
   if (status === 204 || status === 304) return { status, headers: response.headers, data: null };
