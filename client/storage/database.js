@@ -1,3 +1,4 @@
+import { createQueue } from "@drinking-habit/core/queue";
 import { openDatabaseAsync } from "expo-sqlite";
 import { connect } from "./connection";
 import { migrate } from "./migrate";
@@ -23,20 +24,17 @@ const open = async () => {
 };
 
 let opening = null;
-let queue = Promise.resolve();
+const inTurn = createQueue();
 
 /** Runs `task(db)` after all earlier tasks, so nothing sees or joins another task's open transaction. */
-export const withDatabase = (task) => {
-  const result = queue.then(async () => {
+export const withDatabase = (task) =>
+  inTurn(async () => {
     opening ??= open().catch((error) => {
       opening = null;
       throw error;
     });
     return task(await opening);
   });
-  queue = result.catch(() => {});
-  return result;
-};
 
 /** Like withDatabase, for several writes that count all or not at all. */
 export const withTransaction = (task) => withDatabase((db) => db.inTransaction(task));
