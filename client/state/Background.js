@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { cancelDailyNotifications } from "../device/notifications";
 import { keepAvailableOffline } from "../device/offline";
 import ChatService from "./chat/ChatService";
 import ContentRefresh from "./ContentRefresh";
@@ -13,6 +14,8 @@ const Background = () => {
 
   useEffect(() => {
     if (hasJoined) keepAvailableOffline();
+    // A transfer from an old Android phone brings its scheduled notifications along, but not its consent.
+    else cancelDailyNotifications().catch(() => {});
   }, [hasJoined]);
 
   return (

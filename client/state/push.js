@@ -2,13 +2,19 @@ import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { askNotificationPermission, readNotificationPermission } from "../device/notifications";
 
+const UNKNOWN = { permission: null, isAsking: false, hasFailed: false };
+
 // Shared by the toggle and the background work, without a provider that the start would have to load.
-let status = { permission: null, isAsking: false, hasFailed: false };
+let status = UNKNOWN;
 const listeners = new Set();
 
 const subscribe = (listener) => {
   listeners.add(listener);
-  return () => listeners.delete(listener);
+  return () => {
+    listeners.delete(listener);
+    // Nobody follows the permission now, so the next reader must not act on an old answer.
+    if (listeners.size === 0) status = UNKNOWN;
+  };
 };
 
 const update = (changes) => {
