@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { backoffMs } from "../api/backoff";
 import { PushGateway } from "../api/pushGateway";
 import { useIsOnline } from "../device/connection";
 import { navigationRef } from "../navigation/navigationRef";
@@ -6,9 +7,6 @@ import { useToday } from "./clock";
 import { useLocale } from "./locale";
 import { useProfile } from "./profile";
 import { reportPushFailure, usePushStatus } from "./push";
-
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 300_000;
 
 const openDailyQuiz = () => navigationRef.navigate("DailyQuiz");
 
@@ -29,7 +27,7 @@ const PushSync = () => {
     const { signal } = controller;
     let timer;
 
-    const attempt = async (retryMs) => {
+    const attempt = async (failures) => {
       let hasFailed = false;
       try {
         if (pushConsent && permission === "granted") {
@@ -40,9 +38,9 @@ const PushSync = () => {
       }
       if (signal.aborted) return;
       reportPushFailure(hasFailed);
-      if (hasFailed) timer = setTimeout(attempt, retryMs, Math.min(retryMs * 2, LONGEST_RETRY_MS));
+      if (hasFailed) timer = setTimeout(attempt, backoffMs(failures), failures + 1);
     };
-    attempt(FIRST_RETRY_MS);
+    attempt(0);
 
     return () => {
       controller.abort();

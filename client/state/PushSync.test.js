@@ -47,7 +47,7 @@ test("with consent and permission, one notification arrives a day, and a tap ope
 test("a failure is retried, ever more slowly, until it works", async () => {
   gateway.failures = 2;
   await start();
-  await wait(5_000);
+  await wait(1_000);
   expect(gateway.calls).toEqual(["register", "register"]);
   await wait(3_600_000);
   expect(gateway.calls).toEqual(["register", "register", "register"]);
