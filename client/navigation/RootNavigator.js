@@ -32,6 +32,10 @@ const AFTER_JOINING = screens(
   "Settings",
   "Credits",
 
+  "Unit",
+  "Keyword",
+  "Video",
+  "QuizLevel",
   "DailyQuiz",
 
   "Chat",

@@ -24,4 +24,14 @@ export default {
   PerServing: () => require("../screens/CustomDrink/PerServingScreen").default,
   LabelReader: () => require("../screens/CustomDrink/LabelReaderScreen").default,
   Logbook: () => require("../screens/Logbook/LogbookScreen").default,
+
+  Training: () => require("../screens/Training/TrainingScreen").default,
+  Unit: () => require("../screens/Training/UnitScreen").default,
+  DailyTaskCard: () => require("../screens/Training/DailyTaskCard").default,
+  Knowledge: () => require("../screens/Knowledge/KnowledgeScreen").default,
+  Keyword: () => require("../screens/Knowledge/KeywordScreen").default,
+  Video: () => require("../screens/Knowledge/VideoScreen").default,
+  QuizLevel: () => require("../screens/Quiz/QuizLevelScreen").default,
+  DailyQuiz: () => require("../screens/Quiz/DailyQuizScreen").default,
+  DailyQuizCard: () => require("../screens/Quiz/DailyQuizCard").default,
 };

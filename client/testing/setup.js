@@ -25,6 +25,8 @@ for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "Materia
 
 jest.mock("expo-notifications", () => require("./notificationCentre"));
 
+jest.mock("expo-av/src/ExponentAV", () => ({}));
+
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 
 jest.mock("expo-localization", () => ({

@@ -9,15 +9,18 @@ import custom from "./custom";
 import detail from "./detail";
 import logbook from "./logbook";
 import home from "./home";
+import knowledge from "./knowledge";
 import links from "./links";
 import log from "./log";
 import onboarding from "./onboarding";
 import privacy from "./privacy";
 import push from "./push";
 import quality from "./quality";
+import quiz from "./quiz";
 import settings from "./settings";
 import workshops from "./workshops";
 import sponsor from "./sponsor";
+import training from "./training";
 
 export default {
   backup,
@@ -31,13 +34,16 @@ export default {
   detail,
   logbook,
   home,
+  knowledge,
   links,
   log,
   onboarding,
   privacy,
   push,
   quality,
+  quiz,
   settings,
   workshops,
   sponsor,
+  training,
 };

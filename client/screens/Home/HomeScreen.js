@@ -7,6 +7,8 @@ import TodayCard from "./components/TodayCard";
 import TodayEntries from "./components/TodayEntries";
 
 const SponsorCard = later("SponsorCard", { isSilent: true });
+const DailyTaskCard = later("DailyTaskCard", { isSilent: true });
+const DailyQuizCard = later("DailyQuizCard", { isSilent: true });
 
 const HomeScreen = () => (
   <Screen isTab>
@@ -14,6 +16,8 @@ const HomeScreen = () => (
     <TodayCard />
     <QuickLog />
     <TodayEntries />
+    <DailyTaskCard />
+    <DailyQuizCard />
     <MoreLinks />
     <SponsorCard />
   </Screen>

@@ -1,0 +1,25 @@
+export default {
+  level: (level) => `Level ${level}`,
+  rule: (percent) =>
+    `Mit ${percent}\u00a0% richtigen Antworten öffnest du das nächste Level. Jede Frage darfst du wiederholen.`,
+  solved: ({ solved, total }) => `${solved} von ${total} richtig`,
+  locked: ({ level, needed }) => `Gesperrt, öffnet mit ${needed} Richtigen in Level\u00a0${level}`,
+  place: (place, total) => `Frage ${place} von ${total}`,
+  verdict: (isCorrect) => (isCorrect ? "Richtig!" : "Nicht ganz"),
+  yourAnswer: "Deine Antwort",
+  rightAnswer: "Die richtige Antwort",
+  next: "Nächste Frage",
+  toResult: "Zum Ergebnis",
+  unlocked: (level) => `Level ${level} ist offen.`,
+  passed: "Du hast das letzte Level geschafft. Stark!",
+  toGo: (count) =>
+    `Noch ${count} richtige ${count === 1 ? "Antwort" : "Antworten"}, dann ist dieses Level geschafft.`,
+  onTo: (level) => `Weiter zu Level ${level}`,
+  retry: (count) => (count === 1 ? "1 Frage wiederholen" : `${count} Fragen wiederholen`),
+  allLevels: "Alle Level",
+  daily: "Tagesquiz",
+  tip: "Tipp des Tages",
+  invitation: "Ein Tipp und eine Frage",
+  answeredToday: "Für heute beantwortet",
+  tomorrow: "Morgen gibt es eine neue Frage. Mehr findest du unter Wissen.",
+};

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Choices, Screen } from "../../components";
+import ReviewNote from "../../components/ReviewNote";
+import { space } from "../../constants/theme";
+import { useLocale } from "../../state/locale";
+import LevelList from "../Quiz/components/LevelList";
+import Glossary from "./components/Glossary";
+import VideoList from "./components/VideoList";
+
+const SECTIONS = ["glossary", "videos", "quiz"];
+
+const KnowledgeScreen = () => {
+  const { t } = useLocale();
+  const [section, setSection] = useState("glossary");
+  const options = SECTIONS.map((value) => ({
+    value,
+    label: t.knowledge.section[value],
+    testID: `knowledge-${value}`,
+  }));
+
+  return (
+    <Screen isTab scrolls={false} title={t.common.tabs.Knowledge}>
+      <View style={styles.sections}>
+        <Choices label={t.knowledge.sections} options={options} value={section} onChange={setSection} />
+      </View>
+      {section === "glossary" ? (
+        <Glossary />
+      ) : (
+        <ScrollView key={section} contentContainerStyle={styles.page}>
+          {section === "videos" ? <VideoList /> : <LevelList />}
+          <ReviewNote />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  page: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: 40 },
+});
+
+export default KnowledgeScreen;

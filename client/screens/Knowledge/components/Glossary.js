@@ -1,0 +1,109 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState, ListRow, SearchField } from "../../../components";
+import ChipBar from "../../../components/ChipBar";
+import List from "../../../components/List";
+import MissingContent from "../../../components/MissingContent";
+import ReviewNote from "../../../components/ReviewNote";
+import { space } from "../../../constants/theme";
+import { useGlossary } from "../../../state/knowledge";
+import { useLocale } from "../../../state/locale";
+
+const ALL = "all";
+
+const KeywordRow = memo(function KeywordRow({ keyword: { id, term } }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      divided
+      title={term}
+      onPress={() => navigation.navigate("Keyword", { id })}
+      style={styles.inset}
+      testID="glossary-row"
+    />
+  );
+});
+
+const renderRow = ({ item }) => <KeywordRow keyword={item} />;
+
+const NoMatch = () => {
+  const { t } = useLocale();
+  return (
+    <View role="status" style={styles.inset}>
+      <EmptyState icon="search" title={t.knowledge.noMatch} message={t.knowledge.noMatchHint} />
+    </View>
+  );
+};
+
+const Footer = () => <ReviewNote style={styles.note} />;
+
+const Keywords = memo(function Keywords({ rows }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [rows]);
+  return (
+    <List
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      ListEmptyComponent={NoMatch}
+      ListFooterComponent={Footer}
+    />
+  );
+});
+
+/** The A–Z: search, the letter index and the keywords. */
+const Glossary = () => {
+  const { t } = useLocale();
+  const { keywords, letters, search } = useGlossary();
+  const [query, setQuery] = useState("");
+  const [chosenLetter, setChosenLetter] = useState(ALL);
+  const wanted = useDeferredValue(query.trim());
+  // Another language has other letters.
+  const letter = wanted || !letters.includes(chosenLetter) ? ALL : chosenLetter;
+
+  const index = useMemo(() => [ALL, ...letters], [letters]);
+  const rows = useMemo(() => {
+    if (wanted) return search(wanted);
+    return letter === ALL ? keywords : keywords.filter((keyword) => keyword.letter === letter);
+  }, [wanted, letter, keywords, search]);
+
+  const chooseLetter = useCallback((choice) => {
+    setQuery("");
+    setChosenLetter(choice);
+  }, []);
+
+  if (keywords.length === 0) return <MissingContent />;
+
+  return (
+    <View style={styles.glossary}>
+      <SearchField
+        label={t.knowledge.search}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+        testID="glossary-search"
+      />
+      <ChipBar
+        label={t.knowledge.letters}
+        values={index}
+        labels={t.knowledge.letterNames}
+        value={letter}
+        onChange={chooseLetter}
+        chipTestID="glossary-letter"
+      />
+      <Keywords rows={rows} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  glossary: { flex: 1, overflow: "hidden" },
+  search: { marginHorizontal: space.lg, marginTop: space.xs },
+  inset: { marginHorizontal: space.lg },
+  note: { padding: space.lg, paddingBottom: 40 },
+});
+
+export default Glossary;

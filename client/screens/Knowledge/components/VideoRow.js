@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image, StyleSheet, View } from "react-native";
+import { Icon, ListRow } from "../../../components";
+import { colors, radius, space } from "../../../constants/theme";
+import { useTextScale } from "../../../device/textScale";
+import { useLocale } from "../../../state/locale";
+
+/** Opens a video. Without a connection its picture stays a play symbol, and `onUnreachable` is called. */
+const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, divided, onUnreachable }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isLargeText = useTextScale() > 1.3;
+  const thumbnail = (
+    <View aria-hidden style={styles.thumbnail}>
+      <Icon name="play" tone="accentLight" />
+      {thumbUrl && (
+        <Image source={{ uri: thumbUrl }} onError={onUnreachable} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={t.knowledge.videoLength(Math.round(durationSec))}
+      leading={isLargeText ? null : thumbnail}
+      trailing={<Icon name="play-circle" size={24} tone="accentLight" />}
+      divided={divided}
+      onPress={() => navigation.navigate("Video", { id })}
+      style={styles.row}
+      testID="video-row"
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md },
+  thumbnail: {
+    width: 88,
+    aspectRatio: 16 / 9,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.control / 2,
+    backgroundColor: colors.raised,
+  },
+});
+
+export default VideoRow;

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "../../components";
+import StepRow from "../../components/StepRow";
+import { useLocale } from "../../state/locale";
+import { useDailyQuiz } from "../../state/quiz";
+
+/** The way from Home to the daily quiz. */
+const DailyQuizCard = () => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { daily } = useDailyQuiz();
+  if (!daily?.question) return null;
+  const isAnswered = daily.chosenIndex !== null;
+
+  return (
+    <Card flush>
+      <StepRow
+        title={t.quiz.daily}
+        subtitle={isAnswered ? t.quiz.answeredToday : t.quiz.invitation}
+        status={isAnswered ? "done" : "open"}
+        onPress={() => navigation.navigate("DailyQuiz")}
+        testID="open-daily-quiz"
+      />
+    </Card>
+  );
+};
+
+export default DailyQuizCard;

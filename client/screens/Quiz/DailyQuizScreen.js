@@ -1,0 +1,47 @@
+import { AppText, Card, Screen } from "../../components";
+import MissingContent from "../../components/MissingContent";
+import PendingProgress from "../../components/PendingProgress";
+import ReviewNote from "../../components/ReviewNote";
+import { useLocale } from "../../state/locale";
+import { useDailyQuiz, useFixedQuestion } from "../../state/quiz";
+import Question from "./components/Question";
+
+const TipAndQuestion = ({ daily }) => {
+  const { t } = useLocale();
+  useFixedQuestion(daily);
+  return (
+    <>
+      <Card hero>
+        <AppText variant="overline" tone="accentLight" role="heading" aria-level={2}>
+          {t.quiz.tip}
+        </AppText>
+        <AppText testID="daily-tip">{daily.tip}</AppText>
+      </Card>
+      <Question
+        key={daily.day}
+        question={daily.question}
+        chosenIndex={daily.chosenIndex}
+        onAnswer={daily.answer}
+      />
+      {daily.chosenIndex !== null && (
+        <AppText variant="small" centred>
+          {t.quiz.tomorrow}
+        </AppText>
+      )}
+      <ReviewNote />
+    </>
+  );
+};
+
+const DailyQuizScreen = () => {
+  const { t } = useLocale();
+  const { daily, ...reading } = useDailyQuiz();
+  return (
+    <Screen title={t.quiz.daily}>
+      {!daily && <PendingProgress {...reading} />}
+      {daily && (daily.question ? <TipAndQuestion daily={daily} /> : <MissingContent />)}
+    </Screen>
+  );
+};
+
+export default DailyQuizScreen;

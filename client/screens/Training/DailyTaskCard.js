@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { AppText, Card } from "../../components";
+import StepRow from "../../components/StepRow";
+import { space } from "../../constants/theme";
+import { useLocale } from "../../state/locale";
+import { useTraining } from "../../state/training";
+
+/** Today's task, for Home. There is none before the start or after the end. */
+const DailyTaskCard = () => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const unit = useTraining().training?.units.find(({ isToday }) => isToday);
+  if (!unit) return null;
+
+  return (
+    <Card flush title={t.training.todaysTask}>
+      <AppText testID="daily-task" style={styles.task}>
+        {unit.task}
+      </AppText>
+      <StepRow
+        divided
+        title={unit.title}
+        subtitle={unit.isDone ? t.training.done : t.training.openUnit}
+        status={unit.isDone ? "done" : "current"}
+        onPress={() => navigation.navigate("Unit", { unitKey: unit.key })}
+        testID="open-daily-task"
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ task: { paddingBottom: space.md } });
+
+export default DailyTaskCard;

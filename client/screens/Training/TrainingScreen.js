@@ -1,0 +1,31 @@
+import { Screen } from "../../components";
+import MissingContent from "../../components/MissingContent";
+import PendingProgress from "../../components/PendingProgress";
+import ReviewNote from "../../components/ReviewNote";
+import { useLocale } from "../../state/locale";
+import { useTraining } from "../../state/training";
+import TrainingSummary from "./components/TrainingSummary";
+import WeekCard from "./components/WeekCard";
+
+const Weeks = () => {
+  const { training, ...reading } = useTraining();
+  if (!training) return <PendingProgress {...reading} />;
+  if (training.units.length === 0) return <MissingContent />;
+  return (
+    <>
+      <TrainingSummary {...training} />
+      {training.weeks.map(({ week, units }) => (
+        <WeekCard key={week} week={week} units={units} isCurrent={week === training.currentWeek} />
+      ))}
+      <ReviewNote />
+    </>
+  );
+};
+
+const TrainingScreen = () => (
+  <Screen isTab title={useLocale().t.common.tabs.Training}>
+    <Weeks />
+  </Screen>
+);
+
+export default TrainingScreen;

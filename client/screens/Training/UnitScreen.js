@@ -1,0 +1,46 @@
+import { AppText, Card, Screen } from "../../components";
+import Markdown from "../../components/Markdown";
+import MissingContent from "../../components/MissingContent";
+import PendingProgress from "../../components/PendingProgress";
+import ReviewNote from "../../components/ReviewNote";
+import { useVideos } from "../../state/knowledge";
+import { useLocale } from "../../state/locale";
+import { useTraining } from "../../state/training";
+import VideoRow from "../Knowledge/components/VideoRow";
+import DoneControl from "./components/DoneControl";
+
+const UnitScreen = ({ route }) => {
+  const { t } = useLocale();
+  const { training, ...reading } = useTraining();
+  const unit = training?.units.find(({ key }) => key === route.params.unitKey);
+  const video = useVideos().find(({ id }) => id === unit?.videoId);
+
+  if (!unit) {
+    return (
+      <Screen title={t.common.tabs.Training}>
+        {training ? <MissingContent /> : <PendingProgress {...reading} />}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={`${t.training.week(unit.week)} · ${t.training.day(unit.dayNumber)}`}>
+      <AppText variant="title" aria-level={2} testID="unit-title">
+        {unit.title}
+      </AppText>
+      <Markdown text={unit.body} />
+      {video && (
+        <Card flush>
+          <VideoRow video={video} />
+        </Card>
+      )}
+      <Card hero title={t.training.yourTask}>
+        <AppText testID="unit-task">{unit.task}</AppText>
+        <DoneControl unit={unit} />
+      </Card>
+      <ReviewNote />
+    </Screen>
+  );
+};
+
+export default UnitScreen;
