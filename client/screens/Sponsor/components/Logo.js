@@ -63,7 +63,13 @@ const Plate = ({ sponsor, size, testID }) => {
 const Logo = (props) => <Plate key={props.sponsor.logoUrl} {...props} />;
 
 const styles = StyleSheet.create({
-  plate: { justifyContent: "center", backgroundColor: colors.paper },
+  // The edge sets the plate off from a brand colour that is nearly white.
+  plate: {
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.text,
+    backgroundColor: colors.paper,
+  },
   picture: { flex: 1 },
   initials: { marginHorizontal: -space.xs, fontFamily: fonts.extrabold, textAlign: "center" },
 });

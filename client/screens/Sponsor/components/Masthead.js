@@ -9,6 +9,9 @@ import { useLocale } from "../../../state/locale";
 import { LINK_ICONS } from "./LinkRow";
 import Logo from "./Logo";
 
+// Such as "Betriebskrankenkasse", which does not fit a small phone in the title's size.
+const LONG_WORD = /\S{18}/;
+
 const Shortcut = ({ link, brand }) => {
   const { t } = useLocale();
   const openLink = useOpenLink();
@@ -30,7 +33,7 @@ const Shortcut = ({ link, brand }) => {
 /** Logo and name on the sponsor's own colour, above the quickest ways to reach it. */
 const Masthead = ({ sponsor, brand }) => {
   const { t } = useLocale();
-  const isLargeText = useTextScale() > 1.3;
+  const isNameCramped = useTextScale() > 1.3 || LONG_WORD.test(sponsor.name);
   const shortcuts = shortcutsOf(sponsor);
   const ink = { color: brand.ink };
   return (
@@ -41,7 +44,7 @@ const Masthead = ({ sponsor, brand }) => {
         <Logo sponsor={sponsor} size="large" testID="sponsor-logo" />
         <View style={styles.words}>
           <AppText
-            variant={isLargeText ? "heading" : "title"}
+            variant={isNameCramped ? "heading" : "title"}
             aria-level={2}
             style={ink}
             testID="sponsor-name"
