@@ -78,7 +78,11 @@ export const createChatSocket = ({ authorise, onEvent }) => {
   const open = (current, { token, code }) => {
     const socket = new WebSocket(addressFor(token));
     current.socket = socket;
-    socket.onopen = () => attempt === current && code && transmit({ type: "signIn", code });
+    socket.onopen = () => {
+      // Android ignores close() on a socket that is still connecting.
+      if (attempt !== current) socket.close();
+      else if (code) transmit({ type: "signIn", code });
+    };
     socket.onmessage = ({ data }) => attempt === current && receive(parseFrame(data));
     socket.onclose = () => attempt === current && lose("unreachable");
   };

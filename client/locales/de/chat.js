@@ -14,7 +14,6 @@ export default {
   closedShort: "Geschlossen",
   closedUntil: (day, from, to) => `Der Chat ist geschlossen. Nächste Chatzeit: ${day}, ${from}–${to} Uhr.`,
   empty: "Was möchtest du zum Trinken wissen? Die Antwort wartet hier auf dich.",
-  noConnection: "Keine Verbindung. Neue Nachrichten erscheinen, sobald sie wieder da ist.",
   loadFailed: "Deine Nachrichten ließen sich nicht öffnen. Geh zurück und versuche es noch einmal.",
   messages: "Nachrichten",
   earlier: "Frühere Nachrichten zeigen",

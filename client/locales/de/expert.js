@@ -22,6 +22,7 @@ export default {
     if (minutes === 0) return "Gerade eben";
     return minutes < 120 ? `Wartet seit ${minutes} Min.` : `Wartet seit ${Math.floor(minutes / 60)} Stunden`;
   },
+  noConnection: "Keine Verbindung. Neue Nachrichten erscheinen, sobald sie wieder da ist.",
   answered: "Beantwortet",
   unsent: "Ungesendete Antwort",
   erased: "Das Gespräch wurde gelöscht: Die Einwilligung wurde widerrufen oder die Frist ist abgelaufen.",

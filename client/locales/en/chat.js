@@ -4,7 +4,8 @@ export default {
   timeZone: (zone) => `Time zone: ${zone}`,
   pseudonym: "Your pseudonym",
   privacy: "The expert sees only your pseudonym and what you write here, never your logbook.",
-  emergency: "This is no emergency service. In an emergency call 112, and for a doctor on call 116117.",
+  emergency:
+    "This is not an emergency service. Call 112 in an emergency, or 116117 for an out-of-hours doctor.",
   consentTitle: "The chat needs your consent",
   withdrawal: "You can withdraw it in Settings at any time. That erases your messages on our server.",
   agree: "Agree and open the chat",
@@ -12,7 +13,6 @@ export default {
   closedShort: "Chat closed",
   closedUntil: (day, from, to) => `The chat is closed. Next slot: ${day}, ${from}–${to}.`,
   empty: "What would you like to know about drinking? The answer will wait for you here.",
-  noConnection: "No connection. New messages appear as soon as it is back.",
   loadFailed: "Your messages could not be opened. Go back and try again.",
   messages: "Messages",
   earlier: "Show earlier messages",

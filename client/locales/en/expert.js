@@ -22,6 +22,7 @@ export default {
     if (minutes === 0) return "Just now";
     return minutes < 120 ? `Waiting ${minutes} min` : `Waiting ${Math.floor(minutes / 60)} hours`;
   },
+  noConnection: "No connection. New messages appear as soon as it is back.",
   answered: "Answered",
   unsent: "Unsent reply",
   erased: "That conversation has been erased: consent was withdrawn, or it expired.",

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { AppText, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";
+import { useTextScale } from "../../device/textScale";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import { useChat } from "../../state/chat/ChatService";
 import { useChatStatus } from "../../state/chat/hours";
@@ -29,6 +30,14 @@ const ChatScreen = () => {
   const { isOpen, nextSlot } = useChatStatus();
   const isOnline = useIsOnline();
 
+  // At the end of the thread, large text would push the latest message out of view.
+  const isLargeText = useTextScale() > 1.3;
+  const emergency = (
+    <AppText variant="caption" tone="muted" centred testID="chat-emergency">
+      {t.chat.emergency}
+    </AppText>
+  );
+
   if (messages === null) {
     return (
       <Screen title={t.home.chat}>
@@ -45,6 +54,7 @@ const ChatScreen = () => {
         names={{ participant: t.chat.you, expert: t.chat.expert }}
         header={
           <>
+            {isLargeText && emergency}
             <ChatFacts />
             {!chatConsent && messages.length === 0 && <ConsentGate />}
           </>
@@ -62,12 +72,10 @@ const ChatScreen = () => {
         {!isOpen && <ClosedNotice nextSlot={nextSlot} />}
         {chatConsent && (isLost || !isOnline) && (
           <Notice icon="wifi-off" testID="no-connection">
-            {t.chat.noConnection}
+            {t.common.noConnection}
           </Notice>
         )}
-        <AppText variant="caption" tone="muted" centred testID="chat-emergency">
-          {t.chat.emergency}
-        </AppText>
+        {!isLargeText && emergency}
       </MessageList>
       {chatConsent && <Composer isOpen={isOpen} onSend={conversation.send} />}
     </Screen>

@@ -41,7 +41,7 @@ const ExpertScreen = () => {
 
   const lostNotice = desk.isLost && (
     <Notice icon="wifi-off" testID="no-connection">
-      {t.chat.noConnection}
+      {t.expert.noConnection}
     </Notice>
   );
 

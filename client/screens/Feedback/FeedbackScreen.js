@@ -65,7 +65,8 @@ const FeedbackScreen = ({ navigation }) => {
   const outcome = status === "queued" && isStuck ? "stuck" : status;
 
   return (
-    <Screen title={t.home.feedback}>
+    // The key scrolls back to the top, where the outcome is.
+    <Screen key={submittedId} title={t.home.feedback}>
       {outcome ? (
         <Card aria-live="polite">
           <EmptyState

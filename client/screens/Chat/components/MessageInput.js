@@ -9,13 +9,19 @@ import { useLocale } from "../../../state/locale";
 
 const IS_WEB = Platform.OS === "web";
 
-/** The composer. It is emptied only once `onSend(body)` has succeeded. */
+/** The composer. Its text comes back if `onSend(body)` fails. */
 const MessageInput = ({ label, value, onChange, onSend, disabled }) => {
   const { t, format } = useLocale();
   const body = readChatBody(value);
   const sending = useTask(async () => {
-    await onSend(body.value);
+    // Emptied first, or what is typed during the save would be wiped with it.
     onChange("");
+    try {
+      await onSend(body.value);
+    } catch (error) {
+      onChange(value);
+      throw error;
+    }
   });
 
   const problem =

@@ -1,0 +1,129 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { eventually } from "../server/testing/eventually.js";
+import { runAdmin } from "../server/testing/processes.js";
+import { expectAccessible } from "./support/accessibility.js";
+import { openJoinedApp } from "./support/app.js";
+import { openExpertView, say, signInExpert } from "./support/chat.js";
+import { byId, expectCount, expectShown, expectText, fill, tap } from "./support/steps.js";
+
+const expectThread = (page, bodies) =>
+  eventually(async () => assert.deepEqual(await byId(page, "message-body").allTextContents(), bodies));
+
+const expectOnServer = (server, bodies) =>
+  eventually(async () =>
+    assert.deepEqual(
+      (await server.dump()).messages.map(({ body }) => body),
+      bodies,
+    ),
+  );
+
+test("acceptance check 8: outside the hours the input is disabled and the next slot is shown", async (t) => {
+  const time = "2027-01-08T17:00:00+01:00";
+  const { page, server } = await openJoinedApp(t, { time, joining: { code: "MUSTER" } });
+  await tap(page, "open-chat");
+  await expectText(page, "chat-hours", /Mon–Fri 09:00–12:00, 14:00–17:00$/);
+  await expectText(page, "chat-emergency", /112.*116117/);
+  await expectCount(page, "chat-input", 0);
+  await expectAccessible(page);
+  assert.deepEqual((await server.dump()).sessions, []);
+
+  await tap(page, "chat-agree");
+  await expectText(page, "chat-closed", /Next slot: Monday,? 11 January, 09:00–12:00/);
+  assert.ok(await byId(page, "chat-input").isDisabled());
+  assert.ok(await byId(page, "chat-send").isDisabled());
+  await expectAccessible(page);
+
+  await page.clock.fastForward(64 * 3_600_000);
+  await expectCount(page, "chat-closed", 0);
+  await say(page, "Good morning");
+  await expectOnServer(server, ["Good morning"]);
+});
+
+test("acceptance check 9: a message fails offline, is sent on retry and appears in the expert queue", async (t) => {
+  const { page, server } = await openJoinedApp(t, { joining: { chat: true } });
+  const { page: expert } = await openExpertView(t, { server });
+  const question = "Does <b>coffee</b> count? ☕";
+  await tap(page, "open-chat");
+  const pseudonym = await byId(page, "pseudonym").textContent();
+
+  await page.context().setOffline(true);
+  await expectText(page, "no-connection", /No connection/);
+  await say(page, question);
+  await expectText(page, "message-status", "Failed");
+  await expectAccessible(page);
+  await page.context().setOffline(false);
+  await expectCount(page, "no-connection", 0);
+  await expectCount(expert, "queue-empty", 1);
+  await tap(page, "retry-message");
+  await expectText(page, "message-status", "Sent");
+  await expectText(expert, "queue-row", new RegExp(`${pseudonym}.*<b>coffee</b>`));
+  await expectAccessible(expert);
+
+  await tap(expert, "queue-row");
+  await say(expert, "Yes.");
+  await expectThread(page, [question, "Yes."]);
+  await expectAccessible(expert);
+
+  // Both sides outlive a restart of the server, and a reply waits for someone who is away.
+  await server.stop();
+  await expectCount(expert, "no-connection", 1);
+  await server.start();
+  await say(page, "And tea?");
+  await expectThread(expert, [question, "Yes.", "And tea?"]);
+  await page.reload();
+  await say(expert, "That too.");
+  await expectOnServer(server, [question, "Yes.", "And tea?", "That too."]);
+  await tap(page, "open-chat");
+  await expectThread(page, [question, "Yes.", "And tea?", "That too."]);
+  await tap(expert, "back");
+  await expectCount(expert, "queue-empty", 1);
+
+  // A withdrawal that cannot reach the server gets there after a restart.
+  await tap(page, "back");
+  await tap(page, "open-settings");
+  await page.route("**/chat/consent", (route) => route.abort());
+  await Promise.all([page.waitForEvent("requestfailed"), tap(page, "consent-chat")]);
+  await page.goto("about:blank");
+  await page.unrouteAll();
+  assert.equal((await server.dump()).messages.length, 4);
+  await page.goto(server.url);
+  await expectOnServer(server, []);
+  await expectCount(expert, "answered-row", 0);
+  await tap(page, "open-chat");
+  await expectCount(page, "chat-agree", 1);
+  await expectCount(page, "message", 4);
+});
+
+test("an expert's draft stays with its thread, and signing out or a revoked code ends the view", async (t) => {
+  const { page, server, code } = await openExpertView(t, { viewport: { width: 1100, height: 700 } });
+  for (const pseudonym of ["Isar-1000", "Elbe-2000"]) {
+    const participant = await server.newParticipant({ pseudonym });
+    await participant.say(participant.threadId, `Question from ${pseudonym}`);
+    await participant.close();
+  }
+  const select = async (pseudonym) => {
+    await byId(page, "queue-row").filter({ hasText: pseudonym }).click();
+    await expectThread(page, [`Question from ${pseudonym}`]);
+    return byId(page, "chat-input").inputValue();
+  };
+
+  await select("Isar-1000");
+  await fill(page, "chat-input", "For Isar only");
+  assert.equal(await select("Elbe-2000"), "");
+  assert.equal(await select("Isar-1000"), "For Isar only");
+  await expectAccessible(page);
+  assert.deepEqual(await page.evaluate(() => ({ ...localStorage, ...sessionStorage })), {});
+
+  await tap(page, "expert-sign-out");
+  await tap(page, "discard");
+  await signInExpert(page, "wrong");
+  await expectShown(page, "This code is not valid.");
+  await expectAccessible(page);
+  await signInExpert(page, ` ${code} `);
+  assert.equal(await select("Isar-1000"), "");
+
+  await runAdmin(server.env, "expert", "revoke", "Expert");
+  await expectShown(page, "Your code has been revoked.");
+  await expectCount(page, "message", 0);
+});

@@ -1,0 +1,110 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { expectAccessible } from "./support/accessibility.js";
+import { openJoinedApp } from "./support/app.js";
+import { byId, expectCount, expectShown, expectText, fill, tap } from "./support/steps.js";
+
+const listed = async (server) => (await server.request("GET", "/workshops?lang=en")).body;
+
+test("acceptance check 10: with 10 of 10 seats taken the register button is disabled", async (t) => {
+  const { page, server } = await openJoinedApp(t);
+  const workshops = await listed(server);
+  const index = workshops.findIndex(({ capacity }) => capacity === 10);
+  const book = async () => server.book(await server.newSession(), workshops[index].id, "Sam");
+  const card = byId(page, "workshop").nth(index);
+  for (let seat = 0; seat < 9; seat++) await book();
+
+  await tap(page, "open-workshops");
+  await card.getByText("1 of 10 seats free").waitFor();
+  assert.equal((await server.dump()).sessions.length, 9, "looking opens no session");
+  await card.getByTestId("register").click();
+  await fill(page, "nickname", "Kim");
+  await book();
+  await tap(page, "confirm-registration");
+  await expectShown(page, "Someone has just taken the last seat.");
+  await card.getByText("Fully booked").waitFor();
+  assert.ok(await card.getByTestId("register").isDisabled());
+
+  await page.reload();
+  await tap(page, "open-workshops");
+  await card.getByText("Fully booked").waitFor();
+  assert.ok(await card.getByTestId("register").isDisabled());
+  await expectAccessible(page);
+});
+
+test("a seat can be given up until the start, and its link outlasts the start", async (t) => {
+  const { page, server } = await openJoinedApp(t);
+  const [{ capacity, startsAt }] = await listed(server);
+  const register = async () => {
+    await fill(page, "nickname", "Jörg/2");
+    await tap(page, "confirm-registration");
+    await expectText(page, "own-seat", /registered as Jörg\/2/);
+    await expectText(page, "free-seats", `${capacity - 1} of ${capacity} seats free`);
+  };
+
+  await tap(page, "open-workshops");
+  await tap(page, "register");
+  await tap(page, "confirm-registration");
+  await expectShown(page, "Please enter a nickname.");
+  await expectCount(page, "workshop-link", 0);
+  await expectAccessible(page);
+  await register();
+  await tap(page, "cancel-registration");
+  await tap(page, "confirm-cancel");
+  await expectText(page, "free-seats", `${capacity} of ${capacity} seats free`);
+  assert.deepEqual((await server.dump()).seats, []);
+
+  await tap(page, "register");
+  await register();
+  await page.context().setOffline(true);
+  await expectText(page, "no-connection", /No connection/);
+  assert.ok(await byId(page, "register").first().isDisabled());
+  assert.ok(await byId(page, "cancel-registration").isDisabled());
+  await page.context().setOffline(false);
+
+  server.setTime(startsAt);
+  await page.clock.setSystemTime(new Date(startsAt));
+  await page.reload();
+  await tap(page, "open-workshops");
+  await byId(page, "register").first().waitFor();
+  await expectText(page, "workshop", /has started/);
+  await expectCount(page, "cancel-registration", 0);
+  await tap(page, "workshop-link");
+  await expectText(page, "link-address", /^https:/);
+});
+
+test("feedback waits offline, counts once when an answer is lost, and is not held up by a refusal", async (t) => {
+  const { page, server } = await openJoinedApp(t);
+  const texts = async () => (await server.dump()).feedback.map(({ text }) => text);
+  const longest = "💧".repeat(1000);
+
+  await tap(page, "open-feedback");
+  await page.context().setOffline(true);
+  await fill(page, "feedback-text", `${longest}!`);
+  await tap(page, "send-feedback");
+  await expectShown(page, "Please choose a rating.");
+  await expectShown(page, "Please shorten the text to 1,000 characters.");
+  await expectAccessible(page);
+  for (const text of ["refused", longest]) {
+    await tap(page, "rating-4");
+    await fill(page, "feedback-text", text);
+    await tap(page, "send-feedback");
+    await expectText(page, "feedback-outcome", /No connection/);
+    await tap(page, "feedback-done");
+    await tap(page, "open-feedback");
+  }
+  assert.deepEqual(await texts(), []);
+
+  let tries = 0;
+  await page.route("**/feedback", async (route) => {
+    if (route.request().postDataJSON().text === "refused") return route.continue({ postData: "{}" });
+    const response = await route.fetch();
+    await (++tries === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await page.context().setOffline(false);
+  await expectText(page, "feedback-item", /4 out of 5 · Sent/);
+  await expectShown(page, "Not accepted");
+  await expectAccessible(page);
+  assert.equal(tries, 2);
+  assert.deepEqual(await texts(), [longest]);
+});
