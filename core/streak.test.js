@@ -29,3 +29,11 @@ test("a new target counts from today, and yesterday stays met", () => {
   );
   assert.equal(streakToYesterday(totals({ 1: 1500 }), targets), 1);
 });
+
+test("a target that is changed on the day of joining leaves backfilled days alone", () => {
+  const targets = withTarget(withTarget([], "2027-01-06", 1500), "2027-01-06", 2000);
+  assert.deepEqual(
+    ["2027-01-01", "2027-01-05", "2027-01-06"].map((day) => targetOn(targets, day)),
+    [1500, 1500, 2000],
+  );
+});

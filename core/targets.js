@@ -1,3 +1,5 @@
+import { addDays } from "./days.js";
+
 /**
  * The target that a day is judged by. `targets` is [{ fromDay, targetMl }], oldest first and never empty;
  * days before the first take the first.
@@ -8,7 +10,10 @@ export const targetOn = (targets, day) =>
 export const isMet = (targets, day, totalMl) => totalMl >= targetOn(targets, day);
 
 /** The targets after a change: the new one counts from `fromDay`, and earlier days keep theirs. */
-export const withTarget = (targets, fromDay, targetMl) => [
-  ...targets.filter((target) => target.fromDay < fromDay),
-  { fromDay, targetMl },
-];
+export const withTarget = (targets, fromDay, targetMl) => {
+  const earlier = targets.filter((target) => target.fromDay < fromDay);
+  // The first target also holds for the days before it, which must keep it when it is replaced.
+  if (earlier.length === 0 && targets.length > 0)
+    earlier.push({ ...targets[0], fromDay: addDays(fromDay, -1) });
+  return [...earlier, { fromDay, targetMl }];
+};
