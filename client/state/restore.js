@@ -9,7 +9,9 @@ import { useDrinks } from "./drinks";
 import { useLogActions } from "./log";
 import { useProfile } from "./profile";
 
+// Of the progress bar: the rest is for comparing with the log, and for the commit.
 const READING_SHARE = 0.7;
+const WRITING_SHARE = 0.8;
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -59,8 +61,11 @@ export const useRestore = () => {
       const added = await withTransaction(async (db) => {
         // Planned afresh, as the day or the log may have changed since the preview.
         const plan = await planFor(db, log, drinks, () => {});
-        await saveCustomDrinks(db, plan.customDrinks);
-        await saveEntriesInPages(db, plan.entries, onProgress);
+        await saveCustomDrinks(
+          db,
+          plan.customDrinks.map((drink) => ({ ...drink, archived: false })),
+        );
+        await saveEntriesInPages(db, plan.entries, (share) => onProgress(share * WRITING_SHARE));
         await replaceTargets(db, plan.targets);
         return plan.entries.length;
       });
