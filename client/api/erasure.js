@@ -35,13 +35,13 @@ export const retireSession = () =>
     await forgetSession();
   });
 
-/** Asks the server to erase the retired sessions. Resolves with whether none is left. */
+/** Asks the server to erase the retired sessions. Rejects while one is left. */
 export const eraseRetiredSessions = () =>
   inTurn(async () => {
     const pending = await readPending();
-    if (pending.length === 0) return true;
+    if (pending.length === 0) return;
     const left = [];
     for (const access of pending) if (!(await tryToErase(access))) left.push(access);
     await savePending(left);
-    return left.length === 0;
+    if (left.length > 0) throw new Error("A session is still to be erased.");
   });

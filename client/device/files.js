@@ -19,7 +19,8 @@ export const shareCsv = async (name, text) => {
   removeFolder(EXPORT_FOLDER);
   const file = new File(Paths.cache, EXPORT_FOLDER, name);
   file.create({ intermediates: true });
-  file.write(text);
+  // As bytes, so that no native string conversion can drop the byte order mark.
+  file.write(new TextEncoder().encode(text));
   await shareAsync(file.uri, { mimeType: "text/csv" });
 };
 

@@ -9,10 +9,10 @@ import { writeInstant, writeOffset } from "./timeCells.js";
 // Excel splits at its region's list separator: a semicolon wherever the comma is the decimal mark, and here.
 const SEMICOLON_REGIONS = ["CH", "LI"];
 
-const rowOf = (entry, targetMl) => [
+const rowOf = (entry, targetMl, offset) => [
   literal(entry.day),
   literal(wallTimeOf(entry)),
-  literal(writeOffset(entry.utcOffsetMin)),
+  literal(offset),
   entry.name,
   entry.amountMl,
   qualityOf(entry),
@@ -39,9 +39,10 @@ export const startLogExport = ({ targets, decimalMark, region }) => {
       : { delimiter: SEMICOLON_REGIONS.includes(region) ? ";" : ",", decimalMark: "." };
   const parts = [writeTable([...FIXED_COLUMNS, ...EXACT_COLUMNS], [], format)];
   const targetFor = remembering((day) => targetOn(targets, day));
+  const offsetFor = remembering(writeOffset);
   return {
     add: (entries) => {
-      const rows = entries.map((entry) => rowOf(entry, targetFor(entry.day)));
+      const rows = entries.map((entry) => rowOf(entry, targetFor(entry.day), offsetFor(entry.utcOffsetMin)));
       parts.push(writeRows(rows, format));
     },
     text: () => parts.join(""),

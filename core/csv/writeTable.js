@@ -4,6 +4,7 @@ import { monthNamed, wordsIn } from "./months.js";
 const BYTE_ORDER_MARK = "\uFEFF";
 const LINE_END = "\r\n";
 
+const SEPARATOR = /[,;\t]/;
 const RISKY_START = /^[=+\-@＝＋－＠'#\s]/;
 const TRUTH_VALUE = /^(true|false|wahr|falsch)$/i;
 const PART_OF_A_VALUE = /^(e|t|am?|pm?)$/i;
@@ -40,7 +41,7 @@ export const writeRows = (rows, { delimiter = ",", decimalMark = "." } = {}) => 
   const texts = rows.map((row) => row.map((cell) => cellText(cell, decimalMark)));
   // Some spreadsheets split at every common separator at once.
   return (
-    Papa.unparse(texts, { delimiter, newline: LINE_END, quotes: (text) => /[,;\t]/.test(text) }) + LINE_END
+    Papa.unparse(texts, { delimiter, newline: LINE_END, quotes: (text) => SEPARATOR.test(text) }) + LINE_END
   );
 };
 

@@ -67,7 +67,7 @@ export default {
       facts: [
         [
           SENT,
-          "Die Sprache, um die Liste zu laden. Beim Buchen der Workshop und dein selbst gewählter Spitzname, unter deinem Pseudonym. Der Link eines Workshops öffnet sich außerhalb der App; dort gelten die Regeln seines Anbieters.",
+          "Die Sprache, um die Liste zu laden, und dein Pseudonym, falls der Server es schon kennt, um deine Plätze zu zeigen. Beim Buchen der Workshop und dein selbst gewählter Spitzname, unter deinem Pseudonym. Der Link eines Workshops öffnet sich außerhalb der App; dort gelten die Regeln seines Anbieters.",
         ],
         [KEPT, "Bis 30 Tage nach Beginn des Workshops oder bis du dich abmeldest."],
       ],

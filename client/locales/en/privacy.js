@@ -64,7 +64,7 @@ export default {
       facts: [
         [
           SENT,
-          "The language, to load the list. When you book, the workshop and the nickname that you choose, under your pseudonym. A workshop’s link opens outside the app, where its provider’s terms apply.",
+          "The language, to load the list, and your pseudonym if the server already has it, to show your seats. When you book, the workshop and the nickname that you choose, under your pseudonym. A workshop’s link opens outside the app, where its provider’s terms apply.",
         ],
         [KEPT, "Until 30 days after the workshop starts, or until you cancel."],
       ],
