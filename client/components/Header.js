@@ -7,21 +7,26 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import Row from "./Row";
 
-/** A screen's title, with a back button unless `isRoot`, and an optional `action` at the end. */
-const Header = ({ title, isRoot, onBack, action }) => {
+// Only this part needs a navigator: the fault pages have a header, but no navigator around them.
+const BackButton = ({ onPress }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      label={t.common.back}
+      onPress={onPress ?? navigation.goBack}
+      testID="back"
+    />
+  );
+};
+
+/** A screen's title, with a back button unless `isRoot`, and an optional `action` at the end. */
+const Header = ({ title, isRoot, onBack, action }) => {
   const isLargeText = useTextScale() > 1.3;
   return (
     <Row gap="xs" style={[styles.header, isRoot && styles.root]}>
-      {!isRoot && (
-        <IconButton
-          icon="chevron-left"
-          label={t.common.back}
-          onPress={onBack ?? navigation.goBack}
-          testID="back"
-        />
-      )}
+      {!isRoot && <BackButton onPress={onBack} />}
       <AppText
         variant={isLargeText ? "label" : isRoot ? "title" : "heading"}
         role="heading"
