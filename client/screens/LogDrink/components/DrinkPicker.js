@@ -2,12 +2,12 @@ import { CATEGORIES } from "@drinking-habit/core/categories";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, EmptyState, SearchField } from "../../../components";
+import ChipBar from "../../../components/ChipBar";
 import List from "../../../components/List";
 import { space } from "../../../constants/theme";
 import { useDrinkSearch, useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useRecentDrinks } from "../../../state/usualDrinks";
-import CategoryChips from "./CategoryChips";
 import DrinkOption from "./DrinkOption";
 
 // Rows are drinks, and plain strings for the headings between them.
@@ -80,7 +80,13 @@ const DrinkPicker = ({ query, onQueryChange, onPick }) => {
         style={styles.search}
         testID="drink-search"
       />
-      <CategoryChips categories={categories} value={wanted ? "all" : category} onChange={chooseCategory} />
+      <ChipBar
+        label={t.log.categories}
+        values={categories}
+        labels={t.log.category}
+        value={wanted ? "all" : category}
+        onChange={chooseCategory}
+      />
       {wanted !== "" && rows.length === 0 && (
         <EmptyState icon="search" title={t.log.noMatch} message={t.log.noMatchHint} />
       )}
