@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, ListRow } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
@@ -10,6 +10,7 @@ const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, divided, onUnre
   const { t } = useLocale();
   const navigation = useNavigation();
   const isLargeText = useTextScale() > 1.3;
+  const isNarrow = useWindowDimensions().width < 380;
   const thumbnail = (
     <View aria-hidden style={styles.thumbnail}>
       <Icon name="play" tone="accentLight" />
@@ -24,7 +25,7 @@ const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, divided, onUnre
       title={title}
       subtitle={t.knowledge.videoLength(Math.round(durationSec))}
       leading={isLargeText ? null : thumbnail}
-      trailing={<Icon name="play-circle" size={24} tone="accentLight" />}
+      trailing={isNarrow && !isLargeText ? null : <Icon name="play-circle" size={24} tone="accentLight" />}
       divided={divided}
       onPress={() => navigation.navigate("Video", { id })}
       style={styles.row}
