@@ -25,7 +25,7 @@ for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "Materia
 
 jest.mock("expo-notifications", () => require("./notificationCentre"));
 
-jest.mock("expo-av/src/ExponentAV", () => ({}));
+jest.mock("expo-av/build/ExponentAV", () => ({ addListener() {}, removeListeners() {} }));
 
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 
