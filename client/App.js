@@ -1,14 +1,17 @@
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { DialogProvider, ToastHost } from "./components";
+import { DialogProvider } from "./components";
 import { hideSplash } from "./device/splash";
+import { later } from "./navigation/later";
 import RootNavigator from "./navigation/RootNavigator";
 import ErrorBoundary from "./screens/Fault/ErrorBoundary";
 import StorageFaultScreen from "./screens/Fault/StorageFaultScreen";
 import Providers from "./state/Providers";
 import { Restart } from "./state/restart";
 import { loadStartup } from "./state/startup";
+
+const Toasts = later("Toasts", { isSilent: true });
 
 const App = ({ firstStartup }) => {
   const [{ startup, error, stop }, setOutcome] = useState({});
@@ -42,7 +45,7 @@ const App = ({ firstStartup }) => {
               <DialogProvider>
                 <RootNavigator />
               </DialogProvider>
-              <ToastHost />
+              <Toasts />
             </Providers>
           </ErrorBoundary>
         )}

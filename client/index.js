@@ -1,11 +1,9 @@
-import { registerRootComponent } from "expo";
-import App from "./App";
+import "expo";
 import { holdSplash } from "./device/splash";
+import { register } from "./register";
 import { loadStartup } from "./state/startup";
 
 holdSplash();
 
 // The database opens while the rest of the app is evaluated.
-const firstStartup = loadStartup();
-
-registerRootComponent(() => <App firstStartup={firstStartup} />);
+register(loadStartup());

@@ -10,11 +10,6 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite's web worker loads SQLite as WebAssembly; the web fonts are WOFF2.
 config.resolver.assetExts.push("wasm", "woff2");
 
-config.resolver.resolveRequest = (context, name, platform) =>
-  platform === "web" && name === "react-native-screens"
-    ? { type: "sourceFile", filePath: path.join(__dirname, "navigation/noNativeScreens.js") }
-    : context.resolveRequest(context, name, platform);
-
 // A module is evaluated when it is first used, not at start.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEffect } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { colors, radius, size, space } from "../constants/theme";
@@ -6,24 +7,9 @@ import useReducedMotion from "../hooks/useReducedMotion";
 import AppText from "./AppText";
 import Button from "./Button";
 import Row from "./Row";
+import { attachToastHost, hideToast } from "./toast";
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
 const PLUS_BUTTON_CLEARANCE = 28;
-
-/** A short message. `action` is { label, onPress, testID }. */
-export const showToast = (message, { action, isError } = {}) => {
-  AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    text1: message,
-    props: { action, isError },
-    visibilityTime: action || isError ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-  });
-};
-
-export const hideToast = () => {
-  Toast.hide();
-};
 
 const ToastBody = ({ isVisible, text1, props: { action, isError } }) => (
   <View role="status" style={styles.frame}>
@@ -52,6 +38,7 @@ const SLIDE = { type: "timing", duration: 160 };
 const JUMP = { type: "timing", duration: 0 };
 
 const ToastHost = () => {
+  useEffect(() => attachToastHost(Toast), []);
   const insets = useSafeAreaInsets();
   // On a short screen the foot is where the one-tap chips are, and Undo must not land under the finger.
   const isShort = useWindowDimensions().height < 720;

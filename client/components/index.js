@@ -29,6 +29,6 @@ export { default as SearchField } from "./SearchField";
 export { default as Sheet } from "./Sheet";
 export { default as StreakFigure } from "./StreakFigure";
 export { default as TargetField } from "./TargetField";
-export { default as ToastHost, hideToast, showToast } from "./ToastHost";
+export { hideToast, showToast } from "./toast";
 export { default as Toggle } from "./Toggle";
 export { default as Touchable } from "./Touchable";

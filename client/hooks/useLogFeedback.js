@@ -1,4 +1,5 @@
 import { showToast } from "../components";
+import { afterNextFrame } from "../device/frames";
 import { feelSuccess } from "../device/haptics";
 import { useLocale } from "../state/locale";
 import { useLogActions } from "../state/log";
@@ -13,9 +14,7 @@ const useLogFeedback = () => {
     feelSuccess();
     const action = { label: t.common.undo, onPress: () => undo().catch(reportFailure), testID: "undo" };
     // The new total is drawn first, and the toast a frame later.
-    requestAnimationFrame(() =>
-      setTimeout(() => showToast(text(entry.name, format.ml(entry.amountMl)), { action })),
-    );
+    afterNextFrame(() => showToast(text(entry.name, format.ml(entry.amountMl)), { action }));
   };
 
   return {

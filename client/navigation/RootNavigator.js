@@ -1,7 +1,5 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
-import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
-import { useEffect, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
 import { colors } from "../constants/theme";
 import { followBackButton } from "../device/backButton";
 import useReducedMotion from "../hooks/useReducedMotion";
@@ -9,12 +7,8 @@ import { useLocale } from "../state/locale";
 import { useProfile } from "../state/profile";
 import { later } from "./later";
 import { navigationRef } from "./navigationRef";
-import { sceneLayout } from "./sceneLayout";
+import { SHEET_OPTIONS, Stack } from "./navigators";
 import TabNavigator from "./TabNavigator";
-
-const Stack = createStackNavigator();
-const IS_WEB = Platform.OS === "web";
-const BACKGROUND_DELAY_MS = 150;
 
 const screens = (...names) =>
   names.map((name) => <Stack.Screen key={name} name={name} component={later(name)} />);
@@ -51,27 +45,10 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.night, primary: colors.accent },
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, scrim: { flex: 1, backgroundColor: colors.scrim } });
-
-const SHEET_OPTIONS = {
-  presentation: "transparentModal",
-  cardOverlayEnabled: true,
-  cardOverlay: () => <View style={styles.scrim} />,
-  ...TransitionPresets.ModalSlideFromBottomIOS,
-  gestureEnabled: !IS_WEB,
-  gestureResponseDistance: 140,
-};
-
 const RootNavigator = () => {
   const { t } = useLocale();
   const hasJoined = useProfile().profile !== null;
-  const isStill = useReducedMotion() || IS_WEB;
-  const [hasSettled, setHasSettled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(setHasSettled, BACKGROUND_DELAY_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const isStill = useReducedMotion();
 
   useEffect(() => followBackButton(navigationRef), []);
 
@@ -81,10 +58,7 @@ const RootNavigator = () => {
       theme={THEME}
       documentTitle={{ formatter: () => t.common.appName }}
     >
-      <Stack.Navigator
-        screenLayout={sceneLayout}
-        screenOptions={{ headerShown: false, cardStyle: styles.fill, ...(isStill && { animation: "none" }) }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false, ...(isStill && { animation: "none" }) }}>
         {hasJoined ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -96,7 +70,7 @@ const RootNavigator = () => {
         )}
         {ALWAYS}
       </Stack.Navigator>
-      {hasSettled && <Background />}
+      <Background />
     </NavigationContainer>
   );
 };

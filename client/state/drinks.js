@@ -22,18 +22,27 @@ export const DrinksProvider = ({ initialCustomDrinks, children }) => {
   const { reloadLog } = useLogActions();
 
   const value = useMemo(() => {
-    const catalogue = mergeCatalogues(bundled[language], content.drinks, content.language === language);
+    const isSameLanguage = content.language === language;
+    let merged;
+    const catalogue = () => (merged ??= mergeCatalogues(bundled[language], content.drinks, isSameLanguage));
     const customDrinks = stored
       .filter(({ archived }) => !archived)
       .map((drink) => ({ ...drink, isCustom: true }));
-    const byId = new Map([...catalogue, ...customDrinks].map((drink) => [drink.id, drink]));
+    // The cache nearly always has the drink, so Home starts without evaluating the bundled catalogue.
+    const findIn = (drinks, id) => drinks.find((drink) => drink.id === id);
+    const findDrink = (id) =>
+      id.startsWith(CUSTOM_ID_PREFIX)
+        ? findIn(customDrinks, id)
+        : (isSameLanguage && findIn(content.drinks, id)) || findIn(catalogue(), id);
     const reloadCustomDrinks = async () => update({ stored: await withDatabase(readCustomDrinks) });
 
     return {
-      catalogue,
+      get catalogue() {
+        return catalogue();
+      },
       customDrinks,
       reloadCustomDrinks,
-      findDrink: (id) => byId.get(id),
+      findDrink,
       countEntries: (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId)),
       saveCustomDrink: async (fields, { correctPast = false } = {}) => {
         const drink = { archived: false, ...fields, id: fields.id ?? CUSTOM_ID_PREFIX + randomUUID() };

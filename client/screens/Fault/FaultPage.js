@@ -1,10 +1,15 @@
-import { EmptyState, Screen } from "../../components";
+import { StyleSheet } from "react-native";
+import { AppText, EmptyState, Screen } from "../../components";
+import { space } from "../../constants/theme";
 import { LocaleProvider, useLocale } from "../../state/locale";
 
 const Page = ({ fault, children }) => {
   const { t } = useLocale();
   return (
-    <Screen isRoot title={t.common.appName} footer={children(t)}>
+    <Screen footer={children(t)}>
+      <AppText variant="heading" aria-level={1} centred style={styles.name}>
+        {t.common.appName}
+      </AppText>
       <EmptyState
         icon="alert-circle"
         title={t.common.fault[`${fault}Title`]}
@@ -21,5 +26,7 @@ const FaultPage = (props) => (
     <Page {...props} />
   </LocaleProvider>
 );
+
+const styles = StyleSheet.create({ name: { paddingTop: space.xl } });
 
 export default FaultPage;

@@ -1,6 +1,6 @@
 import { QUALITIES } from "@drinking-habit/core/quality";
 import { StyleSheet, Text, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import { Circle, Svg } from "../../../components/svg";
 import { colors, fonts } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 
@@ -31,18 +31,20 @@ const AmountRing = ({ volumes, targetMl, diameter }) => {
       aria-label={t.home.ring(format.ml(volumes.total), format.ml(targetMl), classes)}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
-      <Svg width={diameter} height={diameter} viewBox="0 0 100 100" style={styles.drawing}>
-        <Circle {...CIRCLE} stroke={colors.night} />
-        {arcs.map(({ quality, endMl }) => (
-          <Circle
-            key={quality}
-            {...CIRCLE}
-            stroke={colors[quality]}
-            strokeLinecap="round"
-            strokeDasharray={`${(LENGTH * endMl) / whole} ${LENGTH}`}
-          />
-        ))}
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width={diameter} height={diameter} viewBox="0 0 100 100">
+          <Circle {...CIRCLE} stroke={colors.night} />
+          {arcs.map(({ quality, endMl }) => (
+            <Circle
+              key={quality}
+              {...CIRCLE}
+              stroke={colors[quality]}
+              strokeLinecap="round"
+              strokeDasharray={`${(LENGTH * endMl) / whole} ${LENGTH}`}
+            />
+          ))}
+        </Svg>
+      </View>
       <View testID="today-amount">
         <Text
           allowFontScaling={false}

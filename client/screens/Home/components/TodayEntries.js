@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EntryRow } from "../../../components";
 import { space } from "../../../constants/theme";
@@ -9,7 +10,8 @@ const SHOWN = 3;
 
 const TodayEntries = () => {
   const { t } = useLocale();
-  const { entries } = useLog();
+  // After a tap the ring is drawn first, and this list a moment later.
+  const entries = useDeferredValue(useLog().entries);
   const navigation = useNavigation();
   return (
     <Card flush title={t.home.entries}>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, ListRow, SearchField } from "../../../components";
 import ChipBar from "../../../components/ChipBar";
@@ -60,7 +60,7 @@ const Glossary = () => {
   const { keywords, letters, search } = useGlossary();
   const [query, setQuery] = useState("");
   const [chosenLetter, setChosenLetter] = useState(ALL);
-  const wanted = useDeferredValue(query.trim());
+  const wanted = query.trim();
   // Another language has other letters.
   const letter = wanted || !letters.includes(chosenLetter) ? ALL : chosenLetter;
 

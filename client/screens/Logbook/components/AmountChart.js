@@ -2,8 +2,8 @@ import { QUALITIES } from "@drinking-habit/core/quality";
 import { dailyAmounts } from "@drinking-habit/core/statistics";
 import { useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { Card, Note } from "../../../components";
+import { Path, Svg } from "../../../components/svg";
 import { colors, fonts, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";
@@ -63,7 +63,7 @@ const AmountChart = ({ entries, period, onOpenDay }) => {
             height={HEIGHT}
             viewBox={`0 0 ${days.length * SLOT} ${HEIGHT}`}
             preserveAspectRatio="none"
-            style={styles.drawing}
+            pointerEvents="none"
           >
             {QUALITIES.map((quality) => (
               <Path key={quality} d={paths[quality]} fill={colors[quality]} />
@@ -94,7 +94,6 @@ const AmountChart = ({ entries, period, onOpenDay }) => {
 
 const styles = StyleSheet.create({
   plot: { borderBottomWidth: 1, borderBottomColor: colors.outline },
-  drawing: { pointerEvents: "none" },
   axis: { flexDirection: "row", paddingTop: space.xs },
   tick: { flex: 1, fontFamily: fonts.regular, fontSize: 12, color: colors.muted },
   centred: { textAlign: "center" },
