@@ -10,6 +10,22 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite's web worker loads SQLite as WebAssembly; the web fonts are WOFF2.
 config.resolver.assetExts.push("wasm", "woff2");
 
+// SQLite's worker gets its file system through storage/webFileSystem.js, which says why.
+const REDIRECTS = new Map([
+  ["./wa-sqlite/AccessHandlePoolVFS", path.join(__dirname, "storage/webFileSystem.js")],
+  [
+    "sqlite-file-system",
+    path.join(
+      path.dirname(require.resolve("expo-sqlite/package.json")),
+      "web/wa-sqlite/AccessHandlePoolVFS.js",
+    ),
+  ],
+]);
+config.resolver.resolveRequest = (context, name, platform) =>
+  REDIRECTS.has(name)
+    ? { type: "sourceFile", filePath: REDIRECTS.get(name) }
+    : context.resolveRequest(context, name, platform);
+
 // A module is evaluated when it is first used, not at start.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

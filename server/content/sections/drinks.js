@@ -1,4 +1,5 @@
 import { CATEGORIES } from "../../../core/categories.js";
+import { CUSTOM_ID_PREFIX } from "../../../core/customDrink.js";
 import { readDecimalCell, readMillilitresCell, readYesNoCell } from "../../../core/csv/cells.js";
 import { readTable } from "../../../core/csv/readTable.js";
 import { AMOUNT_ML, DRINK_NAME_MAX } from "../../../core/limits.js";
@@ -62,6 +63,9 @@ const readRow = (cells, at) => {
   };
 
   if (!ID.pattern.test(drink.id)) error(`id is ${quoted(drink.id)}, which is not a valid id.`, ID.remedy);
+  if (drink.id.startsWith(CUSTOM_ID_PREFIX)) {
+ error(`Ids that start with ${quoted(CUSTOM_ID_PREFIX)} belong to participants' own drinks.`, "Choose another id.");
+ }
   if (de === "") error("name_de is empty.", "Write the drink's German name.");
   if (en === "") at.warn("name_en is empty, so the German name is shown.", "Write the drink's English name.");
   for (const name of [de, en].filter(({ length }) => length > DRINK_NAME_MAX)) {
