@@ -9,7 +9,7 @@ const MAY_NEED_CHECKING = /[[<]|:\/\//;
 
 const checkToken = (token, at) => {
   if (token.type === "html") {
-    at().warn(`${quoted(token.raw.trim())} is HTML, which has no effect in the app.`, "Remove it, or use Markdown.");
+    at().warn(`${quoted(token.raw.trim())} is HTML, which the app shows as typed.`, "Remove it, or use Markdown.");
   } else if (token.type === "image") {
     at().warn(`The picture ${quoted(token.href)} is not shown: texts cannot hold pictures.`, "Remove it.");
   } else if (token.type === "link" && !isAllowedLink(token.href) && !token.raw.startsWith("www.")) {
