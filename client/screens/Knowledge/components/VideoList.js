@@ -19,7 +19,13 @@ const Videos = ({ videos, isOnline }) => {
       )}
       <Card flush>
         {videos.map((video, index) => (
-          <VideoRow key={video.id} video={video} divided={index > 0} onUnreachable={noteUnreachable} />
+          <VideoRow
+            key={video.id}
+            video={video}
+            hasPicture
+            divided={index > 0}
+            onUnreachable={noteUnreachable}
+          />
         ))}
       </Card>
     </>

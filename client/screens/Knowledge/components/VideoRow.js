@@ -5,8 +5,11 @@ import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 
-/** Opens a video. Without a connection its picture stays a play symbol, and `onUnreachable` is called. */
-const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, divided, onUnreachable }) => {
+/**
+ * Opens a video. Only a list of all videos sets `hasPicture`, as fetching a single one would tell the server which
+ * unit is open. Without a connection the picture stays a play symbol, and `onUnreachable` is called.
+ */
+const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, hasPicture, divided, onUnreachable }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
   const isLargeText = useTextScale() > 1.3;
@@ -14,7 +17,7 @@ const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, divided, onUnre
   const thumbnail = (
     <View aria-hidden style={styles.thumbnail}>
       <Icon name="play" tone="accentLight" />
-      {thumbUrl && (
+      {hasPicture && thumbUrl && (
         <Image source={{ uri: thumbUrl }} onError={onUnreachable} style={StyleSheet.absoluteFill} />
       )}
     </View>
