@@ -75,7 +75,7 @@ export const useWorkshops = () => {
       update({
         listed: listed?.map((workshop) => (workshop.id === changed.id ? changed : workshop)) ?? null,
       });
-      await changeSeats((stored) => [
+      changeSeats((stored) => [
         ...stored.filter(({ id }) => id !== changed.id),
         ...(changed.nickname === null ? [] : [changed]),
       ]);
