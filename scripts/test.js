@@ -1,10 +1,10 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { ensureChromium } from "./chromium.js";
 import { filesIn } from "./files.js";
 import { ensureDependencies } from "./install.js";
-import { CLIENT, ROOT, runExpo, runNode, runTool } from "./run.js";
+import { exportPhoneBundles } from "./phoneBundles.js";
+import { CLIENT, ROOT, runNode, runTool } from "./run.js";
 
 const runTestsIn = (folders, concurrency) => {
   const files = folders
@@ -25,13 +25,7 @@ const STAGES = {
   },
   phone: () =>
     runTool("jest", ["--maxWorkers", String(Math.min(4, availableParallelism()))], { cwd: CLIENT }),
-  bundles: () => {
-    const output = mkdtempSync(join(tmpdir(), "drinking-habit-bundles-"));
-    // Hermes's compiler is not built for Linux on Arm.
-    const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-    runExpo(["export", "--platform", "ios", "--platform", "android", "--output-dir", output, ...bytecode]);
-    rmSync(output, { recursive: true });
-  },
+  bundles: exportPhoneBundles,
   browser: async () => {
     ensureChromium();
     await import("./build.js");

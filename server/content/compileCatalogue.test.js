@@ -61,6 +61,7 @@ for (const [name, csv, line, expected] of [
   ["an unclear sweetener", rowWith("yes", "vielleicht"), 2, /neither yes nor no/],
   ["an unknown category", rowWith("coffee", "Kaffee"), 2, /"Kaffee".*water, tea, coffee/],
   ["a duplicate id", drinksCsv(LATTE, "", LATTE), 4, /already used in row 2/],
+  ["an id kept for custom drinks", drinksCsv(`custom-${LATTE}`), 2, /own drinks/],
   ["an unquoted decimal comma", rowWith("7.5", "7,5"), 2, /more cells than the header/],
   ["an open quote", rowWith("Sweet", '"Sweet'), 2, /quotation mark/],
   ["a misspelt header", drinksCsv(LATTE).replace("aliases", "aliasse"), 1, /lacks these columns: aliases/],
