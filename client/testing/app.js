@@ -29,7 +29,7 @@ const REAL = [
 
 export const tap = async (id) => {
   const [element] = await screen.findAllByTestId(id);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 };
 
 export const fill = async (id, text) => fireEvent.changeText(await screen.findByTestId(id), String(text));

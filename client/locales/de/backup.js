@@ -1,7 +1,7 @@
 export default {
   title: "Sicherung",
   intro:
-    "Dein Logbuch liegt nur auf diesem Gerät. Exportiere es als CSV-Datei: als Kopie, für ein neues Handy oder für dein Tabellenprogramm.",
+    "Dein Logbuch liegt nur auf diesem Gerät. Exportiere es als CSV-Datei: als Kopie, für ein neues Handy oder für eigene Tabellen.",
   entries: (count, format) => `${format.number(count)} ${count === 1 ? "Eintrag" : "Einträge"}`,
   export: "Logbuch exportieren",
   exporting: "Datei wird erstellt …",
@@ -10,18 +10,18 @@ export default {
     `Die Datei ist fertig: ${entries}. Sie ist nicht verschlüsselt, bewahre sie also gut auf.`,
   nothingToExport: "Es gibt noch nichts zu exportieren. Trage zuerst ein Getränk ein.",
   exportFailed: "Die Datei ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es noch einmal.",
-  restore: "Wiederherstellen",
+  restore: "Sicherung einlesen",
   checking: "Datei wird geprüft …",
   restoring: "Wird wiederhergestellt …",
   preview: {
-    title: "Diese Datei wiederherstellen?",
+    title: "Diese Datei einlesen?",
     nothingNew: "Nichts Neues in dieser Datei",
     days: (first, last) => (first === last ? first : `${first} bis ${last}`),
     added: (entries) => `Neu: ${entries}`,
     existing: (entries) => `Schon vorhanden: ${entries}`,
     keeps:
       "Deine bisherigen Einträge bleiben, wie sie sind. Tage ohne Einträge übernehmen das Tagesziel aus der Datei.",
-    confirm: "Wiederherstellen",
+    confirm: "Einlesen",
     done: "Fertig",
   },
   restored: (entries) => `${entries} wiederhergestellt.`,
