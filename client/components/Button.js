@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.pill,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   secondary: { borderWidth: 1, borderColor: colors.outline },
   quiet: { minHeight: 44, paddingHorizontal: space.sm },
   danger: { borderWidth: 1, borderColor: colors.danger },

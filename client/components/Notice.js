@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   },
   error: { backgroundColor: colors.dangerWash },
   line: { flexDirection: "row", gap: space.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
 
 export default Notice;
