@@ -16,11 +16,15 @@ export const ingredientQuality = (drink, ingredient) => {
 
 export const INGREDIENTS = [...MEASURED, "sweetener"];
 
-/** Lower is better: green 0, yellow 1, red 2. */
-export const qualityRank = (quality) => QUALITIES.indexOf(quality);
-
-export const qualityOf = (drink) =>
-  QUALITIES[Math.max(...INGREDIENTS.map((ingredient) => qualityRank(ingredientQuality(drink, ingredient))))];
+export const qualityOf = (drink) => {
+  let worst = "green";
+  for (const ingredient of INGREDIENTS) {
+    const quality = ingredientQuality(drink, ingredient);
+    if (quality === "red") return quality;
+    if (quality === "yellow") worst = quality;
+  }
+  return worst;
+};
 
 /** The ingredients that gave the drink its class; none for a green drink. */
 export const decidingIngredients = (drink) => {

@@ -1,5 +1,5 @@
-import { portionOf, SUBSTANCES } from "./intake.js";
-import { qualityOf, qualityRank } from "./quality.js";
+import { groupBy, portionOf, SUBSTANCES } from "./intake.js";
+import { qualityOf } from "./quality.js";
 
 const MAX_SWAPS = 3;
 
@@ -30,27 +30,44 @@ const categoryOf = (drink) => {
 };
 
 // A little sugar is a fair price only for getting rid of alcohol.
-const isImprovement = (drink, other) =>
-  qualityRank(qualityOf(other)) < qualityRank(qualityOf(drink)) &&
-  other.alcoholPct <= drink.alcoholPct &&
-  other.caffeineMg100 <= drink.caffeineMg100 &&
-  (other.sugarG100 <= drink.sugarG100 || drink.alcoholPct > 0);
+const addsNothing = (drink, other) =>
+  other.caffeineMg100 <= drink.caffeineMg100 && (other.sugarG100 <= drink.sugarG100 || drink.alcoholPct > 0);
+
+// No yellow or green drink has alcohol.
+const BETTER_THAN = { green: [], yellow: ["green"], red: ["yellow", "green"] };
+
+const shelves = new WeakMap();
+
+/** The catalogue's drinks of one category and class, sorted out once for each catalogue. */
+const shelfOf = (catalogue, category, quality) => {
+  if (!shelves.has(catalogue)) {
+    shelves.set(
+      catalogue,
+      groupBy(catalogue, (drink) => `${drink.category} ${qualityOf(drink)}`),
+    );
+  }
+  return shelves.get(catalogue).get(`${category} ${quality}`) ?? [];
+};
 
 /** The candidate whose id shares most words with the wanted ones; the catalogue's order breaks ties. */
 const closest = (candidates, wanted) => {
-  const likeness = (candidate) => candidate.id.split("-").filter((word) => wanted.includes(word)).length;
-  return candidates.reduce((best, next) => (likeness(next) > likeness(best) ? next : best), candidates[0]);
+  const likeness = candidates.map(({ id }) => id.split("-").filter((word) => wanted.includes(word)).length);
+  return candidates[likeness.indexOf(Math.max(...likeness))];
 };
 
 /** Up to three catalogue drinks that fill the same need and rate better, a green one among them if any fits. */
 export const swapsFor = (drink, catalogue) => {
   const category = categoryOf(drink);
   const wanted = [...drink.id.split("-"), ...(FIZZY.includes(category) ? ["sparkling"] : [])];
-  const picks = SAME_NEED[category].flatMap((need) => {
-    const better = catalogue.filter((other) => other.category === need && isImprovement(drink, other));
-    const ofQuality = (quality) => better.filter((other) => qualityOf(other) === quality);
-    return [closest(ofQuality("yellow"), wanted), closest(ofQuality("green"), wanted)].filter(Boolean);
-  });
+  const picks = SAME_NEED[category]
+    .flatMap((need) => BETTER_THAN[qualityOf(drink)].map((quality) => shelfOf(catalogue, need, quality)))
+    .map((shelf) =>
+      closest(
+        shelf.filter((other) => addsNothing(drink, other)),
+        wanted,
+      ),
+    )
+    .filter(Boolean);
   const green = picks.find((pick) => qualityOf(pick) === "green");
   const leadsWithGreen = !green || picks.indexOf(green) < MAX_SWAPS;
   return leadsWithGreen ? picks.slice(0, MAX_SWAPS) : [...picks.slice(0, MAX_SWAPS - 1), green];

@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import fc from "fast-check";
 import { compileCatalogue } from "../server/content/compileCatalogue.js";
 import { biggestLever } from "./lever.js";
-import { qualityOf, qualityRank } from "./quality.js";
+import { QUALITIES, qualityOf } from "./quality.js";
 import { savingOf, swapsFor } from "./swaps.js";
 import { anyDrink, drinkWith, entryOf, holds } from "./testing/drinks.js";
 
@@ -28,7 +28,7 @@ const ids = (drinks) => drinks.map(({ id }) => id);
 const assertSound = (drink, swaps) => {
   assert.ok(swaps.length <= 3);
   for (const swap of swaps) {
-    assert.ok(qualityRank(qualityOf(swap)) < qualityRank(qualityOf(drink)));
+    assert.ok(QUALITIES.indexOf(qualityOf(swap)) < QUALITIES.indexOf(qualityOf(drink)));
     assert.ok(swap.alcoholPct <= drink.alcoholPct && swap.caffeineMg100 <= drink.caffeineMg100);
     assert.notEqual(swap.category, "energy");
   }
