@@ -16,13 +16,16 @@ const Cell = ({ onLayout, ref, style, children }) => {
   );
 };
 
+// By default the first screenful is drawn two rows at a time, with a layout after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 20 };
 const KEEP_OFFSET = { disabled: true };
 
 /** A long list that draws only the rows in view. It takes FlashList's props; `data` must not be a deferred value. */
 const List = (props) => (
   <FlashList
     CellRendererComponent={Cell}
-    drawDistance={120}
+    drawDistance={60}
+    overrideProps={FIRST_DRAW}
     maintainVisibleContentPosition={KEEP_OFFSET}
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   frame: { width: "100%", maxWidth: size.column, paddingHorizontal: space.lg },
   toast: {
     minHeight: 52,
+    alignContent: "center",
     paddingLeft: space.lg,
     paddingRight: space.sm,
     borderRadius: radius.control,

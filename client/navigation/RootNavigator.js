@@ -40,6 +40,8 @@ const ALWAYS = screens("Privacy", "Expert");
 const SHEETS = screens("LogDrink", "PickDrink");
 const Background = later("Background", { isSilent: true });
 
+const WarmUp = later("WarmUp", { isSilent: true });
+
 const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.night, primary: colors.accent },
@@ -71,6 +73,7 @@ const RootNavigator = () => {
         {ALWAYS}
       </Stack.Navigator>
       <Background />
+      <WarmUp />
     </NavigationContainer>
   );
 };

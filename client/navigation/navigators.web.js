@@ -70,8 +70,9 @@ export const Stack = createNavigatorFactory(StackView)();
 export const Tabs = createNavigatorFactory(TabView)();
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, zIndex: 0 },
   layer: { ...StyleSheet.absoluteFillObject, contain: "strict", backgroundColor: colors.night },
   scrim: { backgroundColor: colors.scrim },
-  hidden: { visibility: "hidden" },
+  // Unlike visibility, this spares the browser restyling everything on the covered screen.
+  hidden: { contentVisibility: "hidden", zIndex: -1 },
 });

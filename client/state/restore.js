@@ -70,12 +70,8 @@ export const useRestore = () => {
         return plan.entries.length;
       });
       // The entries are committed, so nothing that fails from here on may read as a failed restore.
-      await Promise.allSettled([
-        reloadLog(),
-        reloadTargets(),
-        reloadCustomDrinks(),
-        withDatabase(emptyJournal),
-      ]);
+      await Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
+      withDatabase(emptyJournal).catch(() => {});
       return added;
     },
   };

@@ -1,7 +1,7 @@
 /** Reading and saving a table's rows as objects whose keys are its columns. `flags` are the boolean columns. */
 export const defineTable = (name, { columns, flags = [] }) => {
   const pairs = columns.map((column) => `'${column}', ${column}`).join(", ");
-  const values = columns.map((column) => `value ->> '${column}'`).join(", ");
+  const values = columns.map((_, index) => `value ->> ${index}`).join(", ");
 
   // Rows travel as one JSON text, which crosses to the database far faster than cell by cell.
   return {
@@ -15,7 +15,7 @@ export const defineTable = (name, { columns, flags = [] }) => {
     /** Inserts the rows, replacing any with the same key. */
     save: (db, rows) =>
       db.run(`INSERT OR REPLACE INTO ${name} (${columns.join(", ")}) SELECT ${values} FROM json_each(?)`, [
-        JSON.stringify(rows),
+        JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
       ]),
   };
 };

@@ -43,6 +43,9 @@ const LogbookScreen = ({ route }) => {
     [history, catalogue, references, onOpenDay],
   );
 
+  // With the last period's row heights, the list would draw many cards that are out of view.
+  useEffect(() => list.current?.clearLayoutCacheOnUpdate(), [period]);
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [history?.period]);
