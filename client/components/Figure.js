@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "./AppText";
 
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
 });
 
-export default Figure;
+export default memo(Figure);

@@ -1,4 +1,5 @@
 import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json";
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import { colors } from "../constants/theme";
 
@@ -15,4 +16,4 @@ const Icon = ({ name, size = 20, tone = "text", color = colors[tone] }) => (
 
 const styles = StyleSheet.create({ glyph: { fontFamily: "feather", userSelect: "none" } });
 
-export default Icon;
+export default memo(Icon);

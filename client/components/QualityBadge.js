@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useLocale } from "../state/locale";
 import AppText from "./AppText";
 import QualityMark from "./QualityMark";
@@ -16,4 +17,4 @@ const QualityBadge = ({ quality, variant = "label", testID }) => {
   );
 };
 
-export default QualityBadge;
+export default memo(QualityBadge);

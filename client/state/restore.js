@@ -2,7 +2,7 @@ import { planRestore } from "@drinking-habit/core/backup/planRestore";
 import { readLog, refusalForSize } from "@drinking-habit/core/backup/readLog";
 import { dayOf } from "@drinking-habit/core/days";
 import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
-import { emptyJournal, withDatabase, withTransaction } from "../storage/database";
+import { withDatabase, withLargeTransaction } from "../storage/database";
 import { readTargets, replaceTargets } from "../storage/targets";
 import { forEachEntryPage, saveEntriesInPages } from "../storage/wholeLog";
 import { useDrinks } from "./drinks";
@@ -58,7 +58,7 @@ export const useRestore = () => {
       return { log, preview };
     },
     restore: async (log, onProgress) => {
-      const added = await withTransaction(async (db) => {
+      const added = await withLargeTransaction(async (db) => {
         // Planned afresh, as the day or the log may have changed since the preview.
         const plan = await planFor(db, log, drinks, () => {});
         await saveCustomDrinks(
@@ -70,8 +70,7 @@ export const useRestore = () => {
         return plan.entries.length;
       });
       // The entries are committed, so nothing that fails from here on may read as a failed restore.
-      await Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
-      withDatabase(emptyJournal).catch(() => {});
+      Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
       return added;
     },
   };

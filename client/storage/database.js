@@ -4,6 +4,8 @@ import { connect } from "./connection";
 import { migrate } from "./migrate";
 import migrations from "./migrations";
 
+const AUTO_CHECKPOINT = "PRAGMA wal_autocheckpoint = 100";
+
 // The web's file system offers WAL only with an exclusive lock, which must come before the first read.
 // FULL makes a commit survive a power cut.
 // On the web each read or write of a page is costly, so pages are large and the cache (64 MB at most) holds a restore.
@@ -11,7 +13,7 @@ const SETTINGS = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA page_size = 32768;
   PRAGMA cache_size = -65536;
-  PRAGMA wal_autocheckpoint = 100;
+  ${AUTO_CHECKPOINT};
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;`;
@@ -39,8 +41,18 @@ export const withDatabase = (task) =>
 /** Like withDatabase, for several writes that count all or not at all. */
 export const withTransaction = (task) => withDatabase((db) => db.inTransaction(task));
 
-/** Moves the journal into the database's file, so that the next start need not read it. */
-export const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+
+/** A transaction of many rows. It resolves on the commit; the journal is moved into the database afterwards. */
+export const withLargeTransaction = (task) => {
+  const result = withDatabase(async (db) => {
+    await db.exec("PRAGMA wal_autocheckpoint = 0");
+    return db.inTransaction(task);
+  });
+  // Should this fail, the journal still holds everything.
+  withDatabase((db) => db.exec(AUTO_CHECKPOINT).then(() => emptyJournal(db))).catch(() => {});
+  return result;
+};
 
 /** Empties every table and leaves no trace of the rows in the file or its journal. */
 export const wipeDatabase = () =>

@@ -43,25 +43,12 @@ const LogbookScreen = ({ route }) => {
     [history, catalogue, references, onOpenDay],
   );
 
-  // With the last period's row heights, the list would draw many cards that are out of view.
-  useEffect(() => list.current?.clearLayoutCacheOnUpdate(), [period]);
-
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [history?.period]);
 
-  const controls = (
-    <View style={styles.controls}>
-      <Choices
-        label={t.logbook.period}
-        options={Object.entries(VIEW_IDS).map(([value, testID]) => ({
-          value,
-          testID,
-          label: t.logbook.view[value],
-        }))}
-        value={view}
-        onChange={(value) => setChoice({ view: value, lastDay: null })}
-      />
+  const pager = (
+    <View style={styles.pager}>
       <PeriodPager
         period={period}
         earliestDay={history?.firstDay}
@@ -73,21 +60,38 @@ const LogbookScreen = ({ route }) => {
 
   return (
     <Screen isTab title={t.common.tabs.Logbook} scrolls={false}>
-      <List
-        ref={list}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        ListHeaderComponent={controls}
-        contentContainerStyle={styles.content}
-      />
+      <View style={styles.views}>
+        <Choices
+          label={t.logbook.period}
+          options={Object.entries(VIEW_IDS).map(([value, testID]) => ({
+            value,
+            testID,
+            label: t.logbook.view[value],
+          }))}
+          value={view}
+          onChange={(value) => setChoice({ view: value, lastDay: null })}
+        />
+      </View>
+      {history && (
+        <List
+          // With the day view's row heights, the list would draw many cards that are out of view.
+          key={history.period?.length === 1}
+          ref={list}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          ListHeaderComponent={pager}
+          contentContainerStyle={styles.content}
+        />
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  controls: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.xs, marginBottom: -space.xs },
+  views: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  pager: { paddingHorizontal: space.lg, marginBottom: -space.xs },
   content: { paddingBottom: 40 },
   card: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   line: { paddingHorizontal: space.xl },
