@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { decidingIngredients, qualityOf, roundKeepingClass, volumesOf } from "./quality.js";
+import { decidingIngredients, qualityOf, roundKeepingClass, sharesOf, volumesOf } from "./quality.js";
 import { anyAmount, anyDrink, drinkWith, entryOf, holds } from "./testing/drinks.js";
 
 for (const [ingredients, quality, deciding] of [
@@ -24,6 +24,11 @@ test("the score is the rounded green share of the volume, and null without entri
   assert.equal(volumesOf([entryOf(drinkWith(), 500), entryOf(tea, 250)]).score, 67);
   assert.equal(volumesOf([entryOf(drinkWith(), 290), entryOf(tea, 1710)]).score, 15);
   assert.equal(volumesOf([]).score, null);
+});
+
+test("shares sum to 100 where each would round up", () => {
+  const volumes = volumesOf([entryOf(drinkWith(), 625), entryOf(drinkWith({ sugarG100: 9 }), 375)]);
+  assert.deepEqual(sharesOf(volumes), { green: 63, yellow: 0, red: 37 });
 });
 
 test("class volumes sum to the amount", () =>

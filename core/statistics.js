@@ -71,11 +71,15 @@ export const weeksToCompare = (startDate, today) => {
   return { first, latest: { firstDay, lastDay: today } };
 };
 
-/** The weeks from the first entry to `lastDay`. Less than one counts as one, so nothing is extrapolated. */
-export const weeksCovered = (entries, lastDay) => {
-  const firstDay = entries.reduce((first, { day }) => (day < first ? day : first), lastDay);
-  return Math.max(1, (daysBetween(firstDay, lastDay) + 1) / 7);
-};
+/** The days from the first entry to `lastDay`. */
+export const daysCovered = (entries, lastDay) =>
+  daysBetween(
+    entries.reduce((first, { day }) => (day < first ? day : first), lastDay),
+    lastDay,
+  ) + 1;
+
+/** The same in weeks. Less than one counts as one, so nothing is extrapolated. */
+export const weeksCovered = (entries, lastDay) => Math.max(1, daysCovered(entries, lastDay) / 7);
 
 export const alcoholRisk = (weeklyG, { alcoholLowRiskWeekG, alcoholRiskyWeekG }) => {
   if (weeklyG < alcoholLowRiskWeekG.value) return "low";

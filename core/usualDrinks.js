@@ -1,3 +1,5 @@
+const AMOUNTS_PER_DRINK = 2;
+
 const STARTERS = [
   { drinkId: "still-water", amountMl: 250 },
   { drinkId: "sparkling-water", amountMl: 500 },
@@ -15,8 +17,11 @@ const withDrinks = (pairs, findDrink) =>
 /** The most used drink-and-amount pairs, filled up with starters for drinks the user has not tried. */
 export const usualPairs = (uses, findDrink) => {
   const mostUsed = [...uses].sort((a, b) => b.count - a.count || b.lastAt - a.lastAt);
+  const varied = mostUsed.filter(
+    (use) => mostUsed.filter(({ drinkId }) => drinkId === use.drinkId).indexOf(use) < AMOUNTS_PER_DRINK,
+  );
   const starters = STARTERS.filter(({ drinkId }) => !uses.some((use) => use.drinkId === drinkId));
-  return withDrinks([...mostUsed, ...starters], findDrink).slice(0, STARTERS.length);
+  return withDrinks([...varied, ...starters], findDrink).slice(0, STARTERS.length);
 };
 
 export const recentDrinks = (uses, findDrink, count) => {

@@ -11,11 +11,12 @@ const USES = [
   { drinkId: "archived", amountMl: 200, count: 9, lastAt: 5 },
   { drinkId: "cola", amountMl: 330, count: 1, lastAt: 4 },
   { drinkId: "still-water", amountMl: 675, count: 5, lastAt: 3 },
+  { drinkId: "cola", amountMl: 1250, count: 1, lastAt: 2 },
   { drinkId: "cola", amountMl: 500, count: 2, lastAt: 1 },
 ];
 const pairs = (uses) => usualPairs(uses, find).map(({ drink, amountMl }) => `${drink.id} ${amountMl}`);
 
-test("a fresh install offers still water 250 first, and later the most used pairs", () => {
+test("a fresh install offers still water 250 first, and later the most used pairs, two at most for a drink", () => {
   assert.equal(pairs([])[0], "still-water 250");
   assert.deepEqual(pairs(USES), ["still-water 675", "cola 500", "cola 330", "sparkling-water 500"]);
 });

@@ -28,6 +28,8 @@ test("acceptance check 2: a custom drink with 8 g of sugar is red, and half the 
   await tap(page, "add-drink");
   await tap(page, "new-custom-drink");
   await fill(page, "custom-name", "Syrup water");
+  await tap(page, "save-custom");
+  await expectShown(page, "Please check: Sugar.");
   await fill(page, "custom-sugar", "8");
   await expectText(page, "custom-class", "Red");
   await expectShown(page, "8 g of sugar per 100 ml, which is above the limit of 5 g.");
@@ -129,8 +131,11 @@ test("the week shows its score, lever, intake, late caffeine and comparison, and
   await expectText(page, "logbook-empty", /still empty/);
   await logDrink(page, "cola", { amount: 1000, date: "2026-12-31", time: "19:00" });
   await logDrink(page, "still water", { amount: 1500, date: "2027-01-05", time: "09:00" });
+  await tap(page, "view-four-weeks");
+  await expectShown(page, "Target met on 1 of 7 days.");
   await tap(page, "view-week");
   await expectText(page, "period-score", "60");
+  await expectShown(page, "The average is over the 2 days with entries.");
   assert.match(
     await byId(page, "amount-chart").getAttribute("aria-label"),
     /^Target met on 1 of 7 days\. 31 Dec: 1,000 \/ 1,500/,
@@ -138,10 +143,10 @@ test("the week shows its score, lever, intake, late caffeine and comparison, and
   await expectAccessible(page);
 
   for (const [id, text] of [
+    ["comparison", /Quality score0.*100/],
     ["lever", /instead of Cola.*Each week \d+ g less sugar/],
     ["intake-freeSugarG", /Daily average54 g.*Cola107 g/],
     ["late-caffeine", /110 mg of caffeine/],
-    ["comparison", /Quality score0.*100/],
     ["entry-row", /Still water/],
   ]) {
     await scrollTo(page, id);
@@ -153,5 +158,6 @@ test("the week shows its score, lever, intake, late caffeine and comparison, and
   await byId(page, "amount-chart").click({ position: { x: 20, y: 100 } });
   await expectText(page, "period-title", "31 Dec 2026");
   await expectText(page, "period-amount", "1,000");
+  await expectCount(page, "logbook-streak", 0);
   assert.equal(await byId(page, "period-earlier").isDisabled(), true);
 });

@@ -7,6 +7,7 @@ import { eventually } from "../server/testing/eventually.js";
 import { tempDir } from "../server/testing/tempDir.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
+import { SMALL_PHONE } from "./support/browser.js";
 import {
   byId,
   chooseDrink,
@@ -115,7 +116,11 @@ test("midnight starts a new day, and a backfill recomputes the streak", async (t
   await expectText(page, "today-score", "–");
   await expectText(page, "programme-day", "Week 1 · Day 2 of 28");
 
-  await logDrink(page, "still water", { amount: 1000, date: "2027-01-05", time: "12:00" });
+  await chooseDrink(page, "still water");
+  await saveEntry(page, { amount: 1000, time: "23:40" });
+  await tap(page, "meant-yesterday");
+  await saveEntry(page);
+  await expectShown(page, "logged (Tue 5 Jan)");
   await expectText(page, "streak", "1");
   await logDrink(page, "pils", { amount: 1500 });
   await expectText(page, "streak", "2");
@@ -170,9 +175,21 @@ test("the core job works by keyboard alone", async (t) => {
   await expectText(page, "today-amount", "150 / 1,500 ml");
 });
 
+test("on a small phone, Undo covers neither chips nor header, and does not follow to the next screen", async (t) => {
+  const { page } = await openJoinedApp(t, { viewport: SMALL_PHONE });
+  await tap(page, "quick-log");
+  const box = (id) => byId(page, id).first().boundingBox();
+  await eventually(async () => {
+    const [undo, settings, chip] = await Promise.all(["undo", "open-settings", "quick-log"].map(box));
+    assert.ok(undo.y >= settings.y + settings.height && undo.y + undo.height <= chip.y);
+  });
+  await tap(page, "open-settings");
+  await expectCount(page, "undo", 0);
+});
+
 test("at 200 % text on a small phone, Save is in view and nothing is cut off", async (t) => {
   const { page } = await openJoinedApp(t, {
-    viewport: { width: 320, height: 568 },
+    viewport: SMALL_PHONE,
     textScale: 2,
     locale: "de-DE",
   });

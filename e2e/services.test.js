@@ -82,7 +82,7 @@ test("feedback waits offline, counts once when an answer is lost, and is not hel
   await page.context().setOffline(true);
   await fill(page, "feedback-text", `${longest}!`);
   await tap(page, "send-feedback");
-  await expectShown(page, "Please choose a rating.");
+  await expectShown(page, "Please choose from 1");
   await expectShown(page, "Please shorten the text to 1,000 characters.");
   await expectAccessible(page);
   for (const text of ["refused", longest]) {

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { Platform, ScrollView, StyleSheet } from "react-native";
 import { space } from "../constants/theme";
 import Chip from "./Chip";
 
@@ -9,7 +9,8 @@ const ChipBar = ({ label, values, labels, value, onChange, chipTestID }) => (
     horizontal
     role="radiogroup"
     aria-label={label}
-    showsHorizontalScrollIndicator={false}
+    // With a mouse, the scroll bar is the only way to the further chips.
+    showsHorizontalScrollIndicator={Platform.OS === "web"}
     keyboardShouldPersistTaps="handled"
     style={styles.bar}
     contentContainerStyle={styles.chips}

@@ -9,6 +9,7 @@ import Button from "./Button";
 import Row from "./Row";
 import { attachToastHost, hideToast } from "./toast";
 
+const HEADER_CLEARANCE = 68;
 const PLUS_BUTTON_CLEARANCE = 28;
 
 const ToastBody = ({ isVisible, text1, props: { action, isError } }) => (
@@ -47,7 +48,7 @@ const ToastHost = () => {
       config={config}
       type="plain"
       position={isShort ? "top" : "bottom"}
-      topOffset={insets.top + space.sm}
+      topOffset={insets.top + HEADER_CLEARANCE}
       bottomOffset={size.tabBar + PLUS_BUTTON_CLEARANCE + insets.bottom}
       animationConfig={useReducedMotion() ? JUMP : SLIDE}
     />

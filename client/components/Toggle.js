@@ -56,7 +56,7 @@ const Toggle = ({ label, description, value, onChange, ...props }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: space.xs },
   track: {
     width: 58,
     height: 32,

@@ -27,7 +27,6 @@ export { default as ScoreFigure } from "./ScoreFigure";
 export { default as Screen } from "./Screen";
 export { default as SearchField } from "./SearchField";
 export { default as Sheet } from "./Sheet";
-export { default as StreakFigure } from "./StreakFigure";
 export { default as TargetField } from "./TargetField";
 export { hideToast, showToast } from "./toast";
 export { default as Toggle } from "./Toggle";

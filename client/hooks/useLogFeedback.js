@@ -1,3 +1,4 @@
+import { dayOf } from "@drinking-habit/core/days";
 import { showToast } from "../components";
 import { afterNextFrame } from "../device/frames";
 import { feelSuccess } from "../device/haptics";
@@ -12,9 +13,11 @@ const useLogFeedback = () => {
   const reportFailure = () => showToast(t.common.saveFailed, { isError: true });
   const confirm = (text, entry, undo) => {
     feelSuccess();
+    const day = entry.day === dayOf(new Date()) ? "" : ` (${format.shortDay(entry.day)})`;
+    const message = text(entry.name, format.ml(entry.amountMl)) + day;
     const action = { label: t.common.undo, onPress: () => undo().catch(reportFailure), testID: "undo" };
     // The new total is drawn first, and the toast a frame later.
-    afterNextFrame(() => showToast(text(entry.name, format.ml(entry.amountMl)), { action }));
+    afterNextFrame(() => showToast(message, { action }));
   };
 
   return {

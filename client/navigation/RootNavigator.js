@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
+import { hideToast } from "../components";
 import { colors } from "../constants/theme";
 import { followBackButton } from "../device/backButton";
 import useReducedMotion from "../hooks/useReducedMotion";
@@ -52,12 +53,21 @@ const RootNavigator = () => {
   const hasJoined = useProfile().profile !== null;
   const isStill = useReducedMotion();
 
+  // A toast belongs to the screen that it appeared on. Only going back keeps it, as a closing sheet brings one.
+  const place = useRef({ depth: 1, tab: 0 });
+  const hideToastOnLeaving = ({ routes }) => {
+    const next = { depth: routes.length, tab: routes[0].state?.index ?? 0 };
+    if (next.depth > place.current.depth || next.tab !== place.current.tab) hideToast();
+    place.current = next;
+  };
+
   useEffect(() => followBackButton(navigationRef), []);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
+      onStateChange={hideToastOnLeaving}
       documentTitle={{ formatter: () => t.common.appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, ...(isStill && { animation: "none" }) }}>

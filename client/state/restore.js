@@ -70,7 +70,7 @@ export const useRestore = () => {
         return plan.entries.length;
       });
       // The entries are committed, so nothing that fails from here on may read as a failed restore.
-      Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
+      await Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
       return added;
     },
   };

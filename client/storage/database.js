@@ -43,14 +43,17 @@ export const withTransaction = (task) => withDatabase((db) => db.inTransaction(t
 
 const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
 
-/** A transaction of many rows. It resolves on the commit; the journal is moved into the database afterwards. */
+/** A transaction of many rows. It resolves on the commit; the journal is emptied after the caller's next queries. */
 export const withLargeTransaction = (task) => {
   const result = withDatabase(async (db) => {
     await db.exec("PRAGMA wal_autocheckpoint = 0");
     return db.inTransaction(task);
   });
   // Should this fail, the journal still holds everything.
-  withDatabase((db) => db.exec(AUTO_CHECKPOINT).then(() => emptyJournal(db))).catch(() => {});
+  const tidy = () =>
+    withDatabase((db) => db.exec(AUTO_CHECKPOINT).then(() => emptyJournal(db))).catch(() => {});
+  const tidyLater = () => setTimeout(tidy);
+  result.then(tidyLater, tidyLater);
   return result;
 };
 

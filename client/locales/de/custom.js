@@ -18,7 +18,7 @@ export default {
   milkSugar: (amount) => `Davon ${amount} Milchzucker.`,
   sweetener: "Enthält Süßstoff",
   incomplete: "Die Farbe erscheint, sobald alle drei Werte eingetragen sind.",
-  checkFields: "Bitte prüfe die markierten Felder.",
+  checkFields: (fields) => `Bitte prüfe: ${fields}.`,
   correctTitle: "Auch frühere Einträge ändern?",
   correctMessage: (count) =>
     `Du hast dieses Getränk ${count}-mal eingetragen. Eine Korrektur kann auch den Qualitätswert dieser Tage ändern.`,

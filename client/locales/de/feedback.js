@@ -3,7 +3,7 @@ export default {
     "Dein Feedback ist anonym: Gesendet werden nur Bewertung und Text. Antworten können wir deshalb nicht.",
   rating: "Wie gefällt dir die App?",
   ratingHint: "1 heißt schlecht, 5 heißt sehr gut.",
-  noRating: "Bitte wähle eine Bewertung.",
+  noRating: "Bitte wähle von 1 (schlecht) bis 5 (sehr gut).",
   outOfFive: (rating) => `${rating} von 5`,
   text: "Dein Kommentar (freiwillig)",
   length: (length, max) => `${length} von ${max} Zeichen. Bitte nenne keine Namen.`,

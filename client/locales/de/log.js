@@ -41,5 +41,6 @@ export default {
     tooOld: "Nachtragen kannst du höchstens sieben Tage zurück.",
     skippedByClockChange: "Diese Uhrzeit gab es wegen der Zeitumstellung nicht.",
   },
+  meantYesterday: "Ich meinte gestern",
   delete: "Eintrag löschen",
 };

@@ -8,8 +8,8 @@ export default {
   dailyMean: "Ø pro Tag",
   weeklyMean: "Ø pro Woche",
   perDay: "Menge pro Tag",
-  metDays: (met, days) => `Tagesziel an ${met} von ${days} Tagen erreicht.`,
-  chartHint: (target) => `Die Linie ist dein Ziel, zuletzt ${target}. Tippe auf einen Balken für den Tag.`,
+  metDays: (met, days) => `Tagesziel an ${met} von ${days} ${days === 1 ? "Tag" : "Tagen"} erreicht.`,
+  chartHint: (target) => `Die Linie ist dein Ziel (${target}). Tippe auf einen Balken für den Tag.`,
   empty: "Dein Logbuch ist noch leer",
   emptyHint: "Nach dem ersten Getränk siehst du hier Menge, Qualität, Zucker und Koffein.",
   emptyPeriod: "Keine Einträge in diesem Zeitraum",
@@ -21,7 +21,7 @@ export default {
   caffeineReference: (limit, source) =>
     `Richtwert: bis ${limit} am Tag, in Schwangerschaft und Stillzeit weniger (${source}).`,
   alcoholReference: (low, risky, source) =>
-    `Risikofrei ist keine Menge. Pro Woche gelten unter ${low} als risikoarm, über ${risky} als riskant (${source}).`,
+    `Es gibt keine risikofreie Menge. Pro Woche gelten unter ${low} als risikoarm, über ${risky} als riskant (${source}).`,
   alcoholRisk: {
     low: "Das liegt im risikoarmen Bereich.",
     moderate: "Das liegt im mittleren Bereich.",
@@ -33,6 +33,11 @@ export default {
   leverSwap: (swap, drink) => `${swap} statt ${drink}:`,
   perWeek: (saving) => `Pro Woche ${saving}`,
   leverBasis: (amount) => `Gerechnet mit deinen ${amount} pro Woche. Schon jedes getauschte Glas zählt.`,
+  soFar: (saving) => `Bisher wären das ${saving}`,
+  leverBasisSoFar: (amount) => `Gerechnet mit deinen ${amount} in dieser Woche.`,
+  loggedDays: (days) =>
+    `Der Schnitt gilt für ${days === 1 ? "den einen Tag" : `die ${days} Tage`} mit Einträgen.`,
+  periodTotals: "Summen für den ganzen Zeitraum.",
   moreSwaps: "Weitere Alternativen",
   timing: "Wann du trinkst",
   dayParts: {
@@ -42,8 +47,8 @@ export default {
     evening: "Abends",
     night: "Nachts",
   },
-  dayPart: (name, from, to) => `${name}, ${from}–${to} Uhr`,
-  lateCaffeine: (amount, from, to) => `${amount} Koffein zwischen ${from} und ${to} Uhr.`,
+  dayPart: (name, from, to) => `${name}, ${from}–${to}`,
+  lateCaffeine: (amount, from, to) => `Insgesamt ${amount} Koffein zwischen ${from} und ${to} Uhr.`,
   lateDays: (days, amount) =>
     `An ${days === 1 ? "einem Tag" : `${days} Tagen`} waren es ${amount} oder mehr.`,
   lateReference: (amount, source) =>

@@ -5,15 +5,17 @@ export default {
   hasSweetener: "Enthält Süßstoff. Grün ist nur, was ohne auskommt.",
   reason: {
     yellow: {
-      sugarG100: (value, limit) => `${value} g Zucker je 100 ml: mehr als 0, aber nicht über ${limit} g.`,
+      sugarG100: (value, limit) =>
+        `${value}\u00a0g Zucker je 100\u00a0ml: mehr als 0, aber nicht über ${limit}\u00a0g.`,
       caffeineMg100: (value, limit) =>
-        `${value} mg Koffein je 100 ml: mehr als 0, aber nicht über ${limit} mg.`,
+        `${value}\u00a0mg Koffein je 100\u00a0ml: mehr als 0, aber nicht über ${limit}\u00a0mg.`,
     },
     red: {
-      sugarG100: (value, limit) => `${value} g Zucker je 100 ml, das ist über der Grenze von ${limit} g.`,
+      sugarG100: (value, limit) =>
+        `${value}\u00a0g Zucker je 100\u00a0ml, das ist über der Grenze von ${limit}\u00a0g.`,
       caffeineMg100: (value, limit) =>
-        `${value} mg Koffein je 100 ml, das ist über der Grenze von ${limit} mg.`,
-      alcoholPct: (value, limit) => `${value} % vol Alkohol. Alles über ${limit} % ist rot.`,
+        `${value}\u00a0mg Koffein je 100\u00a0ml, das ist über der Grenze von ${limit}\u00a0mg.`,
+      alcoholPct: (value, limit) => `${value}\u00a0% vol Alkohol. Alles über ${limit}\u00a0% ist rot.`,
     },
   },
   ingredient: { sugarG100: "Zucker", caffeineMg100: "Koffein", alcoholPct: "Alkohol", sweetener: "Süßstoff" },

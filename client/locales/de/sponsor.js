@@ -26,7 +26,7 @@ export default {
       text: "Chat, Workshops und Mitteilungen nutzen ein Pseudonym oder einen Spitznamen. Feedback hat keinen Absender. Nichts davon geht an Kasse oder Arbeitgeber.",
     },
     uncounted: {
-      title: "Diese Seite zählt nichts",
+      title: "Diese Seite erfasst nichts",
       text: "Sie ist für alle in deinem Programm gleich, egal was du trinkst oder antippst.",
     },
     outside:

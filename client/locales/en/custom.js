@@ -18,7 +18,7 @@ export default {
   milkSugar: (amount) => `${amount} of it is milk’s own sugar.`,
   sweetener: "Contains sweetener",
   incomplete: "The class appears once all three values are filled in.",
-  checkFields: "Please check the marked fields.",
+  checkFields: (fields) => `Please check: ${fields}.`,
   correctTitle: "Change past entries too?",
   correctMessage: (count) =>
     `You have logged this drink ${count === 1 ? "once" : `${count} times`}. A correction can also change the quality score of those days.`,

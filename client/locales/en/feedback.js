@@ -2,7 +2,7 @@ export default {
   intro: "Your feedback is anonymous: only the rating and the text are sent, so we cannot reply.",
   rating: "How do you like the app?",
   ratingHint: "1 is poor, 5 is very good.",
-  noRating: "Please choose a rating.",
+  noRating: "Please choose from 1 (poor) to 5 (very good).",
   outOfFive: (rating) => `${rating} out of 5`,
   text: "Your comment (optional)",
   length: (length, max) => `${length} of ${max} characters. Please leave out names.`,

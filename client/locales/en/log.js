@@ -41,5 +41,6 @@ export default {
     tooOld: "You can add drinks up to seven days back.",
     skippedByClockChange: "This time did not exist, because the clocks went forward.",
   },
+  meantYesterday: "I meant yesterday",
   delete: "Delete entry",
 };

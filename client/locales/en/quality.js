@@ -5,15 +5,17 @@ export default {
   hasSweetener: "Contains sweetener. Only drinks without any are green.",
   reason: {
     yellow: {
-      sugarG100: (value, limit) => `${value} g of sugar per 100 ml: more than 0, but not above ${limit} g.`,
+      sugarG100: (value, limit) =>
+        `${value}\u00a0g of sugar per 100\u00a0ml: more than 0, but not above ${limit}\u00a0g.`,
       caffeineMg100: (value, limit) =>
-        `${value} mg of caffeine per 100 ml: more than 0, but not above ${limit} mg.`,
+        `${value}\u00a0mg of caffeine per 100\u00a0ml: more than 0, but not above ${limit}\u00a0mg.`,
     },
     red: {
-      sugarG100: (value, limit) => `${value} g of sugar per 100 ml, which is above the limit of ${limit} g.`,
+      sugarG100: (value, limit) =>
+        `${value}\u00a0g of sugar per 100\u00a0ml, which is above the limit of ${limit}\u00a0g.`,
       caffeineMg100: (value, limit) =>
-        `${value} mg of caffeine per 100 ml, which is above the limit of ${limit} mg.`,
-      alcoholPct: (value, limit) => `${value} % vol alcohol. Anything above ${limit} % is red.`,
+        `${value}\u00a0mg of caffeine per 100\u00a0ml, which is above the limit of ${limit}\u00a0mg.`,
+      alcoholPct: (value, limit) => `${value}\u00a0% vol alcohol. Anything above ${limit}\u00a0% is red.`,
     },
   },
   ingredient: {

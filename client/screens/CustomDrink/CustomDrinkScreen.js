@@ -12,7 +12,8 @@ import Helpers from "./components/Helpers";
 import { formOf } from "./formOf";
 import useCustomDrinkActions from "./useCustomDrinkActions";
 
-const PLAIN_WATER = { sugarG100: 0, caffeineMg100: 0, alcoholPct: 0, sweetener: false };
+// Sugar starts blank, so that a drink saved by its name alone cannot pass as green.
+const NEW_DRINK = { sugarG100: null, caffeineMg100: 0, alcoholPct: 0, sweetener: false };
 const FIGURE_IDS = {
   sugarG100: "custom-sugar",
   caffeineMg100: "custom-caffeine",
@@ -25,7 +26,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   const { t, format } = useLocale();
   const [initialForm] = useState(() => ({
     name: original?.name ?? name,
-    ...formOf(original ?? PLAIN_WATER, format),
+    ...formOf(original ?? NEW_DRINK, format),
   }));
   const [form, setForm] = useState(initialForm);
   const [wasTried, setWasTried] = useState(false);
@@ -38,7 +39,10 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   useParamChange(filled, () => fill(filled));
 
   const read = readCustomDrink(form);
-  const hasErrors = Object.keys(read.errors).length > 0;
+  const faultyFields = Object.keys(read.errors)
+    .map((field) => t.quality.ingredient[field] ?? t.custom.name)
+    .join(", ");
+  const hasErrors = faultyFields !== "";
 
   const returnToSheet = (params) => {
     release();
@@ -59,7 +63,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   const footer = (
     <>
       {(saving.error || archiving.error) && <Notice isError>{t.common.saveFailed}</Notice>}
-      {wasTried && hasErrors && <Notice isError>{t.custom.checkFields}</Notice>}
+      {wasTried && hasErrors && <Notice isError>{t.custom.checkFields(faultyFields)}</Notice>}
       <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-custom" />
     </>
   );
@@ -89,7 +93,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
             label={t.custom.field[field]}
             value={form[field]}
             onChangeText={(text) => change({ [field]: text })}
-            error={read.errors[field]}
+            error={(wasTried || form[field] !== initialForm[field]) && read.errors[field]}
             max={INGREDIENT_MAX[field]}
             hint={
               field === "sugarG100" && read.ingredients?.milkSugarG100 > 0

@@ -33,7 +33,7 @@ const DrinkDetailScreen = ({ navigation, route }) => {
       <PortionCard drink={drink} amountMl={amountMl} />
       <SwapsCard drink={{ ...drink, category: listed?.category }} amountMl={amountMl} onChoose={logInstead} />
       <Card title={t.detail.per100}>
-        {INGREDIENTS.map((ingredient) => (
+        {[...new Set([...deciding, ...INGREDIENTS])].map((ingredient) => (
           <IngredientScale
             key={ingredient}
             drink={drink}

@@ -15,8 +15,8 @@ const HomeScreen = () => (
     <ProgrammeHeader />
     <TodayCard />
     <QuickLog />
-    <TodayEntries />
     <DailyTaskCard />
+    <TodayEntries />
     <DailyQuizCard />
     <MoreLinks />
     <SponsorCard />

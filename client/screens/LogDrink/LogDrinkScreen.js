@@ -2,7 +2,7 @@ import { copyOfDrink, drinkOfEntry } from "@drinking-habit/core/entries";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { Button, hideToast, Row, Sheet } from "../../components";
+import { Button, Row, Sheet } from "../../components";
 import { space } from "../../constants/theme";
 import useLogFeedback from "../../hooks/useLogFeedback";
 import { useDrinks } from "../../state/drinks";
@@ -11,7 +11,7 @@ import { useLogActions } from "../../state/log";
 import DrinkPicker from "./components/DrinkPicker";
 import EntryForm from "./components/EntryForm";
 
-/** Params: `entry` to edit one; `drink` to start with that drink, or null to go back to the list. */
+/** Params: `entry` to edit one; `day` to log for that day; `drink` to start with that drink, or null to go back to the list. */
 const LogDrinkScreen = ({ navigation, route }) => {
   const { params } = route;
   const entry = params?.entry;
@@ -23,7 +23,7 @@ const LogDrinkScreen = ({ navigation, route }) => {
     entry ? { drink: drinkOfEntry(entry), offeredMl: entry.amountMl } : null,
   );
   const [query, setQuery] = useState("");
-  const [draft, setDraft] = useState({});
+  const [draft, setDraft] = useState({ day: params?.day });
   const isFinished = useRef(false);
 
   const pick = useCallback(
@@ -34,8 +34,6 @@ const LogDrinkScreen = ({ navigation, route }) => {
     },
     [entry, lastAmountOf],
   );
-
-  useEffect(hideToast, []);
 
   useEffect(() => {
     if (params?.drink) pick(params.drink);

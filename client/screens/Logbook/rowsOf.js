@@ -1,5 +1,6 @@
 import { groupBy, SUBSTANCES } from "@drinking-habit/core/intake";
 import { biggestLever } from "@drinking-habit/core/lever";
+import { daysCovered } from "@drinking-habit/core/statistics";
 import { EntryRow } from "../../components";
 import AmountChart from "./components/AmountChart";
 import ComparisonCard from "./components/ComparisonCard";
@@ -27,7 +28,8 @@ export const rowsOf = ({
 }) => {
   const shared = { entries, period, references, onOpenDay };
   const summary = card("summary", SummaryCard, shared);
-  if (entries.length === 0) return [summary, card("empty", NoEntries, { isLogEmpty: firstDay === null })];
+  if (entries.length === 0)
+    return [summary, card("empty", NoEntries, { period, isLogEmpty: firstDay === null })];
 
   const analysis = references
     ? [
@@ -40,10 +42,12 @@ export const rowsOf = ({
   const lever = references && biggestLever({ entries, lastDay: period.lastDay, catalogue, references });
   return [
     summary,
-    card("chart", AmountChart, shared),
-    ...(lever ? [card("lever", LeverCard, { lever })] : []),
-    ...analysis,
+    card("chart", AmountChart, { ...shared, firstLoggedDay: firstDay }),
     ...(comparison ? [card("comparison", ComparisonCard, { comparison })] : []),
+    ...(lever
+      ? [card("lever", LeverCard, { lever, isWeekly: daysCovered(entries, period.lastDay) >= 7 })]
+      : []),
+    ...analysis,
     ...[...groupBy(entries, ({ day }) => day)].flatMap(([day, ofDay]) => [
       { key: day, type: "day", Part: DayHeading, props: { entries: ofDay, onOpenDay } },
       ...ofDay.map(entryRow),

@@ -34,7 +34,7 @@ const OnboardingScreen = ({ navigation }) => {
         <Field
           label={t.onboarding.code}
           hint={t.onboarding.codeHint}
-          error={(wasBlank && t.onboarding.blankCode) || (isUnknown && t.onboarding.unknownCode)}
+          error={(wasBlank && t.onboarding.blankCode) || (isUnknown && t.onboarding.unknownCode) || failure}
           value={code}
           onChangeText={setCode}
           onSubmitEditing={() => joining.run()}
@@ -43,7 +43,6 @@ const OnboardingScreen = ({ navigation }) => {
           enterKeyHint="go"
           testID="programme-code"
         />
-        {failure && <Notice isError>{failure}</Notice>}
         <Button
           label={failure ? t.common.retry : t.onboarding.join}
           busy={joining.isBusy}

@@ -1,8 +1,8 @@
 import { qualityOf } from "@drinking-habit/core/quality";
 import { savingOf, swapsFor } from "@drinking-habit/core/swaps";
 import { StyleSheet } from "react-native";
-import { Card, ListRow, Note, QualityBadge } from "../../../components";
-import { space } from "../../../constants/theme";
+import { AppText, Card, Note, QualityBadge, Row, Touchable } from "../../../components";
+import { colors, space } from "../../../constants/theme";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
@@ -19,22 +19,31 @@ const SwapsCard = ({ drink, amountMl, onChoose }) => {
       {swaps.map((swap) => {
         const saving = savingText(savingOf(drink, swap, amountMl), drink, swap);
         return (
-          <ListRow
+          <Touchable
             key={swap.id}
-            divided
-            title={swap.name}
-            subtitle={saving}
-            label={`${swap.name}, ${saving}, ${t.quality.name[qualityOf(swap)]}`}
-            trailing={<QualityBadge quality={qualityOf(swap)} />}
+            label={`${swap.name}, ${t.quality.name[qualityOf(swap)]}, ${saving}`}
             onPress={() => onChoose(swap)}
+            style={styles.swap}
             testID="swap"
-          />
+          >
+            <Row spread wrap gap="xs">
+              <AppText variant="strong" style={styles.name}>
+                {swap.name}
+              </AppText>
+              <QualityBadge quality={qualityOf(swap)} />
+            </Row>
+            <Note>{saving}</Note>
+          </Touchable>
         );
       })}
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ intro: { paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  intro: { paddingBottom: space.md },
+  swap: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
+});
 
 export default SwapsCard;

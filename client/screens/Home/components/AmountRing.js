@@ -48,11 +48,11 @@ const AmountRing = ({ volumes, targetMl, diameter }) => {
       <View testID="today-amount">
         <Text
           allowFontScaling={false}
-          style={[styles.amount, { fontSize: diameter / (volumes.total < 10_000 ? 4.2 : 5.2) }]}
+          style={[styles.amount, { fontSize: diameter / (volumes.total < 10_000 ? 4.5 : 5.4) }]}
         >
           {format.number(volumes.total)}
         </Text>
-        <Text allowFontScaling={false} style={styles.target}>
+        <Text allowFontScaling={false} style={[styles.target, { fontSize: Math.max(13, diameter / 12) }]}>
           {` / ${format.ml(targetMl)}`}
         </Text>
       </View>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   ring: { alignItems: "center", justifyContent: "center" },
   drawing: { position: "absolute", transform: [{ rotate: "-90deg" }] },
   amount: { fontFamily: fonts.extrabold, letterSpacing: -1, textAlign: "center", color: colors.text },
-  target: { fontFamily: fonts.semibold, fontSize: 14, textAlign: "center", color: colors.muted },
+  target: { fontFamily: fonts.semibold, textAlign: "center", color: colors.muted },
 });
 
 export default AmountRing;

@@ -1,18 +1,22 @@
 import { QUALITIES } from "@drinking-habit/core/quality";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText, Card, QualityBadge, Row, ScoreFigure, StreakFigure } from "../../../components";
+import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { colors, space } from "../../../constants/theme";
+import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 import { useTodayFigures } from "../../../state/todayFigures";
 import AmountRing from "./AmountRing";
 
 // The screen's and the card's margins, and the column of figures.
 const BESIDE_RING = 182;
+const LARGEST_RING = 200;
 
 const TodayCard = () => {
   const { t, format } = useLocale();
   const { volumes, targetMl, met, streak, hasAlcohol } = useTodayFigures();
-  const diameter = Math.max(132, Math.min(200, useWindowDimensions().width - BESIDE_RING));
+  const room = useWindowDimensions().width - BESIDE_RING;
+  // With large text the figures move below the ring.
+  const diameter = useTextScale() > 1.3 ? LARGEST_RING : Math.max(132, Math.min(LARGEST_RING, room));
   const praise = hasAlcohol ? t.home.metPlainly : t.home.met;
 
   return (
@@ -21,7 +25,12 @@ const TodayCard = () => {
         <AmountRing volumes={volumes} targetMl={targetMl} diameter={diameter} />
         <View style={styles.figures}>
           <ScoreFigure score={volumes.score} testID="today-score" />
-          <StreakFigure streak={streak} testID="streak" />
+          <Figure
+            label={t.home.streak}
+            value={streak === null ? "\u00a0" : format.number(streak)}
+            unit={t.common.days(streak)}
+            testID="streak"
+          />
         </View>
       </Row>
       <View style={styles.foot}>
@@ -30,7 +39,7 @@ const TodayCard = () => {
         </AppText>
         <Row wrap spread>
           {QUALITIES.map((quality) => (
-            <Row key={quality} gap="xs">
+            <Row key={quality}>
               <QualityBadge quality={quality} variant="caption" />
               <AppText variant="caption">{format.number(volumes[quality])}</AppText>
             </Row>

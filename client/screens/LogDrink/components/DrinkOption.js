@@ -25,14 +25,16 @@ const styles = StyleSheet.create({
   option: {
     minHeight: 52,
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
-    gap: space.md,
+    columnGap: space.md,
     marginHorizontal: space.lg,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
 });
 
 export default memo(DrinkOption);

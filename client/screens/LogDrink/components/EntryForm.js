@@ -1,4 +1,4 @@
-import { dayOf, timeOf, wallTimeOf } from "@drinking-habit/core/days";
+import { addDays, dayOf, timeOf, wallTimeOf } from "@drinking-habit/core/days";
 import { AMOUNT_PRESETS_ML, earliestEntryDay, readTakenAt } from "@drinking-habit/core/entries";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
@@ -113,6 +113,14 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
           <AppText variant="small" tone="danger" role="alert">
             {t.log.timeError[errors.time]}
           </AppText>
+        )}
+        {errors.time === "future" && day === today && (
+          <Button
+            kind="quiet"
+            label={t.log.meantYesterday}
+            onPress={() => change({ day: addDays(today, -1) })}
+            testID="meant-yesterday"
+          />
         )}
         {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
         <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-entry" />

@@ -29,14 +29,16 @@ const pathsOf = (days, topMl) => {
 };
 
 /** Each day's amount by class against that day's target. Tapping a bar opens its day. */
-const AmountChart = ({ entries, period, onOpenDay }) => {
+const AmountChart = ({ entries, period, firstLoggedDay, onOpenDay }) => {
   const { t, format } = useLocale();
   const days = dailyAmounts(entries, period, useProfile().targets);
   const [width, setWidth] = useState(0);
   const paths = pathsOf(days, 1.08 * Math.max(...days.flatMap(({ total, targetMl }) => [total, targetMl])));
   const isWeek = days.length === 7;
-  const summary = t.logbook.metDays(days.filter(({ met }) => met).length, days.length);
-  const described = days.map(
+  // Days before the log began were not missed.
+  const counted = days.filter(({ day }) => day >= firstLoggedDay);
+  const summary = t.logbook.metDays(counted.filter(({ met }) => met).length, counted.length);
+  const described = counted.map(
     (day) => `${format.dayAndMonth(day.day)}: ${format.number(day.total)} / ${format.ml(day.targetMl)}`,
   );
 

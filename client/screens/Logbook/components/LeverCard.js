@@ -5,7 +5,7 @@ import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 
-const LeverCard = ({ lever: { drink, swap, weeklyMl, saving } }) => {
+const LeverCard = ({ lever: { drink, swap, weeklyMl, saving }, isWeekly }) => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const savingText = useSavingText();
@@ -15,9 +15,9 @@ const LeverCard = ({ lever: { drink, swap, weeklyMl, saving } }) => {
     <Card title={t.logbook.lever} testID="lever">
       <AppText>{t.logbook.leverSwap(swap.name, drink.name)}</AppText>
       <AppText variant="strong" tone="accentLight">
-        {t.logbook.perWeek(savingText(saving, drink, swap))}
+        {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
       </AppText>
-      <Note>{t.logbook.leverBasis(format.ml(weeklyMl))}</Note>
+      <Note>{t.logbook[isWeekly ? "leverBasis" : "leverBasisSoFar"](format.ml(weeklyMl))}</Note>
       <Button
         kind="secondary"
         label={t.logbook.moreSwaps}

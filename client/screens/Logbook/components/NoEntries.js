@@ -1,10 +1,16 @@
+import { earliestEntryDay } from "@drinking-habit/core/entries";
 import { useNavigation } from "@react-navigation/native";
 import { Button, EmptyState } from "../../../components";
+import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
 
-const NoEntries = ({ isLogEmpty }) => {
+const NoEntries = ({ isLogEmpty, period }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const today = useToday();
+  const canBackfill =
+    period.length === 1 && period.lastDay < today && period.lastDay >= earliestEntryDay(today);
+  const day = canBackfill ? period.lastDay : undefined;
   return (
     <EmptyState
       icon="droplet"
@@ -14,9 +20,10 @@ const NoEntries = ({ isLogEmpty }) => {
     >
       <Button
         kind="secondary"
+        testID="log-for-day"
         icon="plus"
         label={t.log.addDrink}
-        onPress={() => navigation.navigate("LogDrink")}
+        onPress={() => navigation.navigate("LogDrink", { day })}
       />
     </EmptyState>
   );

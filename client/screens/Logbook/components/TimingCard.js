@@ -1,6 +1,6 @@
 import { LATE_HOURS, lateCaffeine, volumesByDayPart } from "@drinking-habit/core/statistics";
 import { StyleSheet, View } from "react-native";
-import { Card, Fact, Notice } from "../../../components";
+import { Card, Fact, Note, Notice } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import ClassBar from "./ClassBar";
@@ -15,15 +15,12 @@ const TimingCard = ({ entries, period, references }) => {
 
   return (
     <Card title={t.logbook.timing} testID="timing">
+      {period.length > 1 && <Note>{t.logbook.periodTotals}</Note>}
       {parts.map((part) => (
         <View key={part.name} style={styles.part}>
           <Fact
             variant="small"
-            label={t.logbook.dayPart(
-              t.logbook.dayParts[part.name],
-              parseInt(part.from, 10),
-              parseInt(part.to, 10),
-            )}
+            label={t.logbook.dayPart(t.logbook.dayParts[part.name], part.from, part.to)}
             value={format.ml(part.total)}
           />
           <ClassBar volumes={part} wholeMl={fullest} />
