@@ -19,7 +19,7 @@ const DIALLABLE = /^tel:(?:[+0]\d{6,15}|116\d{3})$/;
 const CLOSING_MARKS = ".,;:!?)]'’";
 
 /** The link that dials a number as people write it. The "(0)" after a country code is not dialled. */
-export const phoneLink = (number) => `tel:${number.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^+\d]/g, "")}`;
+const phoneLink = (number) => `tel:${number.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^+\d]/g, "")}`;
 
 const withoutClosingMarks = (address) => {
   let end = address.length;

@@ -34,7 +34,7 @@ export const dailyMeans = (entries) => {
   return { ...Object.fromEntries(means), score, loggedDays };
 };
 
-export const DAY_PARTS = [
+const DAY_PARTS = [
   { name: "morning", from: "05:00", to: "11:00" },
   { name: "midday", from: "11:00", to: "14:00" },
   { name: "afternoon", from: "14:00", to: "18:00" },

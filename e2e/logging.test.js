@@ -187,6 +187,26 @@ test("on a small phone, Undo covers neither chips nor header, and does not follo
   await expectCount(page, "undo", 0);
 });
 
+test("a toast that is sliding in lets taps through to the tab bar", async (t) => {
+  const { page } = await openJoinedApp(t);
+  await byId(page, "open-sponsor").waitFor();
+  const pointerEvents = await byId(page, "quick-log")
+    .first()
+    .evaluate(
+      (chip) =>
+        new Promise((resolve) => {
+          new MutationObserver(() => {
+            const undo = document.querySelector('[data-testid="undo"]');
+            if (undo) resolve(getComputedStyle(undo).pointerEvents);
+          }).observe(document.body, { childList: true, subtree: true });
+          chip.click();
+        }),
+    );
+  assert.equal(pointerEvents, "none");
+  await tap(page, "undo");
+  await expectText(page, "today-amount", "0 / 1,500 ml");
+});
+
 test("at 200 % text on a small phone, Save is in view and nothing is cut off", async (t) => {
   const { page } = await openJoinedApp(t, {
     viewport: SMALL_PHONE,

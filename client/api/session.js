@@ -26,7 +26,7 @@ export const ensureToken = (pseudonym) => {
 };
 
 /** Forgets a token that the server refused, unless a newer one has replaced it. */
-export const dropToken = async (token) => {
+const dropToken = async (token) => {
   if ((await existingToken()) === token) await removeSecret("token");
 };
 

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -12,31 +12,39 @@ import { attachToastHost, hideToast } from "./toast";
 const HEADER_CLEARANCE = 68;
 const PLUS_BUTTON_CLEARANCE = 28;
 
-const ToastBody = ({ isVisible, text1, props: { action, isError } }) => (
+const SLIDE = { type: "timing", duration: 160 };
+const JUMP = { type: "timing", duration: 0 };
+
+const Message = ({ text, action, isError }) => {
+  // It slides in across the tab bar, and must not swallow a tap on its way.
+  const [hasArrived, setHasArrived] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setHasArrived, 2 * SLIDE.duration, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const act = () => {
+    hideToast();
+    action.onPress();
+  };
+
+  return (
+    <Row wrap gap="xs" style={[styles.toast, isError && styles.error, !hasArrived && styles.passing]}>
+      <AppText variant="small" style={styles.message}>
+        {text}
+      </AppText>
+      {action && <Button {...action} kind="quiet" onPress={act} />}
+    </Row>
+  );
+};
+
+const ToastBody = ({ isVisible, text1, props }) => (
   <View role="status" style={styles.frame}>
-    {isVisible && (
-      <Row wrap gap="xs" style={[styles.toast, isError && styles.error]}>
-        <AppText variant="small" style={styles.message}>
-          {text1}
-        </AppText>
-        {action && (
-          <Button
-            {...action}
-            kind="quiet"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </Row>
-    )}
+    {isVisible && <Message text={text1} {...props} />}
   </View>
 );
 
 const config = { plain: (props) => <ToastBody {...props} /> };
-const SLIDE = { type: "timing", duration: 160 };
-const JUMP = { type: "timing", duration: 0 };
 
 const ToastHost = () => {
   useEffect(() => attachToastHost(Toast), []);
@@ -56,7 +64,8 @@ const ToastHost = () => {
 };
 
 const styles = StyleSheet.create({
-  frame: { width: "100%", maxWidth: size.column, paddingHorizontal: space.lg },
+  passing: { pointerEvents: "none" },
+  frame: { pointerEvents: "box-none", width: "100%", maxWidth: size.column, paddingHorizontal: space.lg },
   toast: {
     minHeight: 52,
     alignContent: "center",

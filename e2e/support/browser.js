@@ -13,7 +13,7 @@ export const launchBrowser = () =>
     ],
   });
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 /**

@@ -9,7 +9,7 @@ const SAMPLE_DIR = fileURLToPath(new URL("../../content", import.meta.url));
 const slots = (weekdays, from, to) => weekdays.map((weekday) => ({ weekday, from, to }));
 const WORKING_DAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday"];
 export const OFFICE_HOURS = slots(WORKING_DAYS, "09:00", "17:00");
-export const ALL_HOURS = slots([...WORKING_DAYS, "Saturday", "Sunday"], "00:00", "24:00");
+const ALL_HOURS = slots([...WORKING_DAYS, "Saturday", "Sunday"], "00:00", "24:00");
 
 export const WORKSHOP = {
   id: "sugar",

@@ -12,7 +12,7 @@ export default {
     sweetener: () => "Green without, yellow with sweetener.",
   },
   swaps: "Try instead",
-  swapsIntro: (amount) => `Compared for the same ${amount}. Tap one to log it.`,
+  swapsIntro: (amount) => `For the same ${amount}. Tap one to log it.`,
   less: (amount, substance) => `${amount} less ${substance}`,
   more: (amount, substance) => `${amount} more ${substance}`,
   withSweetener: "with sweetener",

@@ -1,6 +1,6 @@
 import { qualityOf } from "@drinking-habit/core/quality";
 import { StyleSheet, View } from "react-native";
-import { AppText, Icon, QualityBadge, Row, Touchable } from "../../../components";
+import { AppText, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import useLogFeedback from "../../../hooks/useLogFeedback";
@@ -29,16 +29,11 @@ const QuickLog = () => {
             style={[styles.chip, isLargeText && styles.wideChip]}
             testID="quick-log"
           >
-            <Row gap="xs">
-              <AppText variant="label" numberOfLines={2} style={styles.name}>
-                {drink.name}
-              </AppText>
-              <Icon name="plus" size={16} tone="accentLight" />
-            </Row>
+            <AppText variant="label" numberOfLines={3}>
+              {drink.name}
+            </AppText>
             <Row wrap spread gap="xs">
-              <AppText variant="small" tone="muted">
-                {format.ml(amountMl)}
-              </AppText>
+              <AppText variant="label" tone="accentLight">{`+${format.ml(amountMl)}`}</AppText>
               <QualityBadge quality={qualityOf(drink)} variant="caption" />
             </Row>
           </Touchable>
@@ -64,7 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   wideChip: { flexBasis: "100%" },
-  name: { flex: 1 },
 });
 
 export default QuickLog;
