@@ -31,7 +31,7 @@ test("the package holds all that the command imports, its content, and no tests"
       else assert.ok(/^(@[^/]+\/)?[^/]+/.exec(name)[0] in manifest.dependencies, `${file} needs ${name}`);
     }
   }
-  assert.ok(needed.has("core/quality.js"));
+  assert.ok(needed.has("core/drinks/quality.js"));
   assert.ok(packed.includes("content/drinks.csv"));
   assert.ok(packed.some((file) => file.endsWith(".mp4")));
   assert.deepEqual(

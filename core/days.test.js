@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { addDays, daysBetween, isDay, stampOf, wallTimeOf } from "./days.js";
-import { readTakenAt } from "./entries.js";
-import { isAllowedStartDate, programmeDayOf } from "./programmeDay.js";
+import { readTakenAt } from "./log/entries.js";
+import { isAllowedStartDate, programmeDayOf } from "./learning/programmeDay.js";
 import { holds } from "./testing/drinks.js";
 
 test("a drink at 00:30 counts for the new day, and keeps its day and time after travel", (t) => {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
-import { entryAt, exported, uuid } from "../core/backup/testing/logs.js";
+import { entryAt, exported, uuid } from "../core/log/backup/testing/logs.js";
 import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import Papa from "papaparse";
-import { entryAt, exported } from "../core/backup/testing/logs.js";
+import { entryAt, exported } from "../core/log/backup/testing/logs.js";
 import { DAY_MS, KEPT_MS } from "../server/periods.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openApp, openJoinedApp } from "./support/app.js";

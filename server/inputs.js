@@ -6,7 +6,7 @@ import {
   readFeedbackText,
   readNickname,
   readPseudonym,
-} from "../core/messages.js";
+} from "../core/services/messages.js";
 import { Refusal } from "./errors.js";
 
 export const MAX_BODY_BYTES = 32 * 1024;

@@ -1,5 +1,5 @@
 import { dayOf, isDay } from "@drinking-habit/core/days";
-import { planPush } from "@drinking-habit/core/pushPlan";
+import { planPush } from "@drinking-habit/core/coach/pushPlan";
 import { createQueue } from "@drinking-habit/core/queue";
 import {
   cancelDailyNotifications,

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { tipFor } from "@drinking-habit/core/tips";
+import { tipFor } from "@drinking-habit/core/learning/tips";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import Database from "better-sqlite3";
 import { keychain } from "expo-secure-store";

@@ -1,6 +1,6 @@
 import { wallTimeOf } from "@drinking-habit/core/days";
-import { drinkOfEntry } from "@drinking-habit/core/entries";
-import { qualityOf } from "@drinking-habit/core/quality";
+import { drinkOfEntry } from "@drinking-habit/core/log/entries";
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-import { isAllowedLink, schemeOf } from "@drinking-habit/core/links";
+import { isAllowedLink, schemeOf } from "@drinking-habit/core/services/links";
 import { StyleSheet } from "react-native";
 import { AppText, showToast, useAsk } from "../components";
 import { unhyphenated } from "../constants/theme";

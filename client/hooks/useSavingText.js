@@ -1,4 +1,4 @@
-import { SUBSTANCES } from "@drinking-habit/core/intake";
+import { SUBSTANCES } from "@drinking-habit/core/drinks/intake";
 import { useLocale } from "../state/locale";
 
 // Smaller differences would show as zero.

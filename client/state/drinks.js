@@ -1,5 +1,5 @@
-import { mergeCatalogues } from "@drinking-habit/core/catalogue";
-import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/customDrink";
+import { mergeCatalogues } from "@drinking-habit/core/drinks/catalogue";
+import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
 import { createSearch } from "@drinking-habit/core/search";
 import { randomUUID } from "expo-crypto";
 import { useMemo, useReducer } from "react";

@@ -1,4 +1,4 @@
-import { startLogExport } from "@drinking-habit/core/backup/exportLog";
+import { startLogExport } from "@drinking-habit/core/log/backup/exportLog";
 import { dayOf } from "@drinking-habit/core/days";
 import { deviceNumberFormat } from "../device/numberFormat";
 import { withDatabase } from "../storage/database";

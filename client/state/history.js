@@ -1,4 +1,4 @@
-import { weeksToCompare } from "@drinking-habit/core/statistics";
+import { weeksToCompare } from "@drinking-habit/core/log/statistics";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { withDatabase } from "../storage/database";

@@ -1,6 +1,6 @@
 import { dayOf } from "@drinking-habit/core/days";
-import { newEntry, newestFirst } from "@drinking-habit/core/entries";
-import { streakToYesterday } from "@drinking-habit/core/streak";
+import { newEntry, newestFirst } from "@drinking-habit/core/log/entries";
+import { streakToYesterday } from "@drinking-habit/core/log/streak";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo, useReducer } from "react";
 import { withDatabase } from "../storage/database";

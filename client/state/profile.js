@@ -1,6 +1,6 @@
 import { dayOf } from "@drinking-habit/core/days";
-import { pseudonymFrom } from "@drinking-habit/core/pseudonym";
-import { withTarget } from "@drinking-habit/core/targets";
+import { pseudonymFrom } from "@drinking-habit/core/services/pseudonym";
+import { withTarget } from "@drinking-habit/core/log/targets";
 import { getRandomValues, randomUUID } from "expo-crypto";
 import { useMemo, useReducer } from "react";
 import { forgetSession } from "../api/session";

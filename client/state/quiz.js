@@ -1,5 +1,5 @@
-import { highestUnlocked, levelsOf, pickDailyQuestion } from "@drinking-habit/core/quiz";
-import { tipFor } from "@drinking-habit/core/tips";
+import { highestUnlocked, levelsOf, pickDailyQuestion } from "@drinking-habit/core/learning/quiz";
+import { tipFor } from "@drinking-habit/core/learning/tips";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo } from "react";
 import { readDailyQuestions, saveDailyQuestion } from "../storage/dailyQuestions";

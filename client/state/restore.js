@@ -1,5 +1,5 @@
-import { planRestore } from "@drinking-habit/core/backup/planRestore";
-import { readLog, refusalForSize } from "@drinking-habit/core/backup/readLog";
+import { planRestore } from "@drinking-habit/core/log/backup/planRestore";
+import { readLog, refusalForSize } from "@drinking-habit/core/log/backup/readLog";
 import { dayOf } from "@drinking-habit/core/days";
 import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
 import { withDatabase, withLargeTransaction } from "../storage/database";

@@ -1,6 +1,6 @@
-import { volumesOf } from "@drinking-habit/core/quality";
-import { streakOf } from "@drinking-habit/core/streak";
-import { isMet, targetOn } from "@drinking-habit/core/targets";
+import { volumesOf } from "@drinking-habit/core/drinks/quality";
+import { streakOf } from "@drinking-habit/core/log/streak";
+import { isMet, targetOn } from "@drinking-habit/core/log/targets";
 import { useLog } from "./log";
 import { useProfile } from "./profile";
 

@@ -1,4 +1,4 @@
-import { trainingOf } from "@drinking-habit/core/training";
+import { trainingOf } from "@drinking-habit/core/learning/training";
 import { useMemo } from "react";
 import { deleteUnitProgress, readDoneKeys, saveUnitProgress } from "../storage/unitProgress";
 import { useToday } from "./clock";

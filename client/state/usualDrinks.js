@@ -1,4 +1,4 @@
-import { recentDrinks, usualPairs } from "@drinking-habit/core/usualDrinks";
+import { recentDrinks, usualPairs } from "@drinking-habit/core/log/usualDrinks";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";

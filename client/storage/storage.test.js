@@ -1,6 +1,6 @@
 import { dateAt } from "@drinking-habit/core/days";
-import { newEntry } from "@drinking-habit/core/entries";
-import { streakOf, streakToYesterday } from "@drinking-habit/core/streak";
+import { newEntry } from "@drinking-habit/core/log/entries";
+import { streakOf, streakToYesterday } from "@drinking-habit/core/log/streak";
 import { appDatabase, openTestDatabase } from "../testing/sqlite";
 import { connect } from "./connection";
 import { wipeDatabase, withDatabase, withTransaction } from "./database";

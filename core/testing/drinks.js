@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { CATEGORIES } from "../categories.js";
+import { CATEGORIES } from "../drinks/categories.js";
 import { dateAt, stampOf } from "../days.js";
-import { newEntry } from "../entries.js";
+import { newEntry } from "../log/entries.js";
 
 process.env.TZ = "Europe/Berlin";
 

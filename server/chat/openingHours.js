@@ -1,4 +1,4 @@
-import { chatStatus } from "../../core/chatHours.js";
+import { chatStatus } from "../../core/services/chatHours.js";
 
 /** Returns a function that tells whether any programme's chat is open. The server does not know whose it is. */
 export const openingHours = ({ content, now }) => {

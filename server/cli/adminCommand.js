@@ -1,6 +1,6 @@
 import { Command } from "commander";
 import { literal, writeTable } from "../../core/csv/writeTable.js";
-import { PSEUDONYM_MAX, readPseudonym } from "../../core/messages.js";
+import { PSEUDONYM_MAX, readPseudonym } from "../../core/services/messages.js";
 import { openDatabase } from "../database/openDatabase.js";
 import { OperatorError } from "../errors.js";
 import { createModels } from "../models/index.js";

@@ -2,7 +2,7 @@ import { realpathSync, statSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
-import { QUALITIES, qualityOf } from "../../core/quality.js";
+import { QUALITIES, qualityOf } from "../../core/drinks/quality.js";
 import { compileContent } from "../content/compileContent.js";
 import { describeProblems, errorsOf } from "../content/problems.js";
 

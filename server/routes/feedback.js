@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { RATINGS } from "../../core/messages.js";
+import { RATINGS } from "../../core/services/messages.js";
 import { jsonBody, limitByAddress } from "../http/guards.js";
 import { fields, readInput } from "../inputs.js";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { daysFrom, isDay } from "../../core/days.js";
-import { tipFor } from "../../core/tips.js";
+import { tipFor } from "../../core/learning/tips.js";
 import { jsonBody, requireSession } from "../http/guards.js";
 import { fields, readInput } from "../inputs.js";
 import { germanDayOf } from "../today.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { it } from "node:test";
-import { tipFor } from "../../core/tips.js";
+import { tipFor } from "../../core/learning/tips.js";
 import { onBothEngines } from "../testing/engines.js";
 import { serverFor } from "../testing/forTest.js";
 

@@ -1,4 +1,4 @@
-import { isAllowedLink } from "@drinking-habit/core/links";
+import { isAllowedLink } from "@drinking-habit/core/services/links";
 import { StyleSheet, Text } from "react-native";
 import { colors, unhyphenated } from "../../constants/theme";
 import useOpenLink from "../../hooks/useOpenLink";

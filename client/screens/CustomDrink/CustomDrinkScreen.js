@@ -1,6 +1,6 @@
-import { readCustomDrink } from "@drinking-habit/core/customDrink";
+import { readCustomDrink } from "@drinking-habit/core/drinks/customDrink";
 import { DRINK_NAME_MAX } from "@drinking-habit/core/limits";
-import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
 import { useState } from "react";
 import { Button, Card, Field, Note, Notice, QualityVerdict, Screen, Toggle } from "../../components";
 import useDiscardGuard from "../../hooks/useDiscardGuard";

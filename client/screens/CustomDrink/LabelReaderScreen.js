@@ -1,7 +1,7 @@
-import { readLabel } from "@drinking-habit/core/label/readLabel";
+import { readLabel } from "@drinking-habit/core/drinks/label/readLabel";
 import { LABEL_TEXT_MAX } from "@drinking-habit/core/limits";
 import { readDecimal } from "@drinking-habit/core/numbers";
-import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
 import { useMemo, useState } from "react";
 import { AppText, Card, Choices, Field } from "../../components";
 import { useLocale } from "../../state/locale";

@@ -1,5 +1,5 @@
 import { AMOUNT_ML, DRINK_NAME_MAX } from "@drinking-habit/core/limits";
-import { extraPart, EXTRAS, mixOf } from "@drinking-habit/core/mix";
+import { extraPart, EXTRAS, mixOf } from "@drinking-habit/core/drinks/mix";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useState } from "react";
 import { StyleSheet } from "react-native";

@@ -1,7 +1,7 @@
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
-import { per100Ml } from "@drinking-habit/core/mix";
+import { per100Ml } from "@drinking-habit/core/drinks/mix";
 import { readDecimal, readMillilitres } from "@drinking-habit/core/numbers";
-import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
 import { useState } from "react";
 import { Card, Field } from "../../components";
 import { useLocale } from "../../state/locale";

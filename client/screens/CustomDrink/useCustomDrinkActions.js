@@ -1,4 +1,4 @@
-import { hasSameIngredients } from "@drinking-habit/core/entries";
+import { hasSameIngredients } from "@drinking-habit/core/log/entries";
 import { showToast, useAsk } from "../../components";
 import useLogFeedback from "../../hooks/useLogFeedback";
 import { useDrinks } from "../../state/drinks";

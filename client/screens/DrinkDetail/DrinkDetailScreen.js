@@ -1,6 +1,6 @@
-import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/customDrink";
-import { hasSameIngredients } from "@drinking-habit/core/entries";
-import { decidingIngredients, INGREDIENTS } from "@drinking-habit/core/quality";
+import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
+import { hasSameIngredients } from "@drinking-habit/core/log/entries";
+import { decidingIngredients, INGREDIENTS } from "@drinking-habit/core/drinks/quality";
 import { Card, Note, QualityVerdict, Screen } from "../../components";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";

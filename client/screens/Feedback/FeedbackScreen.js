@@ -1,5 +1,5 @@
 import { FEEDBACK_TEXT_MAX } from "@drinking-habit/core/limits";
-import { readFeedbackText } from "@drinking-habit/core/messages";
+import { readFeedbackText } from "@drinking-habit/core/services/messages";
 import { useState } from "react";
 import { AppText, Button, Card, EmptyState, Field, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";

@@ -1,4 +1,4 @@
-import { copyOfDrink, drinkOfEntry } from "@drinking-habit/core/entries";
+import { copyOfDrink, drinkOfEntry } from "@drinking-habit/core/log/entries";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/statistics";
+import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Choices, Notice, Screen } from "../../components";

@@ -1,6 +1,6 @@
-import { groupBy, SUBSTANCES } from "@drinking-habit/core/intake";
-import { biggestLever } from "@drinking-habit/core/lever";
-import { daysCovered } from "@drinking-habit/core/statistics";
+import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
+import { biggestLever } from "@drinking-habit/core/log/lever";
+import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { EntryRow } from "../../components";
 import AmountChart from "./components/AmountChart";
 import ComparisonCard from "./components/ComparisonCard";

@@ -1,6 +1,6 @@
 import { TARGET_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
-import { isAllowedStartDate, startDateRange } from "@drinking-habit/core/programmeDay";
+import { isAllowedStartDate, startDateRange } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
 import {
   AppText,

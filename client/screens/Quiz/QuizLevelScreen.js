@@ -1,4 +1,4 @@
-import { roundOf } from "@drinking-habit/core/quiz";
+import { roundOf } from "@drinking-habit/core/learning/quiz";
 import { useState } from "react";
 import { AppText, Button, ProgressBar, Screen } from "../../components";
 import MissingContent from "../../components/MissingContent";

@@ -1,4 +1,4 @@
-import { tipFor } from "@drinking-habit/core/tips";
+import { tipFor } from "@drinking-habit/core/learning/tips";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { expectText, fill, joinFresh, startApp, tap } from "../../testing/app";
 import { appDatabase } from "../../testing/sqlite";

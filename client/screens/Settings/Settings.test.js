@@ -1,4 +1,4 @@
-import { entryAt, exported } from "@drinking-habit/core/backup/testing/logs";
+import { entryAt, exported } from "@drinking-habit/core/log/backup/testing/logs";
 import { RESTORE_MAX } from "@drinking-habit/core/limits";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";

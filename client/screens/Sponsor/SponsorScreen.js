@@ -1,4 +1,4 @@
-import { currentOffers } from "@drinking-habit/core/sponsor";
+import { currentOffers } from "@drinking-habit/core/services/sponsor";
 import { Card, Screen } from "../../components";
 import Markdown from "../../components/Markdown";
 import { useToday } from "../../state/clock";

@@ -1,4 +1,4 @@
-import { inkOn, isColour, readableOn, shadeOf } from "@drinking-habit/core/contrast";
+import { inkOn, isColour, readableOn, shadeOf } from "@drinking-habit/core/services/contrast";
 import { colors, gradients } from "../../constants/theme";
 
 // Above the minimum, since a dark brand colour that only just passes looks dull at night.

@@ -1,4 +1,4 @@
-import { chatStatus } from "@drinking-habit/core/chatHours";
+import { chatStatus } from "@drinking-habit/core/services/chatHours";
 import { useMemo } from "react";
 import useMinute from "../../hooks/useMinute";
 import { useContent } from "../content";

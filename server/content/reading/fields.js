@@ -1,7 +1,7 @@
 import { IANAZone, Info } from "luxon";
 import { z } from "zod";
 import { isDay, isTime } from "../../../core/days.js";
-import { isAllowedLink } from "../../../core/links.js";
+import { isAllowedLink } from "../../../core/services/links.js";
 import { MARKDOWN_MAX } from "../limits.js";
 import { quoted } from "../problems.js";
 

@@ -1,5 +1,5 @@
 import { marked } from "marked";
-import { isAllowedLink } from "../../../core/links.js";
+import { isAllowedLink } from "../../../core/services/links.js";
 import { MARKDOWN_MAX } from "../limits.js";
 import { quoted } from "../problems.js";
 import { LINK_REMEDY } from "./fields.js";

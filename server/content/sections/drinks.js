@@ -1,9 +1,9 @@
-import { CATEGORIES } from "../../../core/categories.js";
-import { CUSTOM_ID_PREFIX } from "../../../core/customDrink.js";
+import { CATEGORIES } from "../../../core/drinks/categories.js";
+import { CUSTOM_ID_PREFIX } from "../../../core/drinks/customDrink.js";
 import { readDecimalCell, readMillilitresCell, readYesNoCell } from "../../../core/csv/cells.js";
 import { readTable } from "../../../core/csv/readTable.js";
 import { AMOUNT_ML, DRINK_NAME_MAX } from "../../../core/limits.js";
-import { INGREDIENT_MAX, qualityOf } from "../../../core/quality.js";
+import { INGREDIENT_MAX, qualityOf } from "../../../core/drinks/quality.js";
 import { aliasesIn } from "../languages.js";
 import { DRINKS_MAX } from "../limits.js";
 import { quoted } from "../problems.js";

@@ -1,4 +1,4 @@
-import { isAllowedLink } from "../../../core/links.js";
+import { isAllowedLink } from "../../../core/services/links.js";
 import { readLogo } from "../logo/readLogo.js";
 import * as fields from "../reading/fields.js";
 import { checkMarkdownField, readMarkdownFiles } from "../reading/markdown.js";

@@ -1,5 +1,5 @@
 import { CHAT_BODY_MAX } from "@drinking-habit/core/limits";
-import { readChatBody } from "@drinking-habit/core/messages";
+import { readChatBody } from "@drinking-habit/core/services/messages";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { IconButton, Row } from "../../../components";
 import FieldFrame, { inputStyles } from "../../../components/FieldFrame";

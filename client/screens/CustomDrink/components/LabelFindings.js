@@ -1,5 +1,5 @@
-import { groupBy } from "@drinking-habit/core/intake";
-import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { groupBy } from "@drinking-habit/core/drinks/intake";
+import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
 import { View } from "react-native";
 import { AppText, Card, Note } from "../../../components";
 import { useLocale } from "../../../state/locale";

@@ -1,4 +1,4 @@
-import { ingredientQuality, RED_ABOVE, roundKeepingClass } from "@drinking-habit/core/quality";
+import { ingredientQuality, RED_ABOVE, roundKeepingClass } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, View } from "react-native";
 import { AppText, Note, QualityBadge, Row } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";

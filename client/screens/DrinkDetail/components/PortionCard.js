@@ -1,4 +1,4 @@
-import { portionOf, SUGAR_CUBE_G } from "@drinking-habit/core/intake";
+import { portionOf, SUGAR_CUBE_G } from "@drinking-habit/core/drinks/intake";
 import { StyleSheet, View } from "react-native";
 import { Card, Fact, Note, Row } from "../../../components";
 import { colors } from "../../../constants/theme";

@@ -1,5 +1,5 @@
-import { qualityOf } from "@drinking-habit/core/quality";
-import { savingOf, swapsFor } from "@drinking-habit/core/swaps";
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
+import { savingOf, swapsFor } from "@drinking-habit/core/drinks/swaps";
 import { StyleSheet } from "react-native";
 import { AppText, Card, Note, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, space } from "../../../constants/theme";

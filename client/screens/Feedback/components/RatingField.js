@@ -1,4 +1,4 @@
-import { RATINGS } from "@drinking-habit/core/messages";
+import { RATINGS } from "@drinking-habit/core/services/messages";
 import { StyleSheet } from "react-native";
 import { Chip, Row } from "../../../components";
 import FieldFrame from "../../../components/FieldFrame";

@@ -1,4 +1,4 @@
-import { QUALITIES } from "@drinking-habit/core/quality";
+import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, Text, View } from "react-native";
 import { Circle, Svg } from "../../../components/svg";
 import { colors, fonts } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { PROGRAMME_DAYS, programmeDayOf } from "@drinking-habit/core/programmeDay";
+import { PROGRAMME_DAYS, programmeDayOf } from "@drinking-habit/core/learning/programmeDay";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, IconButton, Row } from "../../../components";

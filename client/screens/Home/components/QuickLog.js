@@ -1,4 +1,4 @@
-import { qualityOf } from "@drinking-habit/core/quality";
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, View } from "react-native";
 import { AppText, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";

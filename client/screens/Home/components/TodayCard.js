@@ -1,4 +1,4 @@
-import { QUALITIES } from "@drinking-habit/core/quality";
+import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { colors, space } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { qualityOf } from "@drinking-habit/core/quality";
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, QualityBadge, Touchable } from "../../../components";

@@ -1,4 +1,4 @@
-import { CATEGORIES } from "@drinking-habit/core/categories";
+import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, EmptyState, SearchField } from "../../../components";

@@ -1,5 +1,5 @@
 import { addDays, dayOf, timeOf, wallTimeOf } from "@drinking-habit/core/days";
-import { AMOUNT_PRESETS_ML, earliestEntryDay, readTakenAt } from "@drinking-habit/core/entries";
+import { AMOUNT_PRESETS_ML, earliestEntryDay, readTakenAt } from "@drinking-habit/core/log/entries";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useState } from "react";

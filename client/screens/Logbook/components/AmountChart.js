@@ -1,5 +1,5 @@
-import { QUALITIES } from "@drinking-habit/core/quality";
-import { dailyAmounts } from "@drinking-habit/core/statistics";
+import { QUALITIES } from "@drinking-habit/core/drinks/quality";
+import { dailyAmounts } from "@drinking-habit/core/log/statistics";
 import { useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Card, Note } from "../../../components";

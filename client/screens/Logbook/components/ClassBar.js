@@ -1,4 +1,4 @@
-import { QUALITIES } from "@drinking-habit/core/quality";
+import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../constants/theme";
 

@@ -1,5 +1,5 @@
-import { SUBSTANCES } from "@drinking-habit/core/intake";
-import { dailyMeans } from "@drinking-habit/core/statistics";
+import { SUBSTANCES } from "@drinking-habit/core/drinks/intake";
+import { dailyMeans } from "@drinking-habit/core/log/statistics";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Note, Row } from "../../../components";
 import { useLocale } from "../../../state/locale";

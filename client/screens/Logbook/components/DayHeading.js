@@ -1,4 +1,4 @@
-import { volumesOf } from "@drinking-habit/core/quality";
+import { volumesOf } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet } from "react-native";
 import { AppText, Touchable } from "../../../components";
 import { space } from "../../../constants/theme";

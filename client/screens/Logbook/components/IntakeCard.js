@@ -1,5 +1,5 @@
-import { intakeOf, topSources } from "@drinking-habit/core/intake";
-import { alcoholRisk, dailyMeans, weeksCovered } from "@drinking-habit/core/statistics";
+import { intakeOf, topSources } from "@drinking-habit/core/drinks/intake";
+import { alcoholRisk, dailyMeans, weeksCovered } from "@drinking-habit/core/log/statistics";
 import { Card, Fact, Note, ProgressBar } from "../../../components";
 import { useLocale } from "../../../state/locale";
 

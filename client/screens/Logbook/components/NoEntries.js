@@ -1,4 +1,4 @@
-import { earliestEntryDay } from "@drinking-habit/core/entries";
+import { earliestEntryDay } from "@drinking-habit/core/log/entries";
 import { useNavigation } from "@react-navigation/native";
 import { Button, EmptyState } from "../../../components";
 import { useToday } from "../../../state/clock";

@@ -1,6 +1,6 @@
-import { QUALITIES, sharesOf, volumesOf } from "@drinking-habit/core/quality";
-import { dailyMeans } from "@drinking-habit/core/statistics";
-import { targetOn } from "@drinking-habit/core/targets";
+import { QUALITIES, sharesOf, volumesOf } from "@drinking-habit/core/drinks/quality";
+import { dailyMeans } from "@drinking-habit/core/log/statistics";
+import { targetOn } from "@drinking-habit/core/log/targets";
 import { StyleSheet } from "react-native";
 import { AppText, Card, Fact, Figure, Note, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { useTextScale } from "../../../device/textScale";

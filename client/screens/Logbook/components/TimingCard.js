@@ -1,4 +1,4 @@
-import { LATE_HOURS, lateCaffeine, volumesByDayPart } from "@drinking-habit/core/statistics";
+import { LATE_HOURS, lateCaffeine, volumesByDayPart } from "@drinking-habit/core/log/statistics";
 import { StyleSheet, View } from "react-native";
 import { Card, Fact, Note, Notice } from "../../../components";
 import { space } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { UNLOCK_PERCENT } from "@drinking-habit/core/quiz";
+import { UNLOCK_PERCENT } from "@drinking-habit/core/learning/quiz";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, ProgressBar } from "../../../components";

@@ -1,4 +1,4 @@
-import { PROBLEMS_MAX } from "@drinking-habit/core/backup/readLog";
+import { PROBLEMS_MAX } from "@drinking-habit/core/log/backup/readLog";
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText, Button } from "../../../components";

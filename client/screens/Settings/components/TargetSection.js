@@ -1,6 +1,6 @@
 import { TARGET_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
-import { targetOn } from "@drinking-habit/core/targets";
+import { targetOn } from "@drinking-habit/core/log/targets";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { AppText, Button, Card, Notice, showToast, TargetField } from "../../../components";

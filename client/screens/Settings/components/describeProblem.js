@@ -1,5 +1,5 @@
 import { AMOUNT_ML, DRINK_NAME_MAX, RESTORE_MAX, TARGET_ML } from "@drinking-habit/core/limits";
-import { INGREDIENT_MAX } from "@drinking-habit/core/quality";
+import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
 
 const VALUE_SHOWN = 40;
 

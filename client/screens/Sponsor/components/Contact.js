@@ -1,4 +1,4 @@
-import { linksOfContact, splitContacts } from "@drinking-habit/core/contacts";
+import { linksOfContact, splitContacts } from "@drinking-habit/core/services/contacts";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card } from "../../../components";
 import TextLink from "../../../components/Markdown/TextLink";

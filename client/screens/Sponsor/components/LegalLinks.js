@@ -1,4 +1,4 @@
-import { isAllowedLink } from "@drinking-habit/core/links";
+import { isAllowedLink } from "@drinking-habit/core/services/links";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components";
 import { colors, space } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { schemeOf } from "@drinking-habit/core/links";
+import { schemeOf } from "@drinking-habit/core/services/links";
 import { StyleSheet } from "react-native";
 import { AppText, Icon, Touchable } from "../../../components";
 import { space, unhyphenated } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { initialsOf, isEmbeddedLogo } from "@drinking-habit/core/sponsor";
+import { initialsOf, isEmbeddedLogo } from "@drinking-habit/core/services/sponsor";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";

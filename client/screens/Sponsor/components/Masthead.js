@@ -1,5 +1,5 @@
-import { schemeOf } from "@drinking-habit/core/links";
-import { shortcutsOf } from "@drinking-habit/core/sponsor";
+import { schemeOf } from "@drinking-habit/core/services/links";
+import { shortcutsOf } from "@drinking-habit/core/services/sponsor";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Row, Touchable } from "../../../components";
 import { radius, space } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { isAllowedLink } from "@drinking-habit/core/links";
+import { isAllowedLink } from "@drinking-habit/core/services/links";
 import { StyleSheet } from "react-native";
 import { AppText, Card } from "../../../components";
 import { space } from "../../../constants/theme";

@@ -1,4 +1,4 @@
-import { countDone } from "@drinking-habit/core/training";
+import { countDone } from "@drinking-habit/core/learning/training";
 import { AppText, Card, ProgressBar } from "../../../components";
 import { useLocale } from "../../../state/locale";
 

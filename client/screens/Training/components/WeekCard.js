@@ -1,4 +1,4 @@
-import { countDone } from "@drinking-habit/core/training";
+import { countDone } from "@drinking-habit/core/learning/training";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Card, Icon, ListRow } from "../../../components";

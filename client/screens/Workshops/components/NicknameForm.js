@@ -1,5 +1,5 @@
 import { NICKNAME_MAX } from "@drinking-habit/core/limits";
-import { readNickname } from "@drinking-habit/core/messages";
+import { readNickname } from "@drinking-habit/core/services/messages";
 import { useState } from "react";
 import { Button, Field } from "../../../components";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";

@@ -1,0 +1,35 @@
+import { DRINK_NAME_MAX } from "../limits.js";
+import { readDecimal } from "../numbers.js";
+import { INGREDIENT_MAX } from "./quality.js";
+
+export const CUSTOM_ID_PREFIX = "custom-";
+
+const readName = (text) => {
+  // eslint-disable-next-line no-control-regex -- pasted names can hold control characters
+  const value = text.replace(/[\s\u0000-\u001f]+/g, " ").trim();
+  if (value === "") return { error: "blank" };
+  return [...value].length > DRINK_NAME_MAX ? { error: "tooLong" } : { value };
+};
+
+/**
+ * Reads the custom drink form. `errors` has a code for each faulty field; `ingredients` is null until all
+ * three figures are valid.
+ */
+export const readCustomDrink = (form) => {
+  const name = readName(form.name);
+  const errors = name.error ? { name: name.error } : {};
+  const figures = {};
+  for (const [field, max] of Object.entries(INGREDIENT_MAX)) {
+    const { value, error } = readDecimal(form[field], { max });
+    if (error) errors[field] = error;
+    figures[field] = value;
+  }
+  const ingredients = Object.values(figures).includes(undefined)
+    ? null
+    : {
+        ...figures,
+        milkSugarG100: Math.min(form.milkSugarG100, figures.sugarG100),
+        sweetener: form.sweetener,
+      };
+  return { name: name.value, ingredients, errors };
+};

@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import fc from "fast-check";
+import { compileCatalogue } from "../../server/content/compileCatalogue.js";
+import { biggestLever } from "../log/lever.js";
+import { QUALITIES, qualityOf } from "./quality.js";
+import { savingOf, swapsFor } from "./swaps.js";
+import { anyDrink, drinkWith, entryOf, holds } from "../testing/drinks.js";
+
+const cola = drinkWith({ id: "cola", category: "soft", sugarG100: 10, caffeineMg100: 10 });
+const coffee = drinkWith({ id: "filter-coffee", category: "coffee", caffeineMg100: 45 });
+const CATALOGUE = [
+  drinkWith({ id: "still-water", category: "water" }),
+  drinkWith({ id: "sparkling-water", category: "water" }),
+  drinkWith({ id: "light-spritzer", category: "spritzer", sugarG100: 2.5 }),
+  drinkWith({ id: "mate-soda", category: "soft", sugarG100: 4, caffeineMg100: 20 }),
+  drinkWith({ id: "lemonade-zero", category: "soft", sweetener: true }),
+  drinkWith({ id: "cola-zero", category: "soft", sweetener: true, caffeineMg100: 10 }),
+  drinkWith({ id: "latte", category: "coffee", sugarG100: 4, caffeineMg100: 20 }),
+  drinkWith({ id: "decaf-coffee", category: "coffee", caffeineMg100: 1 }),
+  drinkWith({ id: "herbal-tea", category: "tea" }),
+  cola,
+  coffee,
+];
+const ids = (drinks) => drinks.map(({ id }) => id);
+
+const assertSound = (drink, swaps) => {
+  assert.ok(swaps.length <= 3);
+  for (const swap of swaps) {
+    assert.ok(QUALITIES.indexOf(qualityOf(swap)) < QUALITIES.indexOf(qualityOf(drink)));
+    assert.ok(swap.alcoholPct <= drink.alcoholPct && swap.caffeineMg100 <= drink.caffeineMg100);
+    assert.notEqual(swap.category, "energy");
+  }
+};
+
+test("swaps fill the same need, without more caffeine or sugar", () => {
+  assert.deepEqual(ids(swapsFor(cola, CATALOGUE)), ["light-spritzer", "cola-zero", "sparkling-water"]);
+  assert.deepEqual(ids(swapsFor(coffee, CATALOGUE)), ["decaf-coffee", "herbal-tea"]);
+  assert.deepEqual(ids(swapsFor({ ...coffee, id: "custom-1", category: undefined }, CATALOGUE)), [
+    "decaf-coffee",
+    "herbal-tea",
+  ]);
+  assert.deepEqual(savingOf(cola, CATALOGUE[2], 400), { freeSugarG: 30, caffeineMg: 40, alcoholG: 0 });
+});
+
+test("a swap always rates better, and is never an energy drink", () =>
+  holds(anyDrink, fc.array(anyDrink, { minLength: 40, maxLength: 60 }), (drink, catalogue) =>
+    assertSound(drink, swapsFor(drink, catalogue)),
+  ));
+
+test("every yellow or red drink of the shipped catalogue has a swap", () => {
+  const drinks = compileCatalogue(fileURLToPath(new URL("../content", import.meta.url))).catalogue.en;
+  for (const drink of drinks) {
+    const swaps = swapsFor(drink, drinks);
+    assertSound(drink, swaps);
+    assert.equal(swaps.length > 0, qualityOf(drink) !== "green", drink.id);
+  }
+});
+
+const leverOf = (entries) =>
+  biggestLever({
+    entries,
+    lastDay: "2027-01-14",
+    catalogue: CATALOGUE,
+    references: {
+      freeSugarDayG: { value: 50 },
+      caffeineDayMg: { value: 400 },
+      alcoholRiskyWeekG: { value: 81 },
+    },
+  });
+
+test("the biggest lever is the largest saving, as a weekly figure", () => {
+  const lever = leverOf([entryOf(cola, 2000, "2027-01-01 12:00"), entryOf(coffee, 200, "2027-01-14 08:00")]);
+  assert.deepEqual(
+    [lever.drink.id, lever.swap.id, lever.weeklyMl, lever.saving.freeSugarG],
+    ["cola", "light-spritzer", 1000, 75],
+  );
+});
+
+test("one day is not extrapolated to a week, and water has no lever", () => {
+  assert.equal(leverOf([entryOf(cola, 500, "2027-01-14 12:00")]).weeklyMl, 500);
+  assert.equal(leverOf([entryOf(CATALOGUE[0], 500)]), null);
+});

@@ -1,0 +1,87 @@
+import { addDays, daysBetween, daysFrom, wallTimeOf } from "../days.js";
+import { groupBy, intakeOf } from "../drinks/intake.js";
+import { volumesOf } from "../drinks/quality.js";
+import { isMet, targetOn } from "./targets.js";
+
+export const PERIOD_DAYS = { day: 1, week: 7, fourWeeks: 28 };
+
+export const periodEnding = (lastDay, length) => ({
+  firstDay: addDays(lastDay, 1 - length),
+  lastDay,
+  length,
+});
+
+const byDay = (entries) => groupBy(entries, (entry) => entry.day);
+
+/** One row for every day of the period, logged or not: its volumes, its own target and whether it was met. */
+export const dailyAmounts = (entries, { firstDay, length }, targets) => {
+  const groups = byDay(entries);
+  return daysFrom(firstDay, length).map((day) => {
+    const volumes = volumesOf(groups.get(day) ?? []);
+    return { day, ...volumes, targetMl: targetOn(targets, day), met: isMet(targets, day, volumes.total) };
+  });
+};
+
+/** Means over the days that have entries: a day without any is unknown, not a day without drinking. */
+export const dailyMeans = (entries) => {
+  const loggedDays = byDay(entries).size;
+  if (loggedDays === 0) return null;
+  const { total, score } = volumesOf(entries);
+  const means = Object.entries({ amountMl: total, ...intakeOf(entries) }).map(([key, sum]) => [
+    key,
+    sum / loggedDays,
+  ]);
+  return { ...Object.fromEntries(means), score, loggedDays };
+};
+
+const DAY_PARTS = [
+  { name: "morning", from: "05:00", to: "11:00" },
+  { name: "midday", from: "11:00", to: "14:00" },
+  { name: "afternoon", from: "14:00", to: "18:00" },
+  { name: "evening", from: "18:00", to: "22:00" },
+  { name: "night", from: "22:00", to: "05:00" },
+];
+
+const takenWithin = (entries, { from, to }) =>
+  entries.filter((entry) => {
+    const time = wallTimeOf(entry);
+    return from < to ? time >= from && time < to : time >= from || time < to;
+  });
+
+export const volumesByDayPart = (entries) =>
+  DAY_PARTS.map((part) => ({ ...part, ...volumesOf(takenWithin(entries, part)) }));
+
+export const LATE_HOURS = { from: "17:00", to: "05:00" };
+
+/** The caffeine taken late, and on how many days it reached the amount that can disturb sleep. */
+export const lateCaffeine = (entries, disturbingMg) => {
+  const perDay = [...byDay(takenWithin(entries, LATE_HOURS)).values()].map((day) => intakeOf(day).caffeineMg);
+  return {
+    totalMg: perDay.reduce((sum, mg) => sum + mg, 0),
+    disturbingDays: perDay.filter((mg) => mg >= disturbingMg).length,
+  };
+};
+
+/** Week 1 and the latest seven days after it, or null while week 1 is still running. */
+export const weeksToCompare = (startDate, today) => {
+  const first = periodEnding(addDays(startDate, 6), 7);
+  if (today <= first.lastDay) return null;
+  const sevenDaysBack = addDays(today, -6);
+  const firstDay = sevenDaysBack > first.lastDay ? sevenDaysBack : addDays(first.lastDay, 1);
+  return { first, latest: { firstDay, lastDay: today } };
+};
+
+/** The days from the first entry to `lastDay`. */
+export const daysCovered = (entries, lastDay) =>
+  daysBetween(
+    entries.reduce((first, { day }) => (day < first ? day : first), lastDay),
+    lastDay,
+  ) + 1;
+
+/** The same in weeks. Less than one counts as one, so nothing is extrapolated. */
+export const weeksCovered = (entries, lastDay) => Math.max(1, daysCovered(entries, lastDay) / 7);
+
+export const alcoholRisk = (weeklyG, { alcoholLowRiskWeekG, alcoholRiskyWeekG }) => {
+  if (weeklyG < alcoholLowRiskWeekG.value) return "low";
+  return weeklyG > alcoholRiskyWeekG.value ? "risky" : "moderate";
+};
