@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { setItemAsync } from "expo-secure-store";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { request } from "../api/http";
-import AboveKeyboard from "../components/AboveKeyboard";
+import AboveKeyboard from "../components/layout/AboveKeyboard";
 import "./connection";
 import DateTimeInput from "./DateTimeInput";
 import { saveSecret } from "./secrets";

@@ -1,7 +1,7 @@
 // Everything that Home does not need. On the web this is a second download, and each part is evaluated on first use.
 export default {
   WarmUp: () => require("./WarmUp").default,
-  Toasts: () => require("../components/ToastHost").default,
+  Toasts: () => require("../components/status/ToastHost").default,
   Background: () => require("../state/Background").default,
 
   Chat: () => require("../screens/Chat/ChatScreen").default,

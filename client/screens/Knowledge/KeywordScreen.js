@@ -1,7 +1,7 @@
 import { AppText, Card, ListRow, Screen } from "../../components";
-import Markdown from "../../components/Markdown";
-import MissingContent from "../../components/MissingContent";
-import ReviewNote from "../../components/ReviewNote";
+import Markdown from "../../components/text/Markdown";
+import MissingContent from "../../components/status/MissingContent";
+import ReviewNote from "../../components/status/ReviewNote";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Choices, Screen } from "../../components";
-import ReviewNote from "../../components/ReviewNote";
+import ReviewNote from "../../components/status/ReviewNote";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import LevelList from "../Quiz/components/LevelList";

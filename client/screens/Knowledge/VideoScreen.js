@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { AppText, Button, Card, EmptyState, Screen } from "../../components";
-import MissingContent from "../../components/MissingContent";
-import ReviewNote from "../../components/ReviewNote";
+import MissingContent from "../../components/status/MissingContent";
+import ReviewNote from "../../components/status/ReviewNote";
 import { useIsOnline } from "../../device/connection";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";

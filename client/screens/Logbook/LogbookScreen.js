@@ -2,7 +2,7 @@ import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Choices, Notice, Screen } from "../../components";
-import List from "../../components/List";
+import List from "../../components/layout/List";
 import { space } from "../../constants/theme";
 import useParamChange from "../../hooks/useParamChange";
 import { useToday } from "../../state/clock";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "../../components";
-import StepRow from "../../components/StepRow";
+import StepRow from "../../components/controls/StepRow";
 import { useLocale } from "../../state/locale";
 import { useDailyQuiz } from "../../state/quiz";
 

@@ -1,8 +1,8 @@
 import { roundOf } from "@drinking-habit/core/learning/quiz";
 import { useState } from "react";
 import { AppText, Button, ProgressBar, Screen } from "../../components";
-import MissingContent from "../../components/MissingContent";
-import PendingProgress from "../../components/PendingProgress";
+import MissingContent from "../../components/status/MissingContent";
+import PendingProgress from "../../components/status/PendingProgress";
 import { useLocale } from "../../state/locale";
 import { answerQuestion, useQuiz } from "../../state/quiz";
 import Question from "./components/Question";

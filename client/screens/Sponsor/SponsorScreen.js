@@ -1,6 +1,6 @@
 import { currentOffers } from "@drinking-habit/core/services/sponsor";
 import { Card, Screen } from "../../components";
-import Markdown from "../../components/Markdown";
+import Markdown from "../../components/text/Markdown";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";

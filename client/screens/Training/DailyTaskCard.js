@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { AppText, Card } from "../../components";
-import StepRow from "../../components/StepRow";
+import StepRow from "../../components/controls/StepRow";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";

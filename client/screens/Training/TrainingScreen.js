@@ -1,7 +1,7 @@
 import { Screen } from "../../components";
-import MissingContent from "../../components/MissingContent";
-import PendingProgress from "../../components/PendingProgress";
-import ReviewNote from "../../components/ReviewNote";
+import MissingContent from "../../components/status/MissingContent";
+import PendingProgress from "../../components/status/PendingProgress";
+import ReviewNote from "../../components/status/ReviewNote";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";
 import TrainingSummary from "./components/TrainingSummary";

@@ -1,8 +1,8 @@
 import { AppText, Card, Screen } from "../../components";
-import Markdown from "../../components/Markdown";
-import MissingContent from "../../components/MissingContent";
-import PendingProgress from "../../components/PendingProgress";
-import ReviewNote from "../../components/ReviewNote";
+import Markdown from "../../components/text/Markdown";
+import MissingContent from "../../components/status/MissingContent";
+import PendingProgress from "../../components/status/PendingProgress";
+import ReviewNote from "../../components/status/ReviewNote";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";

@@ -2,7 +2,7 @@ import { CHAT_BODY_MAX } from "@drinking-habit/core/limits";
 import { readChatBody } from "@drinking-habit/core/services/messages";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { IconButton, Row } from "../../../components";
-import FieldFrame, { inputStyles } from "../../../components/FieldFrame";
+import FieldFrame, { inputStyles } from "../../../components/controls/FieldFrame";
 import { colors, radius, space } from "../../../constants/theme";
 import useTask from "../../../hooks/useTask";
 import { useLocale } from "../../../state/locale";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, EmptyState, ListRow } from "../../../components";
-import List from "../../../components/List";
+import List from "../../../components/layout/List";
 import { colors, radius, space } from "../../../constants/theme";
 import useMinute from "../../../hooks/useMinute";
 import { hasUnsentText, waitingOf } from "../../../state/expert/desk";

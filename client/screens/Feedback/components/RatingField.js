@@ -1,7 +1,7 @@
 import { RATINGS } from "@drinking-habit/core/services/messages";
 import { StyleSheet } from "react-native";
 import { Chip, Row } from "../../../components";
-import FieldFrame from "../../../components/FieldFrame";
+import FieldFrame from "../../../components/controls/FieldFrame";
 import { useLocale } from "../../../state/locale";
 
 const RatingField = ({ value, error, onChange }) => {

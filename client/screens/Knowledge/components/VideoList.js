@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { Card, Notice } from "../../../components";
-import MissingContent from "../../../components/MissingContent";
+import MissingContent from "../../../components/status/MissingContent";
 import { useIsOnline } from "../../../device/connection";
 import { useVideos } from "../../../state/knowledge";
 import { useLocale } from "../../../state/locale";

@@ -1,7 +1,7 @@
 import { linksOfContact, splitContacts } from "@drinking-habit/core/services/contacts";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card } from "../../../components";
-import TextLink from "../../../components/Markdown/TextLink";
+import TextLink from "../../../components/text/Markdown/TextLink";
 import { colors, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";

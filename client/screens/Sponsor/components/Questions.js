@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card, Icon, ListRow } from "../../../components";
-import Markdown from "../../../components/Markdown";
+import Markdown from "../../../components/text/Markdown";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import Section from "./Section";

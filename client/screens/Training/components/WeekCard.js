@@ -2,7 +2,7 @@ import { countDone } from "@drinking-habit/core/learning/training";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Card, Icon, ListRow } from "../../../components";
-import StepRow from "../../../components/StepRow";
+import StepRow from "../../../components/controls/StepRow";
 import { useLocale } from "../../../state/locale";
 
 const statusOf = ({ isLocked, isDone, isToday }) => {

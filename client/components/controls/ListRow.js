@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { colors, space } from "../../constants/theme";
+import AppText from "../text/AppText";
+import Icon from "../text/Icon";
+import Touchable from "./Touchable";
+
+/** A tappable line with `icon` or `leading` before its text, and a chevron or `trailing` after it. */
+const ListRow = ({ title, subtitle, icon, leading, trailing, divided, style, ...props }) => (
+  <Touchable
+    label={subtitle ? `${title}, ${subtitle}` : title}
+    style={[styles.row, divided && styles.divided, style]}
+    {...props}
+  >
+    {icon ? <Icon name={icon} tone="accentLight" /> : leading}
+    <View style={styles.text}>
+      <AppText variant="strong">{title}</AppText>
+      {subtitle ? (
+        <AppText variant="small" tone="muted">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+    {trailing === undefined ? <Icon name="chevron-right" tone="muted" /> : trailing}
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
+  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  text: { flex: 1 },
+});
+
+export default ListRow;

@@ -1,0 +1,73 @@
+import { useEffect, useState } from "react";
+import { Animated, Platform, StyleSheet, View } from "react-native";
+import { colors, radius, space } from "../../constants/theme";
+import { feelSelection } from "../../device/haptics";
+import useReducedMotion from "../../hooks/useReducedMotion";
+import AppText from "../text/AppText";
+import Touchable from "./Touchable";
+
+const TRAVEL = 26;
+
+/** A switch with its label; the whole row can be tapped. */
+const Toggle = ({ label, description, value, onChange, ...props }) => {
+  const [offset] = useState(() => new Animated.Value(value ? TRAVEL : 0));
+  const duration = useReducedMotion() ? 0 : 160;
+
+  useEffect(() => {
+    const slide = Animated.timing(offset, {
+      toValue: value ? TRAVEL : 0,
+      duration,
+      useNativeDriver: Platform.OS !== "web",
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [offset, value, duration]);
+
+  const flip = () => {
+    feelSelection();
+    onChange(!value);
+  };
+
+  return (
+    <View>
+      <Touchable
+        role="switch"
+        label={label}
+        aria-checked={value}
+        onPress={flip}
+        style={styles.row}
+        {...props}
+      >
+        <AppText variant="strong" style={styles.label}>
+          {label}
+        </AppText>
+        <View style={[styles.track, value && styles.trackOn]}>
+          <Animated.View style={[styles.thumb, { transform: [{ translateX: offset }] }]} />
+        </View>
+      </Touchable>
+      {description && (
+        <AppText variant="small" tone="muted">
+          {description}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  label: { flex: 1, paddingVertical: space.xs },
+  track: {
+    width: 58,
+    height: 32,
+    padding: 3,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  trackOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.paper },
+});
+
+export default Toggle;

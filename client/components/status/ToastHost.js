@@ -1,0 +1,83 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { colors, radius, size, space } from "../../constants/theme";
+import useReducedMotion from "../../hooks/useReducedMotion";
+import AppText from "../text/AppText";
+import Button from "../controls/Button";
+import Row from "../layout/Row";
+import { attachToastHost, hideToast } from "./toast";
+
+const HEADER_CLEARANCE = 68;
+const PLUS_BUTTON_CLEARANCE = 28;
+
+const SLIDE = { type: "timing", duration: 160 };
+const JUMP = { type: "timing", duration: 0 };
+
+const Message = ({ text, action, isError }) => {
+  // It slides in across the tab bar, and must not swallow a tap on its way.
+  const [hasArrived, setHasArrived] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setHasArrived, 2 * SLIDE.duration, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const act = () => {
+    hideToast();
+    action.onPress();
+  };
+
+  return (
+    <Row wrap gap="xs" style={[styles.toast, isError && styles.error, !hasArrived && styles.passing]}>
+      <AppText variant="small" style={styles.message}>
+        {text}
+      </AppText>
+      {action && <Button {...action} kind="quiet" onPress={act} />}
+    </Row>
+  );
+};
+
+const ToastBody = ({ isVisible, text1, props }) => (
+  <View role="status" style={styles.frame}>
+    {isVisible && <Message text={text1} {...props} />}
+  </View>
+);
+
+const config = { plain: (props) => <ToastBody {...props} /> };
+
+const ToastHost = () => {
+  useEffect(() => attachToastHost(Toast), []);
+  const insets = useSafeAreaInsets();
+  // On a short screen the foot is where the one-tap chips are, and Undo must not land under the finger.
+  const isShort = useWindowDimensions().height < 720;
+  return (
+    <Toast
+      config={config}
+      type="plain"
+      position={isShort ? "top" : "bottom"}
+      topOffset={insets.top + HEADER_CLEARANCE}
+      bottomOffset={size.tabBar + PLUS_BUTTON_CLEARANCE + insets.bottom}
+      animationConfig={useReducedMotion() ? JUMP : SLIDE}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  passing: { pointerEvents: "none" },
+  frame: { pointerEvents: "box-none", width: "100%", maxWidth: size.column, paddingHorizontal: space.lg },
+  toast: {
+    minHeight: 52,
+    alignContent: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  error: { borderColor: colors.danger },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", paddingVertical: space.sm },
+});
+
+export default ToastHost;
