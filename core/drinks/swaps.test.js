@@ -50,7 +50,7 @@ test("a swap always rates better, and is never an energy drink", () =>
   ));
 
 test("every yellow or red drink of the shipped catalogue has a swap", () => {
-  const drinks = compileCatalogue(fileURLToPath(new URL("../content", import.meta.url))).catalogue.en;
+  const drinks = compileCatalogue(fileURLToPath(new URL("../../content", import.meta.url))).catalogue.en;
   for (const drink of drinks) {
     const swaps = swapsFor(drink, drinks);
     assertSound(drink, swaps);

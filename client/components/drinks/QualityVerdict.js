@@ -1,4 +1,9 @@
-import { decidingIngredients, qualityOf, RED_ABOVE, roundKeepingClass } from "@drinking-habit/core/drinks/quality";
+import {
+  decidingIngredients,
+  qualityOf,
+  RED_ABOVE,
+  roundKeepingClass,
+} from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, View } from "react-native";
 import { qualityWash, radius, space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
