@@ -36,7 +36,10 @@ test("compiles drinks.csv alone, with the other language's name as an alias", (t
 
 test("a German spreadsheet's file reads the same", (t) => {
   const header = DRINKS_HEADER.toUpperCase().replaceAll(",", ";");
-  const row = LATTE.replaceAll(",", ";").replaceAll(".", ",").replace("yes", "Ja").replace("coffee", "Coffee");
+  const row = LATTE.replaceAll(",", ";")
+    .replaceAll(".", ",")
+    .replace("yes", "Ja")
+    .replace("coffee", "Coffee");
   const resaved = `\uFEFFGetränke 2027;;\r\n\r\n${header}\r\n;;;\r\n${row.normalize("NFD")}\r\n`;
   assert.deepEqual(compile(t, resaved), compile(t, drinksCsv(LATTE)));
 });
@@ -44,7 +47,10 @@ test("a German spreadsheet's file reads the same", (t) => {
 test("the German name stands in for a missing English one", (t) => {
   const { catalogue, problems } = compile(t, drinksCsv(LATTE.replace("Sweet latte", "")));
   assert.equal(catalogue.en[0].name, "Süßer Latte");
-  assert.deepEqual(problems.map(({ severity }) => severity), ["warning"]);
+  assert.deepEqual(
+    problems.map(({ severity }) => severity),
+    ["warning"],
+  );
 });
 
 const rowWith = (from, to) => drinksCsv(LATTE.replace(from, to));
@@ -72,7 +78,10 @@ for (const [name, csv, line, expected] of [
   test(`refuses ${name}`, (t) => {
     const { catalogue, problems } = compile(t, csv);
     assert.equal(catalogue, null);
-    assert.deepEqual(problems.map((problem) => problem.line), [line]);
+    assert.deepEqual(
+      problems.map((problem) => problem.line),
+      [line],
+    );
     assert.match(`${problems[0].cause} ${problems[0].remedy}`, expected);
   });
 }

@@ -8,7 +8,8 @@ const FILE = "last-good-content.v1.json";
 /** The JSON one sponsor at a time, because all their logos in one string would double the server's memory. */
 function* jsonPieces({ sponsors, ...rest }) {
   yield '{"sponsors":[';
-  for (const [index, sponsor] of sponsors.entries()) yield `${index > 0 ? "," : ""}${JSON.stringify(sponsor)}`;
+  for (const [index, sponsor] of sponsors.entries())
+    yield `${index > 0 ? "," : ""}${JSON.stringify(sponsor)}`;
   yield `],${JSON.stringify(rest).slice(1)}`;
 }
 

@@ -14,7 +14,9 @@ const SHOWN_ERRORS_MAX = 10;
 class BrokenContent extends Error {
   constructor(contentDir, errors) {
     const shown = errors.slice(0, SHOWN_ERRORS_MAX);
-    super(`The content in ${contentDir} has errors. The content check lists all of them.\n\n${describeProblems(shown)}`);
+    super(
+      `The content in ${contentDir} has errors. The content check lists all of them.\n\n${describeProblems(shown)}`,
+    );
     this.places = shown.map(({ file, line }) => ({ file, line }));
   }
 }
@@ -63,7 +65,8 @@ export const openContent = async ({ contentDir, dataDir, logger, now = () => new
     serveContent: contentHandler(currentEdition, logger),
     hasCode: (code) => edition.programmeOf(code) !== undefined,
     media: mediaRouter(path.resolve(contentDir, VIDEO_FOLDER), (file) => edition.mediaFiles.has(file)),
-    programmes: () => edition.content.programmes.map(({ code, timeZone, chatHours }) => ({ code, timeZone, chatHours })),
+    programmes: () =>
+      edition.content.programmes.map(({ code, timeZone, chatHours }) => ({ code, timeZone, chatHours })),
     workshops: () => currentEdition().sessions,
     tips: (language) => edition.content.quizQuestions.map(({ tip }) => tip[supportedLanguage(language)]),
     close,

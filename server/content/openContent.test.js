@@ -8,11 +8,17 @@ import express from "express";
 import { openContent } from "./openContent.js";
 import { contentFolder, edited, NOW, scratchFolder, writeFiles } from "./testing/contentFolder.js";
 
-const serve = async (t, { contentDir = contentFolder(t), dataDir = scratchFolder(t), now = () => NOW } = {}) => {
+const serve = async (
+  t,
+  { contentDir = contentFolder(t), dataDir = scratchFolder(t), now = () => NOW } = {},
+) => {
   const errors = [];
   const logger = { info: () => {}, error: (details) => errors.push(details) };
   const content = await openContent({ contentDir, dataDir, logger, now });
-  const server = express().get("/content", content.serveContent).use("/media", content.media).listen(0, "127.0.0.1");
+  const server = express()
+    .get("/content", content.serveContent)
+    .use("/media", content.media)
+    .listen(0, "127.0.0.1");
   await once(server, "listening");
   t.after(() => {
     server.close().closeAllConnections();
@@ -54,7 +60,14 @@ test("serves the content file in the language asked for", async (t) => {
     contacts: [],
     legalLinks: [],
   });
-  assert.deepEqual(english.trainingUnits[8], { week: 2, day: 2, title: "Titel", body: "en 2.2", videoId: "intro", task: "Aufgabe" });
+  assert.deepEqual(english.trainingUnits[8], {
+    week: 2,
+    day: 2,
+    title: "Titel",
+    body: "en 2.2",
+    videoId: "intro",
+    task: "Aufgabe",
+  });
   assert.deepEqual(english.glossary[1], {
     id: "caffeine",
     term: "Caffeine",
@@ -80,8 +93,18 @@ test("serves the content file in the language asked for", async (t) => {
 
   const german = await file("code=ALPHA&lang=fr");
   assert.equal(german.language, "de");
-  assert.deepEqual(german.glossary.map(({ letter }) => letter), ["A", "K"]);
-  assert.deepEqual(german.quizQuestions[0], { id: "q1", level: 1, text: "Frage", options: ["Null", "Eins"], correctIndex: 1, tip: "Tipp 1" });
+  assert.deepEqual(
+    german.glossary.map(({ letter }) => letter),
+    ["A", "K"],
+  );
+  assert.deepEqual(german.quizQuestions[0], {
+    id: "q1",
+    level: 1,
+    text: "Frage",
+    options: ["Null", "Eins"],
+    correctIndex: 1,
+    tip: "Tipp 1",
+  });
   assert.deepEqual(content.tips("en"), ["Tip 1", "Tip 2", "Tip 3", "Tip 4", "Tip 5"]);
   assert.deepEqual(content.programmes()[1], { code: "BETA", timeZone: "Europe/Berlin", chatHours: [] });
 });
@@ -93,14 +116,22 @@ test("German stands in for missing translations", async (t) => {
     "videos/intro.en.mp4": null,
   });
   const { glossary, sponsor, videos } = await (await serve(t, { contentDir })).file("code=ALPHA&lang=en");
-  assert.deepEqual([glossary[1].term, sponsor.description, videos[0].url], ["Koffein", "Über alpha", "/media/intro.de.mp4"]);
+  assert.deepEqual(
+    [glossary[1].term, sponsor.description, videos[0].url],
+    ["Koffein", "Über alpha", "/media/intro.de.mp4"],
+  );
 });
 
 test("a code ignores case and spaces, and gets nothing of another programme", async (t) => {
   const { file, content } = await serve(t);
   assert.doesNotMatch(JSON.stringify(await file("code=%20alpha+")), /beta/i);
   assert.doesNotMatch(JSON.stringify(await file("code=Beta")), /alpha/i);
-  assert.deepEqual([" beta ", "gamma", undefined, ["beta"]].map(content.hasCode), [true, false, false, false]);
+  assert.deepEqual([" beta ", "gamma", undefined, ["beta"]].map(content.hasCode), [
+    true,
+    false,
+    false,
+    false,
+  ]);
 });
 
 test("an unknown code gets 404", async (t) => {
@@ -127,7 +158,10 @@ test("every encoding has the same text, and the ETag spares a second download", 
 
   const known = { "If-None-Match": (await get("/content?code=ALPHA")).headers.get("ETag") };
   const statusOf = async (query) => (await get(`/content?${query}`, known)).status;
-  assert.deepEqual(await Promise.all(["code=ALPHA", "code=ALPHA&lang=en", "code=BETA"].map(statusOf)), [304, 200, 200]);
+  assert.deepEqual(
+    await Promise.all(["code=ALPHA", "code=ALPHA&lang=en", "code=BETA"].map(statusOf)),
+    [304, 200, 200],
+  );
 });
 
 test("the schedule moves on with the clock, and its link stays out of the file", async (t) => {
@@ -170,7 +204,10 @@ test("a saved edit goes live, and a broken one does not, even after a restart", 
 test("servers that start together share one data folder", async (t) => {
   const folders = { contentDir: contentFolder(t), dataDir: scratchFolder(t) };
   const servers = await Promise.all([serve(t, folders), serve(t, folders), serve(t, folders)]);
-  assert.deepEqual(servers.flatMap(({ errors }) => errors), []);
+  assert.deepEqual(
+    servers.flatMap(({ errors }) => errors),
+    [],
+  );
   assert.equal(readdirSync(folders.dataDir).length, 1);
 });
 
@@ -189,7 +226,10 @@ test("content is served even if its copy cannot be saved", async (t) => {
 test("media are served in ranges, and nothing else in the folder is", async (t) => {
   const { get } = await serve(t, { contentDir: contentFolder(t, { "videos/draft.de.mp4": "draft" }) });
   const part = await get("/media/intro.de.mp4", { Range: "bytes=2-5" });
-  assert.deepEqual([part.status, part.headers.get("Content-Type"), await part.text()], [206, "video/mp4", "2345"]);
+  assert.deepEqual(
+    [part.status, part.headers.get("Content-Type"), await part.text()],
+    [206, "video/mp4", "2345"],
+  );
 
   const beyond = await get("/media/intro.de.mp4", { Range: "bytes=50-" });
   assert.deepEqual([beyond.status, (await beyond.json()).error], [416, "rangeNotSatisfiable"]);

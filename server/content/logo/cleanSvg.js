@@ -1,4 +1,11 @@
-import { DOMImplementation, DOMParser, NAMESPACE, onErrorStopParsing, ParseError, XMLSerializer } from "@xmldom/xmldom";
+import {
+  DOMImplementation,
+  DOMParser,
+  NAMESPACE,
+  onErrorStopParsing,
+  ParseError,
+  XMLSerializer,
+} from "@xmldom/xmldom";
 import { ATTRIBUTES, ELEMENTS, FUNCTIONS, NAME_ATTRIBUTES, NOTES, TEXT_HOLDERS } from "./svgAllowList.js";
 
 const XLINK = "http://www.w3.org/1999/xlink";
@@ -15,7 +22,9 @@ const refuse = (fault) => {
 /** Styles can load through url(), other functions and at-rules, and can disguise each with escapes. */
 const checkStyle = (style) => {
   const rest = style.replace(/url\(\s*["']?#/gi, "");
-  const functions = [...rest.matchAll(/(?<![\w-])([a-z-][\w-]*)\s*\(/gi)].map(([, name]) => name.toLowerCase());
+  const functions = [...rest.matchAll(/(?<![\w-])([a-z-][\w-]*)\s*\(/gi)].map(([, name]) =>
+    name.toLowerCase(),
+  );
   if (/\\|@(?!media\b)|url\s*\(/i.test(rest) || !functions.every((name) => FUNCTIONS.has(name))) {
     refuse("has a style that could load a font, a picture or another file");
   }
@@ -64,7 +73,8 @@ const checkRepetition = (root) => {
     if (++shapes > SHAPES_MAX || depth > DEPTH_MAX) refuse("repeats its shapes too often");
     const used = element.tagName === "use" && byReference.get(element.getAttributeNS(XLINK, "href"));
     if (used) count(used, depth + 1);
-    for (const child of element.childNodes) if (child.nodeType === child.ELEMENT_NODE) count(child, depth + 1);
+    for (const child of element.childNodes)
+      if (child.nodeType === child.ELEMENT_NODE) count(child, depth + 1);
   };
   count(root, 0);
 };
@@ -72,7 +82,8 @@ const checkRepetition = (root) => {
 /** Without a viewBox a picture is cropped instead of scaled. */
 const addViewBox = (root) => {
   const size = ["width", "height"].map((name) => root.getAttribute(name)?.match(/^([\d.]+)(px)?$/)?.[1]);
-  if (!root.hasAttribute("viewBox") && size.every(Boolean)) root.setAttribute("viewBox", `0 0 ${size.join(" ")}`);
+  if (!root.hasAttribute("viewBox") && size.every(Boolean))
+    root.setAttribute("viewBox", `0 0 ${size.join(" ")}`);
 };
 
 /**
@@ -92,7 +103,8 @@ export const cleanSvg = (text) => {
     return { svg: new XMLSerializer().serializeToString(root) };
   } catch (error) {
     if (error instanceof Refusal) return { fault: error.message };
-    if (error instanceof ParseError) return { fault: "is damaged, or uses XML features that are not allowed" };
+    if (error instanceof ParseError)
+      return { fault: "is damaged, or uses XML features that are not allowed" };
     throw error;
   }
 };

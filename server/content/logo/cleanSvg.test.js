@@ -14,7 +14,9 @@ const doubling = Array.from(
 
 for (const [name, source] of Object.entries({
   "a script": svg(`<script>alert(1)</script>${SQUARE}`),
-  "a script behind a prefix": svg(`<s:script xmlns:s="http://www.w3.org/2000/svg">alert(1)</s:script>${SQUARE}`),
+  "a script behind a prefix": svg(
+    `<s:script xmlns:s="http://www.w3.org/2000/svg">alert(1)</s:script>${SQUARE}`,
+  ),
   "an event handler": svg(SQUARE, 'onload="alert(1)"'),
   "embedded HTML": svg(`<foreignObject><p xmlns="http://www.w3.org/1999/xhtml">x</p></foreignObject>`),
   "a link": svg(`<a href="javascript:alert(1)">${SQUARE}</a>`),
@@ -44,7 +46,10 @@ test("leaves out whatever is not part of the drawing", () => {
     `<!-- note --><title>Logo</title><script xmlns="http://www.w3.org/1999/xhtml" src="${OUTSIDE}"/>${SQUARE}`,
     `xml:base="${OUTSIDE}"`,
   )}`;
-  assert.equal(cleanSvg(source).svg, `<svg viewBox="0 0 9 9" xmlns="http://www.w3.org/2000/svg">${SQUARE}</svg>`);
+  assert.equal(
+    cleanSvg(source).svg,
+    `<svg viewBox="0 0 9 9" xmlns="http://www.w3.org/2000/svg">${SQUARE}</svg>`,
+  );
 });
 
 test("an exported logo draws the same pixels after cleaning", () => {
@@ -61,7 +66,8 @@ test("an exported logo draws the same pixels after cleaning", () => {
     <use xlink:href="#dot" transform="translate (7 7)"/>`,
   );
   const pixelsOf = (text) =>
-    new Resvg(text, { fitTo: { mode: "width", value: 45 }, font: { loadSystemFonts: false } }).render().pixels;
+    new Resvg(text, { fitTo: { mode: "width", value: 45 }, font: { loadSystemFonts: false } }).render()
+      .pixels;
   assert.ok(new Set(pixelsOf(source)).size > 20);
   assert.ok(pixelsOf(cleanSvg(source).svg).equals(pixelsOf(source)));
 });

@@ -5,7 +5,12 @@ import { cleanSvg } from "./cleanSvg.js";
 
 const RASTER_FORMATS = [
   { type: "image/png", start: Buffer.from("89504e470d0a1a0a", "hex"), middle: "IDAT", end: "IEND" },
-  { type: "image/jpeg", start: Buffer.from("ffd8ff", "hex"), middle: Buffer.from("ffda", "hex"), end: Buffer.from("ffd9", "hex") },
+  {
+    type: "image/jpeg",
+    start: Buffer.from("ffd8ff", "hex"),
+    middle: Buffer.from("ffda", "hex"),
+    end: Buffer.from("ffd9", "hex"),
+  },
 ];
 
 const dataUri = (type, bytes) => `data:${type};base64,${bytes.toString("base64")}`;
@@ -50,7 +55,10 @@ export const readLogo = (folder, directory, place) => {
   if (fault) {
     folder
       .at(file)
-      .warn(`The logo ${fault}, so initials are shown.`, "Export it again as a PNG, or as a plain SVG with text as outlines.");
+      .warn(
+        `The logo ${fault}, so initials are shown.`,
+        "Export it again as a PNG, or as a plain SVG with text as outlines.",
+      );
   }
   return url;
 };

@@ -4,7 +4,9 @@ import { Resvg } from "@resvg/resvg-js";
 import { compileWith, edited, svg } from "../testing/contentFolder.js";
 
 const LOGO = "sponsors/alpha/logo.svg";
-const PNG = new Resvg(svg('<rect width="9" height="9"/>'), { font: { loadSystemFonts: false } }).render().asPng();
+const PNG = new Resvg(svg('<rect width="9" height="9"/>'), { font: { loadSystemFonts: false } })
+  .render()
+  .asPng();
 // The markers of a JPEG: its start, the start of its picture data, and its end.
 const JPEG = Buffer.from("ffd8ffe00002ffda000200ffd9", "hex");
 
@@ -19,7 +21,11 @@ test("a logo's type comes from its bytes, whatever its name", (t) => {
 
 for (const [name, changes, expected] of [
   ["a missing logo", { [LOGO]: null }, /not in this folder/],
-  ["a logo in another folder", edited("sponsors/alpha/sponsor.yaml", "logo.svg", "../beta/logo.svg"), /not in this folder/],
+  [
+    "a logo in another folder",
+    edited("sponsors/alpha/sponsor.yaml", "logo.svg", "../beta/logo.svg"),
+    /not in this folder/,
+  ],
   ["a cut PNG", { [LOGO]: PNG.subarray(0, -20) }, /cut short/],
   ["a cut JPEG", { [LOGO]: JPEG.subarray(0, -2) }, /cut short/],
   ["another format", { [LOGO]: "GIF89a" }, /not a PNG/],

@@ -30,5 +30,8 @@ export const checkIds = (entries) =>
 /** `ids` is null when the file that holds them is unreadable, which is reported there. */
 export const checkReference = (place, ids, { what, where }) => {
   if (ids === null || isBlank(place.text) || ids.has(place.text)) return;
-  place.error(`There is no ${what} with the id ${quoted(place.text)}.`, `Use an id from ${where}, or add it there.`);
+  place.error(
+    `There is no ${what} with the id ${quoted(place.text)}.`,
+    `Use an id from ${where}, or add it there.`,
+  );
 };

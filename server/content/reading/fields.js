@@ -22,7 +22,8 @@ export const field = (read, what, remedy) =>
       return z.NEVER;
     });
 
-export const fieldWhere = (isValid, what, remedy) => field((text) => (isValid(text) ? text : null), what, remedy);
+export const fieldWhere = (isValid, what, remedy) =>
+  field((text) => (isValid(text) ? text : null), what, remedy);
 
 export const matching = (pattern, what, remedy) => fieldWhere((text) => pattern.test(text), what, remedy);
 
@@ -90,7 +91,11 @@ export const day = fieldWhere(isDay, "a date", "Write it as year-month-day, such
 const paddedTime = (value) => value.padStart(5, "0");
 const TIME_REMEDY = "Write hours and minutes, such as 09:00 or 17:30.";
 
-export const time = field((value) => (isTime(paddedTime(value)) ? paddedTime(value) : null), "a time", TIME_REMEDY);
+export const time = field(
+  (value) => (isTime(paddedTime(value)) ? paddedTime(value) : null),
+  "a time",
+  TIME_REMEDY,
+);
 
 export const endTime = field(
   (value) => (value === "24:00" || isTime(paddedTime(value)) ? paddedTime(value) : null),
@@ -99,9 +104,11 @@ export const endTime = field(
 );
 
 const WEEKDAYS = new Map(
-  [["1", "2", "3", "4", "5", "6", "7"], Info.weekdays("long", { locale: "en" }), Info.weekdays("long", { locale: "de" })].flatMap(
-    (names) => names.map((name, index) => [name.toLowerCase(), index + 1]),
-  ),
+  [
+    ["1", "2", "3", "4", "5", "6", "7"],
+    Info.weekdays("long", { locale: "en" }),
+    Info.weekdays("long", { locale: "de" }),
+  ].flatMap((names) => names.map((name, index) => [name.toLowerCase(), index + 1])),
 );
 
 export const weekday = field(

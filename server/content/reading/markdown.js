@@ -9,7 +9,10 @@ const MAY_NEED_CHECKING = /[[<]|:\/\//;
 
 const checkToken = (token, at) => {
   if (token.type === "html") {
-    at().warn(`${quoted(token.raw.trim())} is HTML, which the app shows as typed.`, "Remove it, or use Markdown.");
+    at().warn(
+      `${quoted(token.raw.trim())} is HTML, which the app shows as typed.`,
+      "Remove it, or use Markdown.",
+    );
   } else if (token.type === "image") {
     at().warn(`The picture ${quoted(token.href)} is not shown: texts cannot hold pictures.`, "Remove it.");
   } else if (token.type === "link" && !isAllowedLink(token.href) && !token.raw.startsWith("www.")) {
@@ -44,7 +47,9 @@ const readMarkdown = (folder, file) => {
   if (text === null) return null;
   if (text.trim() === "") folder.at(file).error("The file is empty.", "Write the text into it.");
   if (text.length > MARKDOWN_MAX) {
-    folder.at(file).error(`The text is longer than ${MARKDOWN_MAX.toLocaleString("en")} characters.`, "Shorten it.");
+    folder
+      .at(file)
+      .error(`The text is longer than ${MARKDOWN_MAX.toLocaleString("en")} characters.`, "Shorten it.");
   }
   checkMarkdown(text, (position) => folder.at(file, text.slice(0, position).split("\n").length));
   return text.trim();

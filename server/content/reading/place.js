@@ -33,7 +33,8 @@ export class Place {
       source: this.source,
       node,
       value: isGroup ? this.value[key] : undefined,
-      name: typeof key === "string" ? quoted(key) : `Entry ${key + 1}${this.offset ? ` of ${this.name}` : ""}`,
+      name:
+        typeof key === "string" ? quoted(key) : `Entry ${key + 1}${this.offset ? ` of ${this.name}` : ""}`,
       offset: (pair?.key ?? node)?.range?.[0] ?? this.offset,
     });
   }
@@ -61,7 +62,10 @@ export class Place {
     if (result.success) return result.data;
     for (const issue of result.error.issues) {
       // A plain text stands for both languages, so an issue's path can lead past the last real value.
-      const place = issue.path.reduce((from, key) => (typeof from.value === "string" ? from : from.at(key)), this);
+      const place = issue.path.reduce(
+        (from, key) => (typeof from.value === "string" ? from : from.at(key)),
+        this,
+      );
       place.#report(issue);
     }
     return null;
@@ -71,7 +75,10 @@ export class Place {
     if (issue.code === "unrecognized_keys") {
       for (const key of issue.keys) this.at(key).#reportUnknown(issue.message);
     } else if (this.value === undefined) {
-      this.error(`${this.name} is missing.`, "Add it to the entry that starts here, or correct its spelling.");
+      this.error(
+        `${this.name} is missing.`,
+        "Add it to the entry that starts here, or correct its spelling.",
+      );
     } else if (this.value === null || this.value === "") {
       this.error(`${this.name} is empty.`, issue.params?.remedy ?? "Fill it in.");
     } else if (issue.code === "invalid_type") {

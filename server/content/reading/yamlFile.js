@@ -77,8 +77,16 @@ export const readYaml = (folder, file) => {
 
   const lineCounter = new LineCounter();
   // The failsafe schema keeps every value as text: the code 007 and the answer "Null" stay as written.
-  const document = parseDocument(text, { schema: "failsafe", lineCounter, prettyErrors: false, logLevel: "error" });
-  const source = { lineAt: (offset) => lineCounter.linePos(offset).line, at: (line) => folder.at(file, line) };
+  const document = parseDocument(text, {
+    schema: "failsafe",
+    lineCounter,
+    prettyErrors: false,
+    logLevel: "error",
+  });
+  const source = {
+    lineAt: (offset) => lineCounter.linePos(offset).line,
+    at: (line) => folder.at(file, line),
+  };
   const atOffset = (offset) => source.at(source.lineAt(offset));
 
   const faults = [...document.errors, ...document.warnings];
@@ -87,7 +95,13 @@ export const readYaml = (folder, file) => {
   if (!checkNodes(document, (node) => atOffset(node.range[0]))) return null;
 
   try {
-    return new Place({ source, node: document.contents, value: document.toJS(), name: "The file", offset: 0 });
+    return new Place({
+      source,
+      node: document.contents,
+      value: document.toJS(),
+      name: "The file",
+      offset: 0,
+    });
   } catch {
     folder.at(file).error("Too many entries repeat others with a * reference.", "Write the entries out.");
     return null;

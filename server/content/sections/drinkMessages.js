@@ -14,13 +14,19 @@ export const tableProblem = ({ code, columns = [] }) =>
       "Add them, or correct their spelling. Their order does not matter.",
     ],
     duplicateColumns: [`The header has these columns twice: ${columns.join(", ")}.`, "Keep one of each."],
-    brokenQuotes: ['A quotation mark (") is not closed, or stands in the wrong place.', `Correct it. ${SAVE_AS_CSV}`],
+    brokenQuotes: [
+      'A quotation mark (") is not closed, or stands in the wrong place.',
+      `Correct it. ${SAVE_AS_CSV}`,
+    ],
     extraCells: [
       "The row has more cells than the header, so its values may have slipped into the wrong columns.",
       'Remove notes beside the table. In a text editor, put "quotes" around a cell that has a comma in it.',
     ],
     rowTooLong: ["The row is far too long for a drink.", "Remove it, or the cells that do not belong to it."],
-    tooManyRows: [`There are more than ${DRINKS_MAX.toLocaleString("en")} drinks.`, "Remove rarely used ones."],
+    tooManyRows: [
+      `There are more than ${DRINKS_MAX.toLocaleString("en")} drinks.`,
+      "Remove rarely used ones.",
+    ],
   })[code];
 
 export const cellProblem = (code, column, text, { min, max, unit }) => {

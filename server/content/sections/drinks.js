@@ -64,15 +64,21 @@ const readRow = (cells, at) => {
 
   if (!ID.pattern.test(drink.id)) error(`id is ${quoted(drink.id)}, which is not a valid id.`, ID.remedy);
   if (drink.id.startsWith(CUSTOM_ID_PREFIX)) {
- error(`Ids that start with ${quoted(CUSTOM_ID_PREFIX)} belong to participants' own drinks.`, "Choose another id.");
- }
+    error(
+      `Ids that start with ${quoted(CUSTOM_ID_PREFIX)} belong to participants' own drinks.`,
+      "Choose another id.",
+    );
+  }
   if (de === "") error("name_de is empty.", "Write the drink's German name.");
   if (en === "") at.warn("name_en is empty, so the German name is shown.", "Write the drink's English name.");
   for (const name of [de, en].filter(({ length }) => length > DRINK_NAME_MAX)) {
     error(`The name ${quoted(name)} is longer than ${DRINK_NAME_MAX} characters.`, "Shorten it.");
   }
   if (!CATEGORIES.includes(drink.category)) {
-    error(`category is ${quoted(cells.category)}, which is not known.`, `Use one of: ${CATEGORIES.join(", ")}.`);
+    error(
+      `category is ${quoted(cells.category)}, which is not known.`,
+      `Use one of: ${CATEGORIES.join(", ")}.`,
+    );
   }
   if (drink.milkSugarG100 > drink.sugarG100) {
     error(
@@ -93,7 +99,8 @@ export const readDrinks = (folder) => {
     folder.at(FILE, error.line).error(...tableProblem(error));
     return [];
   }
-  if (rows.length === 0) folder.at(FILE).error("There is no drink below the header.", "Add a row for each drink.");
+  if (rows.length === 0)
+    folder.at(FILE).error("There is no drink below the header.", "Add a row for each drink.");
 
   const firstRows = new Map();
   return rows.flatMap(({ line, cells }) => {

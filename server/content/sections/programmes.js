@@ -17,7 +17,11 @@ const slot = fields
 
 const programme = fields.group({
   code: fields
-    .matching(/^[\p{L}\p{N}_-]{2,40}$/u, "a valid code", "Use 2 to 40 letters, digits and hyphens, without spaces.")
+    .matching(
+      /^[\p{L}\p{N}_-]{2,40}$/u,
+      "a valid code",
+      "Use 2 to 40 letters, digits and hyphens, without spaces.",
+    )
     .transform(normaliseCode),
   sponsorId: fields.id,
   weeks: fields.optional(fields.wholeNumber(4, 4), 4),
@@ -42,7 +46,9 @@ export const readProgrammes = (folder, sponsorIds) => {
     unused.delete(sponsorId.text);
   }
   for (const id of unused) {
-    folder.at(`sponsors/${id}`).warn("No programme has this sponsor, so nobody sees it.", `Name it in ${FILE}.`);
+    folder
+      .at(`sponsors/${id}`)
+      .warn("No programme has this sponsor, so nobody sees it.", `Name it in ${FILE}.`);
   }
   return entries.map((entry) => entry.parse(programme));
 };

@@ -16,7 +16,10 @@ const question = fields.group({
   text: fields.translated,
   options: z
     .array(option)
-    .refine((options) => options.length >= 2, fields.fault("has fewer than two answers", "Add another answer."))
+    .refine(
+      (options) => options.length >= 2,
+      fields.fault("has fewer than two answers", "Add another answer."),
+    )
     .refine(
       (options) => options.filter(({ correct }) => correct).length === 1,
       fields.fault("must have exactly one correct answer", 'Give "correct: true" to one answer only.'),

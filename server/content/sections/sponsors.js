@@ -45,7 +45,9 @@ const sponsor = group({
 const readSponsor = (folder, id) => {
   const directory = `sponsors/${id}`;
   if (!fields.ID.pattern.test(id)) {
-    folder.at(directory).error("The folder's name is the sponsor's id, and is not a valid one.", fields.ID.remedy);
+    folder
+      .at(directory)
+      .error("The folder's name is the sponsor's id, and is not a valid one.", fields.ID.remedy);
   }
   const description = readMarkdownFiles(folder, `${directory}/description`);
   const root = readYaml(folder, `${directory}/sponsor.yaml`);
@@ -63,7 +65,11 @@ export const sponsorIn = (language, sponsor) => ({
   description: sponsor.description[language],
   contactText: sponsor.contactText[language],
   brandColor: sponsor.brandColor,
-  offers: sponsor.offers.map((offer) => ({ ...offer, title: offer.title[language], text: offer.text[language] })),
+  offers: sponsor.offers.map((offer) => ({
+    ...offer,
+    title: offer.title[language],
+    text: offer.text[language],
+  })),
   questions: sponsor.questions.map(({ question, answer }) => ({
     question: question[language],
     answer: answer[language],

@@ -15,7 +15,9 @@ const scene = group({
 const video = group({
   id,
   title: translated,
-  scenes: z.array(scene).refine((scenes) => scenes.length > 0, fault("has no scene", "Add one for each caption.")),
+  scenes: z
+    .array(scene)
+    .refine((scenes) => scenes.length > 0, fault("has no scene", "Add one for each caption.")),
 });
 
 /** The file name for each language. */

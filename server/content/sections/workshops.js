@@ -24,7 +24,10 @@ const workshop = group({
 })
   .refine(
     ({ date, every }) => (date === null) !== (every === null),
-    fault('needs either "date" or "every"', 'Use "date" for a single session and "every" for a weekly series.'),
+    fault(
+      'needs either "date" or "every"',
+      'Use "date" for a single session and "every" for a weekly series.',
+    ),
   )
   .refine(
     ({ every, from, until, except }) => every !== null || !(from || until || except.length > 0),
@@ -43,7 +46,11 @@ const nextDatesOf = (series, now) => {
   const today = DateTime.fromJSDate(now, { zone: series.timeZone }).toISODate();
   const first = calendarDay(series.from && series.from > today ? series.from : today);
   const dates = [];
-  for (let next = first.set({ weekday: series.every }); dates.length < SESSIONS_AHEAD; next = next.plus({ weeks: 1 })) {
+  for (
+    let next = first.set({ weekday: series.every });
+    dates.length < SESSIONS_AHEAD;
+    next = next.plus({ weeks: 1 })
+  ) {
     const date = next.toISODate();
     if (series.until && date > series.until) break;
     if (next >= first && !series.except.includes(date) && startOn(date, series) > now) dates.push(date);
@@ -73,7 +80,9 @@ export const upcomingSessions = (workshops, now) =>
 const checkSchedule = (place, entry, ids, now) => {
   const [, seriesId] = entry.id.match(/^(.+)-\d{4}-\d{2}-\d{2}$/) ?? [];
   if (ids.has(seriesId)) {
-    place.at("id").error(`This id is kept for a session of "${seriesId}".`, "Choose one that ends differently.");
+    place
+      .at("id")
+      .error(`This id is kept for a session of "${seriesId}".`, "Choose one that ends differently.");
   }
   if (entry.date && startOn(entry.date, entry).toFormat("HH:mm") !== entry.time) {
     place.at("time").error("The clocks go forward that night and skip this time.", "Choose another time.");
@@ -84,7 +93,10 @@ const checkSchedule = (place, entry, ids, now) => {
     }
   }
   if (sessionsOf(entry, now).length === 0) {
-    place.warn("This workshop has no session in the future, so it is not shown.", "Remove it, or correct its dates.");
+    place.warn(
+      "This workshop has no session in the future, so it is not shown.",
+      "Remove it, or correct its dates.",
+    );
   }
 };
 

@@ -4,7 +4,15 @@ import fc from "fast-check";
 import { DateTime } from "luxon";
 import { upcomingSessions } from "./workshops.js";
 
-const SERIES = { id: "desk", every: 2, time: "12:15", timeZone: "Europe/Berlin", from: null, until: null, except: [] };
+const SERIES = {
+  id: "desk",
+  every: 2,
+  time: "12:15",
+  timeZone: "Europe/Berlin",
+  from: null,
+  until: null,
+  except: [],
+};
 
 const startsOf = (changes, now) =>
   upcomingSessions([{ ...SERIES, ...changes }], new Date(now)).map(({ id, startsAt }) => `${id} ${startsAt}`);
@@ -17,10 +25,10 @@ test("a series keeps its local time when the clocks change", () => {
 });
 
 test("a series honours its first day, last day and exceptions", () => {
-  assert.deepEqual(startsOf({ from: "2027-02-03", until: "2027-02-23", except: ["2027-02-16"] }, "2027-01-01T00:00Z"), [
-    "desk-2027-02-09 2027-02-09T11:15:00.000Z",
-    "desk-2027-02-23 2027-02-23T11:15:00.000Z",
-  ]);
+  assert.deepEqual(
+    startsOf({ from: "2027-02-03", until: "2027-02-23", except: ["2027-02-16"] }, "2027-01-01T00:00Z"),
+    ["desk-2027-02-09 2027-02-09T11:15:00.000Z", "desk-2027-02-23 2027-02-23T11:15:00.000Z"],
+  );
 });
 
 test("a single session is listed until it starts", () => {

@@ -53,7 +53,10 @@ export const createEdition = (content, now) => {
       return Buffer.from(JSON.stringify({ language, programme, sponsor }).slice(0, -1));
     };
     const tag = `"${hashOf(ownPart(), shared.hash)}"`;
-    return { tag, body: (encoding) => bodies.get(tag, encoding, () => Buffer.concat([ownPart(), shared.bytes])) };
+    return {
+      tag,
+      body: (encoding) => bodies.get(tag, encoding, () => Buffer.concat([ownPart(), shared.bytes])),
+    };
   };
   const files = remembered((programme) => remembered((language) => createFile(programme, language)));
 

@@ -46,7 +46,10 @@ export const SOUND_FILES = {
   ).join(""),
   ...Object.fromEntries(
     UNITS.flatMap(({ week, day }) =>
-      ["de", "en"].map((language) => [`training/week${week}-day${day}.${language}.md`, `${language} ${week}.${day}`]),
+      ["de", "en"].map((language) => [
+        `training/week${week}-day${day}.${language}.md`,
+        `${language} ${week}.${day}`,
+      ]),
     ),
   ),
   "glossary.yaml": `- id: caffeine
@@ -129,6 +132,7 @@ export const edited = (file, from, to) => ({ [file]: SOUND_FILES[file].replace(f
 /** Compiles the sound folder with these changes. `report` has one line for each problem. */
 export const compileWith = (t, changes) => {
   const result = compileContent(contentFolder(t, changes), NOW);
-  const lineOf = ({ severity, file, line, cause, remedy }) => `${severity} ${file}:${line ?? ""} ${cause} ${remedy}`;
+  const lineOf = ({ severity, file, line, cause, remedy }) =>
+    `${severity} ${file}:${line ?? ""} ${cause} ${remedy}`;
   return { ...result, report: result.problems.map(lineOf) };
 };
