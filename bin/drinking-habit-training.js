@@ -2,7 +2,7 @@
 import { Command } from "commander";
 import { adminCommand } from "../server/cli/adminCommand.js";
 import { checkContentCommand } from "../server/cli/checkContent.js";
-import { reportFailure } from "../server/reportFailure.js";
+import { reportFailure } from "../server/errors.js";
 import { serve } from "../server/serve.js";
 
 const NAME = "drinking-habit-training";

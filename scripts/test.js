@@ -19,7 +19,7 @@ const STAGES = {
     runTool("prettier", ["--check", "."]);
   },
   node: async () => {
-    const { ensurePostgres } = await import("../server/testing/postgres.js");
+    const { ensurePostgres } = await import("./postgres.js");
     ensurePostgres();
     runTestsIn(["core", "server", "scripts", "bin"], availableParallelism());
   },

@@ -3,6 +3,7 @@ const REFUSALS = {
   invalidRequest: { status: 400, message: "The request is not valid." },
   invalidToken: { status: 401, closeCode: 4401, message: "The session token is missing or no longer valid." },
   notFound: { status: 404, message: "There is nothing at this address." },
+  unknownCode: { status: 404, message: "There is no programme with this code." },
   unknownWorkshop: { status: 404, message: "No upcoming workshop has this id." },
   notRegistered: { status: 404, message: "You hold no seat under this nickname." },
   workshopFull: { status: 409, message: "Every seat is taken." },
@@ -36,3 +37,9 @@ export class Refusal extends Error {
 
 /** A fault that the operator can mend. It is printed as its message alone. */
 export class OperatorError extends Error {}
+
+/** Ends a command with status 1. Only a fault in the program is shown with its stack. */
+export const reportFailure = (error) => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+};

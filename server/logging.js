@@ -10,10 +10,12 @@ export const logFailure = (logger, what, error) => {
 };
 
 /** Logs the route's pattern, never its URL, which may hold a code or a nickname. */
-export const logWhenAnswered = (logger, req, res, routeOf) => {
+export const logRequests = (logger) => (req, res, next) => {
   const startedAt = performance.now();
   res.on("finish", () => {
+    const route = req.originalUrl.startsWith("/media/") ? "/media/*" : (req.route?.path ?? "/*");
     const ms = Math.round(performance.now() - startedAt);
-    logger.info({ method: req.method, route: routeOf(req), status: res.statusCode, ms });
+    logger.info({ method: req.method, route, status: res.statusCode, ms });
   });
+  next();
 };

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
+import { createLimiters } from "./rateLimits.js";
 import { onSqlite } from "./testing/engines.js";
 import { serverFor } from "./testing/forTest.js";
 
@@ -29,6 +30,31 @@ onSqlite((newDatabase) => {
       ask("DEMO", HOME),
     ];
     assert.deepEqual(await statusesOf(server, requests), [200, 200, 200, 404, 404, 429, 429, 429, 200]);
+  });
+
+  it("counts a retired code once, however many apps keep asking with it", async (t) => {
+    const server = await serverFor(t, newDatabase, { rates: { wrongProgrammeCodes: TWICE } });
+    const codes = ["OLD", "old", "%20OLD", "OLD", "DEMO", "GUESS", "ANOTHER", "DEMO"];
+    const requests = codes.map((code) => ["GET", `/content?code=${code}`, OFFICE]);
+    assert.deepEqual(await statusesOf(server, requests), [404, 404, 404, 404, 200, 404, 429, 429]);
+  });
+
+  it("says once that a proxy needs TRUST_PROXY", async (t) => {
+    for (const [TRUST_PROXY, warnings] of [
+      ["", 1],
+      ["1", 0],
+    ]) {
+      const server = await serverFor(t, newDatabase, { env: { TRUST_PROXY } });
+      const warned = () => server.logs.filter((line) => line.includes("TRUST_PROXY")).length;
+      await server.request("GET", "/health");
+      assert.equal(warned(), 0);
+      await statusesOf(
+        server,
+        [OFFICE, HOME].map((address) => ["GET", "/health", address]),
+      );
+      assert.equal(warned(), warnings);
+      assert.doesNotMatch(server.logs.join(""), /192\.0/);
+    }
   });
 
   it("limits the anonymous routes, and ignores X-Forwarded-For without a trusted proxy", async (t) => {
@@ -61,4 +87,14 @@ onSqlite((newDatabase) => {
     await Promise.all(Array.from({ length: 9 }, () => server.connect(token)));
     assert.equal(await (await server.openSocket(token)).closed, 4429);
   });
+});
+
+it("lets an address guess again when its wait is over", async (t) => {
+  t.mock.timers.enable({ apis: ["Date"] });
+  const { codes } = createLimiters({ codes: TWICE });
+  t.after(codes.close);
+  for (const code of ["A", "B"]) await codes.takeGuess(OFFICE, code);
+  assert.equal(await codes.peek(OFFICE), 3600);
+  t.mock.timers.tick(TWICE.windowMs);
+  assert.equal(await codes.peek(OFFICE), 0);
 });

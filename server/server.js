@@ -1,4 +1,4 @@
-import { reportFailure } from "./reportFailure.js";
+import { reportFailure } from "./errors.js";
 import { serve } from "./serve.js";
 
 await serve().catch(reportFailure);

@@ -75,11 +75,8 @@ export const startServer = async (settings, options = {}) => {
     };
     cleanUps.push(await startRetention(services));
 
-    const { handleRequest, addressOf } = createHandler(services);
-    const server = createServer(
-      { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
-      handleRequest,
-    );
+    const { app, addressOf } = createHandler(services);
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS }, app);
     const stopChat = await startChat(server, { ...services, addressOf });
     cleanUps.push(() => Promise.all([drain(server), stopChat()]));
 

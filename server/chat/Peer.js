@@ -1,4 +1,5 @@
 import { WebSocket } from "ws";
+import { createQueue } from "../../core/queue.js";
 
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
@@ -8,7 +9,7 @@ export class Peer {
   author = null;
   waitingSteps = 0;
   hasAnsweredPing = true;
-  #lastStep = Promise.resolve();
+  #inTurn = createQueue();
 
   constructor(socket) {
     this.socket = socket;
@@ -21,14 +22,10 @@ export class Peer {
   /** Runs a step, which must not throw, after the earlier ones. It is dropped once the socket closes. */
   enqueue(step) {
     this.waitingSteps += 1;
-    this.#lastStep = this.#lastStep.then(async () => {
+    return this.#inTurn(async () => {
       if (this.isOpen) await step();
       this.waitingSteps -= 1;
     });
-  }
-
-  settled() {
-    return this.#lastStep;
   }
 
   send(frame) {

@@ -1,21 +1,22 @@
+import { createQueue } from "../../core/queue.js";
 import { Refusal } from "../errors.js";
 import { logFailure } from "../logging.js";
 
 const MAX_SOCKETS_PER_SESSION = 10;
 const REVOCATION_CHECK_MS = 1000;
 
-/** Carries the database's events to the sockets of this process. onGap is called when one may be lost. */
-export const createHub = ({ models, logger }, onGap) => {
+/** Carries the database's events to the sockets of this process. */
+export const createHub = ({ models, logger }, onMissedEvents) => {
   const participants = new Map();
   const experts = new Set();
 
   // One event at a time, so that an older state of a thread never overtakes a newer one.
-  let lastTurn = Promise.resolve();
+  const queue = createQueue();
   const inTurn = (work) =>
-    (lastTurn = lastTurn.then(work).catch((error) => {
+    queue(work).catch((error) => {
       logFailure(logger, "chat delivery failed", error);
-      onGap();
-    }));
+      onMissedEvents();
+    });
 
   const broadcast = (peers, frame) => {
     const text = JSON.stringify(frame);
@@ -39,13 +40,13 @@ export const createHub = ({ models, logger }, onGap) => {
   };
 
   // The admin command is another process, and SQLite cannot tell this one about its changes.
-  const dismissRevoked = async () => {
+  const closeRevoked = async () => {
     const peers = [...experts];
     if (peers.length === 0) return;
     const valid = await models.experts.keepValid(peers.map((peer) => peer.author.id));
     for (const peer of peers) if (!valid.includes(peer.author.id)) peer.refuse(new Refusal("invalidCode"));
   };
-  const revocationCheck = setInterval(() => inTurn(dismissRevoked), REVOCATION_CHECK_MS);
+  const revocationCheck = setInterval(() => inTurn(closeRevoked), REVOCATION_CHECK_MS);
 
   return {
     onEvent: (event) => inTurn(() => handlers[event.type](event)),
@@ -74,7 +75,7 @@ export const createHub = ({ models, logger }, onGap) => {
 
     close: () => {
       clearInterval(revocationCheck);
-      return lastTurn;
+      return queue(() => {});
     },
   };
 };

@@ -1,6 +1,6 @@
 import { WebSocketServer } from "ws";
 import { MAX_BODY_BYTES } from "../inputs.js";
-import { conversations } from "./conversation.js";
+import { createFrameHandler } from "./frames.js";
 import { startHeartbeat } from "./heartbeat.js";
 import { createHub } from "./hub.js";
 import { Peer } from "./Peer.js";
@@ -20,17 +20,17 @@ export const startChat = async (httpServer, services) => {
   const peers = new Set();
 
   // Every client fetches what it has missed when it reconnects.
-  const onGap = () => {
+  const onMissedEvents = () => {
     logger.warn("chat events may have been missed; asking all sockets to reconnect");
     for (const peer of peers) peer.socket.close(SERVICE_RESTART);
   };
   let hub = null;
-  const unsubscribe = await database.subscribe({ onEvent: (event) => hub?.onEvent(event), onGap });
-  hub = createHub(services, onGap);
-  const converse = conversations(services, hub);
+  const unsubscribe = await database.subscribe({ onEvent: (event) => hub?.onEvent(event), onMissedEvents });
+  hub = createHub(services, onMissedEvents);
+  const handleFrames = createFrameHandler(services, hub);
   const heartbeat = startHeartbeat();
 
-  const welcome = (socket, req) => {
+  const onConnection = (socket, req) => {
     const peer = new Peer(socket);
     peers.add(peer);
     heartbeat.add(peer);
@@ -40,7 +40,7 @@ export const startChat = async (httpServer, services) => {
       hub.remove(peer);
     });
     const token = tokenOf(req);
-    converse(peer, { token, address: token === null ? addressOf(req) : null });
+    handleFrames(peer, { token, address: token === null ? addressOf(req) : null });
   };
 
   const sockets = new WebSocketServer({
@@ -50,13 +50,13 @@ export const startChat = async (httpServer, services) => {
     closeTimeout: CLOSE_HANDSHAKE_MS,
     clientTracking: false,
   });
-  httpServer.on("upgrade", (req, socket, head) => sockets.handleUpgrade(req, socket, head, welcome));
+  httpServer.on("upgrade", (req, socket, head) => sockets.handleUpgrade(req, socket, head, onConnection));
 
   return async () => {
     sockets.close();
     heartbeat.stop();
     // Frames that have arrived are still stored and acked.
-    await Promise.all([...peers].map((peer) => peer.settled().then(() => peer.socket.close(GOING_AWAY))));
+    await Promise.all([...peers].map((peer) => peer.enqueue(() => peer.socket.close(GOING_AWAY))));
     await unsubscribe();
     await hub.close();
   };

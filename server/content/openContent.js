@@ -4,7 +4,6 @@ import { supportedLanguage } from "./languages.js";
 import { loadLastGood, saveLastGood } from "./lastGood.js";
 import { describeProblems, errorsOf } from "./problems.js";
 import { VIDEO_FOLDER } from "./sections/videos.js";
-import { contentHandler } from "./serving/contentHandler.js";
 import { createEdition } from "./serving/edition.js";
 import { mediaRouter } from "./serving/mediaRouter.js";
 import { fingerprintOf, watchFolder } from "./watchFolder.js";
@@ -62,7 +61,8 @@ export const openContent = async ({ contentDir, dataDir, logger, now = () => new
   };
 
   return {
-    serveContent: contentHandler(currentEdition, logger),
+    fileOf: (code, language) =>
+      currentEdition().fileOf(edition.programmeOf(code), supportedLanguage(language)),
     hasCode: (code) => edition.programmeOf(code) !== undefined,
     media: mediaRouter(path.resolve(contentDir, VIDEO_FOLDER), (file) => edition.mediaFiles.has(file)),
     programmes: () =>

@@ -4,7 +4,9 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import express from "express";
+import { createHandler } from "../http/createHandler.js";
+import { createLimiters, RATES } from "../rateLimits.js";
+import { readSettings } from "../settings.js";
 import { openContent } from "./openContent.js";
 import { contentFolder, edited, NOW, scratchFolder, writeFiles } from "./testing/contentFolder.js";
 
@@ -15,10 +17,8 @@ const serve = async (
   const errors = [];
   const logger = { info: () => {}, error: (details) => errors.push(details) };
   const content = await openContent({ contentDir, dataDir, logger, now });
-  const server = express()
-    .get("/content", content.serveContent)
-    .use("/media", content.media)
-    .listen(0, "127.0.0.1");
+  const shared = { content, logger, settings: readSettings({}), limiters: createLimiters(RATES) };
+  const server = createHandler(shared).app.listen(0, "127.0.0.1");
   await once(server, "listening");
   t.after(() => {
     server.close().closeAllConnections();

@@ -11,8 +11,8 @@ const types = {
     oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
 };
 
-/** Listens on a connection of its own. After losing it, listens again and calls onGap. */
-const listen = async (connection, { onEvent, onGap }) => {
+/** Listens on a connection of its own. After losing it, listens again and calls onMissedEvents. */
+const listen = async (connection, { onEvent, onMissedEvents }) => {
   let client;
   let retry;
   let isStopped = false;
@@ -33,7 +33,7 @@ const listen = async (connection, { onEvent, onGap }) => {
   };
 
   const reconnectSoon = () => {
-    if (!isStopped) retry = setTimeout(() => connect().then(onGap, reconnectSoon), RELISTEN_MS);
+    if (!isStopped) retry = setTimeout(() => connect().then(onMissedEvents, reconnectSoon), RELISTEN_MS);
   };
 
   await connect();

@@ -1,4 +1,3 @@
-import { IncomingMessage, ServerResponse } from "node:http";
 import cors from "cors";
 import helmet from "helmet";
 
@@ -28,13 +27,3 @@ const security = helmet({
 const crossOrigin = cors({ exposedHeaders: ["ETag", "Retry-After"], maxAge: 7200 });
 
 export const headerMiddleware = [security, crossOrigin];
-
-const headersOfGet = () => {
-  const req = Object.assign(new IncomingMessage(null), { method: "GET" });
-  const res = new ServerResponse(req);
-  for (const middleware of headerMiddleware) middleware(req, res, () => {});
-  return res.getRawHeaderNames().map((name) => [name, res.getHeader(name)]);
-};
-
-/** What the middleware sets on any GET, as [name, value] pairs, for answers that skip Express. */
-export const COMMON_HEADERS = headersOfGet();

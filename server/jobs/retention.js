@@ -5,7 +5,7 @@ import { logFailure } from "../logging.js";
 // Short transactions let chat messages in between.
 const BATCH_SIZE = 100;
 
-const followSchedule = async ({ models, content }) => {
+const updateStartTimes = async ({ models, content }) => {
   const scheduled = new Map(content.workshops().map(({ id, startsAt }) => [id, new Date(startsAt)]));
   for (const { id, startsAt } of await models.seats.counts()) {
     const moved = scheduled.get(id);
@@ -17,7 +17,7 @@ const followSchedule = async ({ models, content }) => {
 const purge = async (services, isStopped) => {
   const { database, models, now } = services;
   // A postponed workshop must keep its seats.
-  await followSchedule(services);
+  await updateStartTimes(services);
   for (const model of [models.threads, models.seats, models.sessions]) {
     const eraseBatch = () => database.exclusively((trx) => model.eraseExpired(trx, BATCH_SIZE, now()));
     while (!isStopped() && (await eraseBatch()) === BATCH_SIZE) await yieldToRequests();

@@ -1,5 +1,5 @@
 import { Refusal } from "../errors.js";
-import { lockSession } from "./lockSession.js";
+import { lockSession } from "./session.js";
 import { THREAD_COLUMNS, threadOf } from "./thread.js";
 
 const PREVIEW_LENGTH = 120;

@@ -1,6 +1,6 @@
 import { Refusal } from "../errors.js";
 import { KEPT_MS } from "../periods.js";
-import { lockSession } from "./lockSession.js";
+import { lockSession } from "./session.js";
 
 // The schedule lives in the content. The workshops table holds what must outlast an edit: the count of seats.
 export const seatModel = ({ db }, now) => {

@@ -1,21 +1,20 @@
-import { COMMON_HEADERS } from "../http/headers.js";
-import { refuseIfWaiting, sendError } from "../http/sendError.js";
+import { requireProgrammeCode } from "../http/guards.js";
 
-export const isContentRequest = ({ method, url }) =>
-  (method === "GET" || method === "HEAD") && (url.startsWith("/content?") || url === "/content");
+export const addContentRoutes = (app, services) => {
+  const withCode = requireProgrammeCode(services, (req) => req.query.code);
 
-/** GET /content as a plain node:http handler, with the limit on wrong programme codes. */
-export const contentRoute = ({ content, limiters, addressOf, logger }) => {
-  const wrongCodes = limiters.wrongProgrammeCodes;
+  app.get("/content", withCode, async (req, res) => {
+    const { code, lang } = req.query;
+    const file = services.content.fileOf(code, lang);
+    // The tag is weak because it stands for every encoding.
+    res.vary("Accept-Encoding").set({ ETag: `W/${file.tag}`, "Cache-Control": "private, no-cache" });
+    // Compared here: req.fresh gives up on the "no-cache" that fetch adds to a conditional request.
+    if (req.get("If-None-Match")?.includes(file.tag)) return void res.status(304).end();
 
-  return async (req, res) => {
-    try {
-      for (const [name, value] of COMMON_HEADERS) res.setHeader(name, value);
-      if (wrongCodes.hasAnyoneWaiting()) refuseIfWaiting(res, await wrongCodes.peek(addressOf(req)));
-      content.serveContent(req, res);
-      if (res.statusCode === 404) await wrongCodes.take(addressOf(req));
-    } catch (error) {
-      sendError(logger, res, error);
-    }
-  };
+    // Asked one by one, since browsers list gzip first and Brotli is smaller.
+    const encoding = ["br", "gzip"].find((name) => req.acceptsEncodings(name));
+    const body = await file.body(encoding ?? "identity");
+    if (encoding) res.set("Content-Encoding", encoding);
+    res.type("json").send(body);
+  });
 };

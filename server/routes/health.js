@@ -1,11 +1,11 @@
 import { Refusal } from "../errors.js";
 
-const PATIENCE_MS = 3000;
+const TIMEOUT_MS = 3000;
 
 export const addHealthRoutes = (app, { database }) => {
   app.get("/health", async (req, res) => {
     try {
-      await database.db.raw("select 1").timeout(PATIENCE_MS);
+      await database.db.raw("select 1").timeout(TIMEOUT_MS);
     } catch {
       throw new Refusal("databaseDown");
     }

@@ -15,4 +15,14 @@ export const addSessionRoutes = (app, services) => {
     await models.sessions.erase(req.session.id);
     res.sendStatus(204);
   });
+
+  app.put("/chat/consent", requireSession(services), async (req, res) => {
+    await models.sessions.giveChatConsent(req.session.id);
+    res.sendStatus(204);
+  });
+
+  app.delete("/chat/consent", requireSession(services), async (req, res) => {
+    await models.sessions.withdrawChatConsent(req.session.id);
+    res.sendStatus(204);
+  });
 };

@@ -3,7 +3,6 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { it } from "node:test";
 import { brotliCompressSync, gzipSync } from "node:zlib";
-import { COMMON_HEADERS } from "../http/headers.js";
 import { onSqlite } from "../testing/engines.js";
 import { serverFor } from "../testing/forTest.js";
 import { tempDir } from "../testing/tempDir.js";
@@ -64,11 +63,7 @@ onSqlite((newDatabase) => {
     );
     assert.doesNotMatch(expected.get("content-security-policy"), /https:|upgrade-insecure-requests/);
 
-    const names = [
-      "content-security-policy",
-      "access-control-allow-origin",
-      ...COMMON_HEADERS.map(([name]) => name),
-    ];
+    const names = ["content-security-policy", "access-control-allow-origin"];
     for (const url of ["/content?code=DEMO", "/content?code=wrong"]) {
       const { headers } = await server.request("GET", url);
       for (const name of names) assert.equal(headers.get(name), expected.get(name), name);

@@ -5,7 +5,6 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import pg from "pg";
-import { ensureDebianPackage } from "../../scripts/systemPackages.js";
 import { eventually } from "./eventually.js";
 
 const DEBIAN_DIR = "/usr/lib/postgresql";
@@ -22,14 +21,6 @@ const findBinDir = () => {
 };
 
 export const hasPostgres = () => findBinDir() !== undefined;
-
-/** Installs PostgreSQL where it can. Without it: throws when CI is set, and otherwise warns and returns false. */
-export const ensurePostgres = () => {
-  if (ensureDebianPackage("postgresql", hasPostgres)) return true;
-  if (process.env.CI) throw new Error(NO_POSTGRES);
-  console.warn(`\n${"!".repeat(80)}\n${NO_POSTGRES}\n${"!".repeat(80)}\n`);
-  return false;
-};
 
 // PostgreSQL refuses to run as root.
 const unprivilegedUser = () => {

@@ -1,5 +1,6 @@
 import { promisify } from "node:util";
 import zlib from "node:zlib";
+import { createQueue } from "../../../core/queue.js";
 
 const BUDGET_BYTES = 64 * 1024 * 1024;
 
@@ -17,7 +18,7 @@ export const createBodyCache = (budgetBytes = BUDGET_BYTES) => {
   const entries = new Map();
   let usedBytes = 0;
   // One at a time, so that a rush on many programmes does not hold all their plain bodies at once.
-  let queue = Promise.resolve();
+  const inTurn = createQueue();
 
   const trim = () => {
     for (const [key, { size }] of entries) {
@@ -28,9 +29,9 @@ export const createBodyCache = (budgetBytes = BUDGET_BYTES) => {
   };
 
   const add = (key, encode) => {
-    const entry = { size: 0, body: queue.then(encode) };
+    const entry = { size: 0, body: inTurn(encode) };
     entries.set(key, entry);
-    queue = entry.body.then(
+    entry.body.then(
       ({ length }) => {
         entry.size = length;
         usedBytes += length;
