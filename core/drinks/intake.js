@@ -21,8 +21,32 @@ export const intakeOf = (entries) => {
     const portion = portionOf(entry, entry.amountMl);
     for (const substance in totals) totals[substance] += portion[substance];
   }
+  // Binary fractions must not lift a sum of exactly 50 above 50.
+  for (const substance in totals) totals[substance] = Math.round(totals[substance] * 1e6) / 1e6;
   return totals;
 };
+
+const BOUNDS = {
+  freeSugarG: ["freeSugarBetterDayG", "freeSugarDayG"],
+  caffeineMg: ["caffeineNearBedtimeMg", "caffeineDayMg"],
+  alcoholG: ["alcoholLowRiskWeekG", "alcoholRiskyWeekG"],
+};
+
+/**
+ * An amount as it is shown: whole from 10 upwards, but never rounded onto or across zero or one of the substance's
+ * reference values. 26.8 g of alcohol is under 27 g, and so must not read "27 g".
+ */
+export const roundIntake = (substance, amount, references) => {
+  const bounds = [0, ...(references ? BOUNDS[substance].map((name) => references[name].value) : [])];
+  const tenths = [Math.round, Math.floor, Math.ceil].map((round) => round(amount * 10) / 10);
+  const isFaithful = (shown) =>
+    bounds.every((bound) => Math.sign(shown - bound) === Math.sign(amount - bound));
+  return [...(amount < 10 ? [] : [Math.round(amount)]), ...tenths].find(isFaithful) ?? amount;
+};
+
+/** The { value, source } that a day's amount is held against. Alcohol has none: no amount is free of risk. */
+export const dailyReference = (substance, references) =>
+  ({ freeSugarG: references.freeSugarDayG, caffeineMg: references.caffeineDayMg })[substance] ?? null;
 
 export const groupBy = (items, keyOf) => {
   const groups = new Map();
@@ -34,10 +58,18 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
-/** The drinks that brought most of a substance: [{ drinkId, name, amount }], largest first. */
-export const topSources = (entries, substance, count) =>
-  [...groupBy(entries, (entry) => entry.drinkId)]
-    .map(([drinkId, group]) => ({ drinkId, name: group[0].name, amount: intakeOf(group)[substance] }))
+/** The drinks that brought a substance, largest first: [{ entry, amountMl, amount }], with each drink's first entry. */
+export const sourcesOf = (entries, substance) =>
+  [...groupBy(entries, (entry) => entry.drinkId).values()]
+    .map((group) => ({
+      entry: group[0],
+      amountMl: group.reduce((sum, { amountMl }) => sum + amountMl, 0),
+      amount: intakeOf(group)[substance],
+    }))
     .filter(({ amount }) => amount > 0)
-    .sort((a, b) => b.amount - a.amount)
-    .slice(0, count);
+    .sort((a, b) => b.amount - a.amount);
+
+export const topSources = (entries, substance, count) =>
+  sourcesOf(entries, substance)
+    .slice(0, count)
+    .map(({ entry, amount }) => ({ ...entry, amount }));

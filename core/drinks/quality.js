@@ -43,11 +43,11 @@ export const volumesOf = (entries) => {
   return { ...volumes, score: volumes.total ? Math.round((volumes.green * 100) / volumes.total) : null };
 };
 
-/** Each class's share in whole per cent, for volumes above zero. They sum to 100, and green's is the score. */
-export const sharesOf = ({ green, yellow, total, score }) => {
-  const belowRed = Math.round(((green + yellow) * 100) / total);
-  return { green: score, yellow: belowRed - score, red: 100 - belowRed };
-};
+/** Each class's share in whole per cent. Rounded one by one, so equal volumes get equal shares and green's is the score. */
+export const sharesOf = (volumes) =>
+  Object.fromEntries(
+    QUALITIES.map((quality) => [quality, Math.round((volumes[quality] * 100) / volumes.total)]),
+  );
 
 /** Two decimals, rounded up: 5.001 must not be shown or stored as 5, which is another class. */
 export const roundKeepingClass = (value) => Math.ceil(Number((value * 100).toFixed(8))) / 100;

@@ -26,9 +26,16 @@ test("the score is the rounded green share of the volume, and null without entri
   assert.equal(volumesOf([]).score, null);
 });
 
-test("shares sum to 100 where each would round up", () => {
-  const volumes = volumesOf([entryOf(drinkWith(), 625), entryOf(drinkWith({ sugarG100: 9 }), 375)]);
-  assert.deepEqual(sharesOf(volumes), { green: 63, yellow: 0, red: 37 });
+test("equal volumes get equal shares, a larger one never a smaller share, and green's is the score", () => {
+  const volumesWith = (...amounts) =>
+    volumesOf([0, 3, 9].map((sugarG100, index) => entryOf(drinkWith({ sugarG100 }), amounts[index])));
+  assert.deepEqual(sharesOf(volumesWith(2000, 300, 300)), { green: 77, yellow: 12, red: 12 });
+  holds(anyAmount, anyAmount, (one, other) => {
+    const volumes = volumesWith(one, other, other);
+    const { green, yellow, red } = sharesOf(volumes);
+    assert.deepEqual([green, yellow], [volumes.score, red]);
+    assert.ok((green - red) * (one - other) >= 0);
+  });
 });
 
 test("class volumes sum to the amount", () =>

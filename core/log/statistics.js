@@ -1,3 +1,4 @@
+import { isLateCaffeine, nightOf } from "../coach/myDay.js";
 import { addDays, daysBetween, daysFrom, wallTimeOf } from "../days.js";
 import { groupBy, intakeOf } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
@@ -10,6 +11,9 @@ export const periodEnding = (lastDay, length) => ({
   lastDay,
   length,
 });
+
+export const within = (entries, { firstDay, lastDay }) =>
+  entries.filter(({ day }) => day >= firstDay && day <= lastDay);
 
 const byDay = (entries) => groupBy(entries, (entry) => entry.day);
 
@@ -62,23 +66,47 @@ export const lateCaffeine = (entries, disturbingMg) => {
   };
 };
 
-/** Week 1 and the latest seven days after it, or null while week 1 is still running. */
-export const weeksToCompare = (startDate, today) => {
-  const first = periodEnding(addDays(startDate, 6), 7);
-  if (today <= first.lastDay) return null;
-  const sevenDaysBack = addDays(today, -6);
-  const firstDay = sevenDaysBack > first.lastDay ? sevenDaysBack : addDays(first.lastDay, 1);
-  return { first, latest: { firstDay, lastDay: today } };
+/** The days whose entries `lateNights` needs: a period's first and last night reach beyond it. */
+export const withAdjoiningDays = ({ lastDay, length }) => periodEnding(addDays(lastDay, 1), length + 2);
+
+/** The nights that got late caffeine in the period, each whole, oldest first: [{ night, caffeineMg }]. */
+export const lateNights = (entries, period, myDays) => {
+  const late = entries.filter((entry) => isLateCaffeine(entry, myDays));
+  return [...groupBy(late, (entry) => nightOf(entry, myDays))]
+    .filter(([, ofNight]) => within(ofNight, period).length > 0)
+    .map(([night, ofNight]) => ({ night, caffeineMg: intakeOf(ofNight).caffeineMg }))
+    .sort((a, b) => (a.night < b.night ? -1 : 1));
 };
 
-/** The days from the first entry to `lastDay`. */
-export const daysCovered = (entries, lastDay) =>
-  daysBetween(
-    entries.reduce((first, { day }) => (day < first ? day : first), lastDay),
-    lastDay,
-  ) + 1;
+/** The periods of week 1 and of the latest days after it, seven at most; null while week 1 is still running. */
+export const weeksToCompare = (startDate, today) => {
+  const first = periodEnding(addDays(startDate, 6), 7);
+  const daysSince = daysBetween(first.lastDay, today);
+  return daysSince > 0 ? { first, latest: periodEnding(today, Math.min(7, daysSince)) } : null;
+};
 
-/** The same in weeks. Less than one counts as one, so nothing is extrapolated. */
+/**
+ * The periods that weekly figures cover, oldest first. Weeks count back from `lastDay`. One without entries is unknown
+ * and left out, and an unbroken log begins at its first entry.
+ */
+export const periodsCovered = (entries, lastDay) => {
+  const runs = [];
+  for (const day of [...byDay(entries).keys()].sort()) {
+    const weeksBack = Math.floor(daysBetween(day, lastDay) / 7);
+    if (runs.length > 0 && runs.at(-1).weeksBack - weeksBack <= 1) runs.at(-1).weeksBack = weeksBack;
+    else runs.push({ firstDay: day, weeksBack });
+  }
+  return runs.map(({ firstDay, weeksBack }) => {
+    const end = addDays(lastDay, -7 * weeksBack);
+    const length = daysBetween(firstDay, end) + 1;
+    return periodEnding(end, runs.length === 1 ? length : 7 * Math.ceil(length / 7));
+  });
+};
+
+export const daysCovered = (entries, lastDay) =>
+  periodsCovered(entries, lastDay).reduce((sum, { length }) => sum + length, 0);
+
+/** Less than one week counts as one, so nothing is extrapolated. */
 export const weeksCovered = (entries, lastDay) => Math.max(1, daysCovered(entries, lastDay) / 7);
 
 export const alcoholRisk = (weeklyG, { alcoholLowRiskWeekG, alcoholRiskyWeekG }) => {

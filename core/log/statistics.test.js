@@ -1,16 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { portionOf, topSources } from "../drinks/intake.js";
+import fc from "fast-check";
+import { SHIFTS } from "../coach/myDay.js";
+import { intakeOf, portionOf, roundIntake, sourcesOf } from "../drinks/intake.js";
 import {
   alcoholRisk,
   dailyAmounts,
   dailyMeans,
-  lateCaffeine,
+  lateNights,
   periodEnding,
+  periodsCovered,
+  weeksCovered,
   volumesByDayPart,
   weeksToCompare,
 } from "./statistics.js";
-import { drinkWith, entryOf } from "../testing/drinks.js";
+import { drinkWith, entryOf, holds } from "../testing/drinks.js";
 
 const water = drinkWith({ id: "water" });
 const coffee = drinkWith({ id: "coffee", caffeineMg100: 45 });
@@ -56,18 +60,18 @@ test("a period's score is by volume, not a mean of days, and means skip days wit
   assert.equal(dailyMeans([]), null);
 });
 
-test("top sources add up each drink and leave out those without the substance", () => {
+test("sources add up each drink and leave out those without the substance", () => {
   const entries = [entryOf(cocoa, 200), entryOf(coffee, 100), entryOf(water, 500), entryOf(coffee, 100)];
   assert.deepEqual(
-    topSources(entries, "caffeineMg", 3).map(({ name, amount }) => [name, amount]),
+    sourcesOf(entries, "caffeineMg").map(({ entry, amountMl, amount }) => [entry.name, amountMl, amount]),
     [
-      ["coffee", 90],
-      ["cocoa", 4],
+      ["coffee", 200, 90],
+      ["cocoa", 200, 4],
     ],
   );
 });
 
-test("each time falls into one part of the day, and late caffeine includes the night", () => {
+test("each time falls into one part of the day", () => {
   const entries = ["04:59", "05:00", "16:59", "17:00", "22:00"].map((time) =>
     entryOf(coffee, 100, `2027-01-06 ${time}`),
   );
@@ -75,16 +79,88 @@ test("each time falls into one part of the day, and late caffeine includes the n
     volumesByDayPart(entries).map(({ total }) => total),
     [100, 0, 200, 0, 200],
   );
-  assert.deepEqual(lateCaffeine(entries, 100), { totalMg: 135, disturbingDays: 1 });
 });
 
-test("week 1 is compared with later days only", () => {
+test("late caffeine adds up across midnight, and both days show the whole night", () => {
+  const entries = ["06 16:59", "06 23:30", "07 00:30", "07 05:00"].map((at) =>
+    entryOf(coffee, 200, `2027-01-${at}`),
+  );
+  const nightsOn = (day, length = 1) => lateNights(entries, periodEnding(day, length), []);
+  const night = [{ night: "2027-01-06", caffeineMg: 180 }];
+  assert.deepEqual(
+    [nightsOn("2027-01-06"), nightsOn("2027-01-07"), nightsOn("2027-01-07", 7)],
+    [night, night, night],
+  );
+  assert.deepEqual(nightsOn("2027-01-08"), []);
+});
+
+test("a day's small hours and its evening are different nights", () => {
+  const entries = ["22:00", "01:00"].map((time) => entryOf(coffee, 200, `2027-01-06 ${time}`));
+  assert.deepEqual(lateNights(entries, periodEnding("2027-01-06", 1), []), [
+    { night: "2027-01-05", caffeineMg: 90 },
+    { night: "2027-01-06", caffeineMg: 90 },
+  ]);
+});
+
+test("on a night shift coffee is late at 05:00 and not at 23:00, but earlier days keep their bedtime", () => {
+  const entries = ["03 23:00", "06 23:00", "07 05:00"].map((at) => entryOf(coffee, 200, `2027-01-${at}`));
+  assert.deepEqual(
+    lateNights(entries, periodEnding("2027-01-07", 7), [{ fromDay: "2027-01-05", ...SHIFTS.night }]),
+    [
+      { night: "2027-01-03", caffeineMg: 90 },
+      { night: "2027-01-07", caffeineMg: 90 },
+    ],
+  );
+});
+
+test("week 1 is compared with later days only, and the comparison knows how many they are", () => {
   assert.equal(weeksToCompare("2027-01-01", "2027-01-07"), null);
-  assert.deepEqual(weeksToCompare("2027-01-01", "2027-01-09").latest, {
-    firstDay: "2027-01-08",
-    lastDay: "2027-01-09",
+  assert.deepEqual(
+    ["08", "13", "14", "28"]
+      .map((day) => weeksToCompare("2027-01-01", `2027-01-${day}`).latest)
+      .map(({ firstDay, length }) => [firstDay, length]),
+    [
+      ["2027-01-08", 1],
+      ["2027-01-08", 6],
+      ["2027-01-08", 7],
+      ["2027-01-22", 7],
+    ],
+  );
+});
+
+test("weekly figures name the days they cover, and leave out a break wherever it lies", () => {
+  const covered = (...days) => {
+    const entries = days.map((day) => entryOf(water, 500, `2027-01-${day} 09:00`));
+    const spans = periodsCovered(entries, "2027-01-28").map(
+      ({ firstDay, lastDay }) => `${firstDay.slice(8)}-${lastDay.slice(8)}`,
+    );
+    return [weeksCovered(entries, "2027-01-28"), ...spans];
+  };
+  assert.deepEqual(covered("22", "27"), [1, "22-28"]);
+  assert.deepEqual(covered("01", "05"), [1, "01-07"]);
+  assert.deepEqual(covered("28", "24", "07"), [2, "01-07", "22-28"]);
+  assert.deepEqual(covered("01", "09", "20", "23"), [4, "01-28"]);
+  assert.deepEqual(covered("27"), [1, "27-28"]);
+});
+
+test("a shown amount lies on the same side of every reference value as the true one", () => {
+  const references = { alcoholLowRiskWeekG: { value: 27 }, alcoholRiskyWeekG: { value: 81 } };
+  const shown = (grams) => roundIntake("alcoholG", grams, references);
+  assert.deepEqual(
+    [0, 0.02, 3.14, 19.7, 26.8, 26.99, 27, 81.01].map(shown),
+    [0, 0.1, 3.1, 20, 26.8, 26.9, 27, 81.1],
+  );
+  holds(fc.constantFrom(1, 27, 81), fc.integer({ min: -1000, max: 1000 }), (near, thousandths) => {
+    const grams = near + thousandths / 1000;
+    assert.equal(alcoholRisk(shown(grams), references), alcoholRisk(grams, references));
+    assert.ok(Math.abs(shown(grams) - grams) <= 0.5);
   });
-  assert.equal(weeksToCompare("2027-01-01", "2027-01-28").latest.firstDay, "2027-01-22");
+});
+
+test("a sum that is exactly a reference value is not above it", () => {
+  const tenSips = Array.from({ length: 10 }, () => entryOf(drinkWith({ sugarG100: 1.1 }), 100));
+  assert.equal(intakeOf([...tenSips, entryOf(drinkWith({ sugarG100: 10 }), 390)]).freeSugarG, 50);
+  assert.equal(intakeOf(tenSips).freeSugarG, 11);
 });
 
 test("27 to 81 g of alcohol a week is the moderate range", () => {
