@@ -42,7 +42,32 @@ export const SECTION_SHAPES = {
     ),
     legalLinks: optional(listOf(recordOf({ label: text }))),
   }),
-  trainingUnits: listOf(recordOf({ week: amount, day: amount, title: text, body: text, task: text })),
+  trainingUnits: listOf(
+    recordOf({
+      week: amount,
+      day: amount,
+      title: text,
+      body: text,
+      task: text,
+      tool: optional(text),
+      figure: optional(text),
+      note: optional(text),
+    }),
+  ),
+  challenges: optional(
+    listOf(
+      recordOf({
+        id: text,
+        title: text,
+        text,
+        measure: text,
+        bound: amount,
+        fromTime: optional(text),
+        beforeTime: optional(text),
+        daysToWin: amount,
+      }),
+    ),
+  ),
   glossary: listOf(recordOf({ id: text, term: text, letter: text, body: text, relatedIds: listOf(text) })),
   videos: listOf(recordOf({ id: text, title: text, durationSec: amount, url: text })),
   quizQuestions: listOf(

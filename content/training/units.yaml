@@ -1,4 +1,5 @@
 # Each unit's text is in week<week>-day<day>.de.md and .en.md beside this file.
+# An app of release 1.0 shows no tool, figure or note, so a task must make sense without them.
 
 - week: 1
   day: 1
@@ -6,8 +7,10 @@
     de: Erst einmal hinschauen
     en: Start by noticing
   task:
-    de: Trag heute jedes Getränk mit „+“ ein, auch den Kaffee zwischendurch, und ändere sonst noch nichts.
-    en: Log every drink with “+” today, even that quick coffee, and change nothing else yet.
+    de: Trag heute jedes Getränk ein, auch den Kaffee zwischendurch. Ändere sonst noch nichts.
+    en: Log every drink today, even that quick coffee. Change nothing else yet.
+  tool: log
+  figure: amountToday
   videoId: how-much
 
 - week: 1
@@ -16,8 +19,10 @@
     de: Wie viel ist genug?
     en: How much is enough?
   task:
-    de: Vergleiche im Logbuch deine Menge von gestern mit deinem Tagesziel und rechne den Unterschied in Gläser um.
-    en: Compare yesterday’s amount in the Logbook with your daily target, and work out the difference in glasses.
+    de: Schau dir deine Menge von gestern an. Fehlte etwas zum Tagesziel, trink heute ein Glas Wasser mehr.
+    en: Look at yesterday’s amount. If it was short of your target, have one more glass of water today.
+  tool: logbookYesterday
+  figure: amountYesterday
   videoId: how-much
 
 - week: 1
@@ -26,8 +31,10 @@
     de: Kenne dein Glas
     en: Know your glass
   task:
-    de: Miss dein Lieblingsglas, deine Tasse oder deine Flasche aus und trag beim nächsten Mal die genaue Menge ein.
-    en: Measure your usual glass, mug or bottle, and log the exact amount the next time you use it.
+    de: Miss dein Lieblingsglas, deine Tasse oder deine Flasche aus und trag ab jetzt genau diese Menge ein.
+    en: Measure your usual glass, mug or bottle, and log that exact amount from now on.
+  tool: glass
+  figure: usualAmount
   videoId: how-much
 
 - week: 1
@@ -36,8 +43,10 @@
     de: Das erste Glas
     en: The first glass
   task:
-    de: Stell ein Glas Wasser bereit, bevor du schlafen gehst, und trink es gleich nach dem Aufstehen.
-    en: Put out a glass of water before you go to bed, and drink it as soon as you get up.
+    de: Plane ein Glas Wasser gleich nach dem Aufstehen ein. Stell es bereit, bevor du schlafen gehst.
+    en: Plan a glass of water for when you get up. Put it out before you go to bed.
+  tool: moment
+  figure: firstDrink
   videoId: habits
 
 - week: 1
@@ -46,8 +55,10 @@
     de: Wasser in Reichweite
     en: Water within reach
   task:
-    de: Füll zu Beginn deines Tages eine Flasche und stell sie dorthin, wo du sie immer wieder siehst.
-    en: Fill a bottle at the start of your day and put it where you will keep seeing it.
+    de: Füll eine Flasche und stell sie dorthin, wo du sie immer wieder siehst. Trag sie ein, wenn sie leer ist.
+    en: Fill a bottle and put it where you will keep seeing it. Log it when it is empty.
+  tool: log
+  figure: amountToday
   videoId: working-day
 
 - week: 1
@@ -56,8 +67,10 @@
     de: Finde deine Durststrecke
     en: Find your dry spell
   task:
-    de: Such im Logbuch die Tageszeit, zu der du am wenigsten trinkst, und plane dort ein Glas Wasser ein.
-    en: Use the Logbook to find the time of day when you drink least, and plan a glass of water for it.
+    de: Plane ein Glas Wasser für die Zeit ein, in der du am längsten nichts trinkst.
+    en: Plan a glass of water for the time when you go longest without a drink.
+  tool: proposedPlan
+  figure: drySpell
   videoId: how-much
 
 - week: 1
@@ -66,8 +79,13 @@
     de: Deine erste Woche
     en: Your first week
   task:
-    de: Öffne die Wochenansicht im Logbuch, such deinen besten Tag und überlege, was an diesem Tag anders war.
-    en: Open the week view in the Logbook, find your best day and think about what was different about it.
+    de: "Denk an deinen besten Tag dieser Woche zurück: Was hat dir da geholfen?"
+    en: "Think back to your best day this week: what helped?"
+  tool: logbookWeek
+  figure: bestDay
+  note:
+    de: Was mir geholfen hat
+    en: What helped me
   videoId: how-much
 
 - week: 2
@@ -76,8 +94,10 @@
     de: Grün, Gelb, Rot
     en: Green, yellow, red
   task:
-    de: Öffne die Detailseiten deiner drei häufigsten Getränke und schau nach, was jeweils über die Farbe entscheidet.
-    en: Open the detail pages of your three most usual drinks and see what decides the colour of each.
+    de: "Schau dir deine drei häufigsten Getränke an: Was entscheidet jeweils über die Farbe?"
+    en: "Look at your three most usual drinks: what decides the colour of each?"
+  tool: compare
+  figure: usualDrinks
   videoId: drink-classes
 
 - week: 2
@@ -88,6 +108,8 @@
   task:
     de: Probier heute ein grünes Getränk, das du sonst nicht trinkst, und trag es ein.
     en: Try a green drink that you do not usually have, and log it.
+  tool: log
+  figure: score
   videoId: drink-classes
 
 - week: 2
@@ -96,8 +118,10 @@
     de: Zucker sichtbar machen
     en: Making sugar visible
   task:
-    de: "Schau im Logbuch nach, wie viel Zucker du gestern getrunken hast, und teile die Gramm durch 3: So viele Würfel sind es."
-    en: Look up yesterday’s sugar in the Logbook and divide the grams by 3 to see how many cubes that is.
+    de: Schau dir an, wie viel Zucker du gestern getrunken hast. Ersetze heute ein süßes Glas durch Wasser.
+    en: See how much sugar you drank yesterday. Have water in place of one sweet drink today.
+  tool: sugarToday
+  figure: sugarYesterday
   videoId: sugar
 
 - week: 2
@@ -108,6 +132,8 @@
   task:
     de: Misch dir eine Schorle aus 1 Teil Saft und 3 Teilen Wasser und leg sie als eigenes Getränk an.
     en: Mix 1 part juice with 3 parts water, and save your spritzer as a custom drink.
+  tool: mix
+  figure: sugarSource
   videoId: sugar
 
 - week: 2
@@ -116,8 +142,9 @@
     de: Etiketten lesen
     en: Reading labels
   task:
-    de: Nimm eine Flasche aus deinem Vorrat und lass die App aus dem Text des Etiketts ein eigenes Getränk anlegen.
-    en: Take a bottle from your cupboard and let the app turn the text on its label into a custom drink.
+    de: Nimm eine Flasche aus deinem Vorrat und lass die App den Text des Etiketts auslesen.
+    en: Take a bottle from your cupboard and let the app read the text of its label.
+  tool: labelReader
   videoId: labels
 
 - week: 2
@@ -126,8 +153,10 @@
     de: Light und Zero
     en: Diet and zero drinks
   task:
-    de: "Mach heute ein Getränk weniger süß: mit halb so viel Zucker oder Süßstoff oder mit einem Schuss Wasser mehr."
-    en: Make one drink less sweet today, with half the sugar or sweetener, or an extra splash of water.
+    de: "Mach heute ein Getränk weniger süß: mit weniger Zucker oder Süßstoff oder mit einem Schuss Wasser."
+    en: Make one drink less sweet today, with less sugar or sweetener, or a splash of water.
+  tool: compare
+  figure: sweetDrinks
   videoId: labels
 
 - week: 2
@@ -136,8 +165,10 @@
     de: Dein größter Hebel
     en: Your biggest lever
   task:
-    de: Schau im Logbuch nach deinem größten Hebel und such dir einen Tausch aus, den du nächste Woche ausprobierst.
-    en: Find your biggest lever in the Logbook and choose one swap to try next week.
+    de: Such dir für deinen größten Hebel einen Tausch aus und probier ihn eine Woche lang.
+    en: Choose a swap for your biggest lever, and try it for a week.
+  tool: swap
+  figure: lever
   videoId: drink-classes
 
 - week: 3
@@ -146,8 +177,10 @@
     de: Koffein zusammenzählen
     en: Adding up caffeine
   task:
-    de: Trag heute alle Getränke mit Koffein genau ein und vergleiche abends im Logbuch die Summe mit dem Richtwert.
-    en: Log every drink with caffeine carefully today, then compare your total in the Logbook with the reference value.
+    de: Trag heute alles mit Koffein genau ein, auch Cola und Tee. Die App zählt für dich zusammen.
+    en: Log everything with caffeine carefully today, cola and tea included. The app adds it up for you.
+  tool: caffeineToday
+  figure: caffeineToday
   videoId: caffeine
 
 - week: 3
@@ -156,8 +189,10 @@
     de: Die letzte Tasse
     en: The last cup
   task:
-    de: Schau im Logbuch nach spätem Koffein und leg fest, ab wann du heute auf Koffeinfreies umsteigst.
-    en: Check the Logbook for late caffeine, and decide when you will switch to caffeine-free drinks today.
+    de: Leg deine Schlafenszeit fest und bleib heute in den Stunden davor bei Koffeinfreiem.
+    en: Settle on your bedtime, and keep to caffeine-free drinks in the hours before it today.
+  tool: myDay
+  figure: lateCaffeine
   videoId: caffeine
 
 - week: 3
@@ -166,8 +201,10 @@
     de: Am Schreibtisch
     en: At a desk
   task:
-    de: Trink heute zu jedem Kaffee oder vor jedem Termin ein Glas Wasser und trag es mit einem Tippen ein.
-    en: Have a glass of water with every coffee or before every meeting today, and log it with one tap.
+    de: "Mach ein Glas Wasser zum festen Begleiter: zu jedem Kaffee oder vor jedem Termin."
+    en: "Make a glass of water a fixture: with every coffee or before every meeting."
+  tool: moment
+  figure: amountToday
   videoId: working-day
 
 - week: 3
@@ -176,8 +213,10 @@
     de: Früh, spät, Nacht
     en: Earlies, lates and nights
   task:
-    de: Plane für deine nächste Schicht oder deinen nächsten langen Tag drei Trinkpausen und pack die Getränke dafür ein.
-    en: Plan three drink breaks for your next shift or long day, and pack the drinks for them.
+    de: Stell dich auf deine nächste Schicht oder deinen nächsten langen Tag ein und pack Getränke für drei Pausen.
+    en: Get set for your next shift or long day, and pack drinks for three breaks.
+  tool: myDay
+  figure: drySpell
   videoId: working-day
 
 - week: 3
@@ -186,8 +225,10 @@
     de: Wenn du ins Schwitzen kommst
     en: When you work up a sweat
   task:
-    de: Rechne aus, wie viel du für deinen nächsten anstrengenden Einsatz zusätzlich brauchst, und stell die Menge bereit.
-    en: Work out how much extra you need for your next spell of hard work or sport, and get it ready.
+    de: Stell für eine Stunde Sport oder schwere Arbeit 0,5 bis 1 Liter Wasser bereit. Eine ärztliche Vorgabe geht vor.
+    en: Put out 0.5 to 1 litre of water for an hour of sport or hard work. A doctor’s limit comes first.
+  tool: log
+  figure: amountToday
   videoId: working-day
 
 - week: 3
@@ -196,8 +237,13 @@
     de: Alkohol nüchtern betrachtet
     en: A sober look at alcohol
   task:
-    de: Schau dir im Logbuch deine Wochensumme Alkohol an und such dir ein Getränk ohne Alkohol für den Feierabend aus.
-    en: Look at your week’s alcohol total in the Logbook, and pick a drink without alcohol for after work.
+    de: Such dir ein Getränk ohne Alkohol aus, auf das du dich am Feierabend freust.
+    en: Pick a drink without alcohol that you would look forward to after work.
+  tool: logbookWeek
+  figure: alcoholWeek
+  note:
+    de: Mein Getränk für den Feierabend
+    en: My drink for after work
   videoId: alcohol
 
 - week: 3
@@ -206,8 +252,10 @@
     de: Dein Plan für den Arbeitstag
     en: Your working-day plan
   task:
-    de: Schreib vier feste Trinkmomente für deinen Arbeitstag auf und leg den Zettel zu deiner Flasche.
-    en: Write down four regular drinking moments for your working day, and keep the note with your bottle.
+    de: "Leg vier feste Trinkmomente für deinen Arbeitstag fest: wann, was und wie viel."
+    en: "Settle on four regular drinking moments for your working day: when, what and how much."
+  tool: plan
+  figure: drySpell
   videoId: working-day
 
 - week: 4
@@ -216,8 +264,9 @@
     de: Wenn, dann
     en: If, then
   task:
-    de: Formuliere einen Wenn-dann-Satz für ein Glas Wasser und setz ihn heute zum ersten Mal um.
-    en: Write one if-then sentence for a glass of water, and act on it for the first time today.
+    de: Knüpf ein Glas Wasser an etwas, das du ohnehin tust, und probier dein Wenn-dann heute aus.
+    en: Tie a glass of water to something that you do anyway, and try your if-then today.
+  tool: moment
   videoId: habits
 
 - week: 4
@@ -226,8 +275,10 @@
     de: Mach es dir leicht
     en: Make it easy
   task:
-    de: Stell ein grünes Getränk ganz nach vorn und setz Nachschub auf deine Einkaufsliste.
-    en: Move a green drink to the front of your fridge or shelf, and put more on your shopping list.
+    de: Stell ein grünes Getränk ganz nach vorn und nimm dir für die nächsten sieben Tage eine Sache vor.
+    en: Move a green drink to the front of your fridge or shelf, and set yourself one aim for the next seven days.
+  tool: challenges
+  figure: score
   videoId: habits
 
 - week: 4
@@ -236,8 +287,10 @@
     de: Freie Tage und unterwegs
     en: Days off and days out
   task:
-    de: Vergleiche im Logbuch einen freien Tag mit einem Arbeitstag und such dir einen Anker, der an beiden funktioniert.
-    en: Compare a day off with a working day in the Logbook, and choose an anchor that works on both.
+    de: Plane ein Glas zu einem Anker ein, den es an Arbeitstagen und an freien Tagen gibt.
+    en: Plan a glass for an anchor that comes up on working days and on days off.
+  tool: moment
+  figure: weekend
   videoId: habits
 
 - week: 4
@@ -248,6 +301,9 @@
   task:
     de: Überleg dir für den nächsten Anlass dein erstes Getränk und einen freundlichen Satz, mit dem du ablehnst.
     en: Decide on your first drink for the next social occasion, and on a friendly way to say no thanks.
+  note:
+    de: Mein erstes Getränk und mein Satz
+    en: My first drink and my line
   videoId: alcohol
 
 - week: 4
@@ -258,6 +314,11 @@
   task:
     de: "Leg dein Minimum für stressige Tage fest: eine kleine Trinkroutine, die du auch dann schaffst."
     en: "Decide on your minimum for stressful days: one small drinking routine that you can manage even then."
+  tool: reminders
+  figure: daysMet
+  note:
+    de: Mein Minimum
+    en: My minimum
   videoId: habits
 
 - week: 4
@@ -266,8 +327,13 @@
     de: Was sich verändert hat
     en: What has changed
   task:
-    de: Vergleiche in der Vier-Wochen-Ansicht des Logbuchs Woche 1 mit der aktuellen Woche und benenne einen Fortschritt.
-    en: In the Logbook’s four-week view, compare week 1 with the latest week and name one step forward.
+    de: Schau dir an, was sich seit Woche 1 verändert hat. Welcher Fortschritt freut dich am meisten?
+    en: See what has changed since week 1. Which step forward pleases you most?
+  tool: logbookFourWeeks
+  figure: change
+  note:
+    de: Mein Fortschritt
+    en: My step forward
   videoId: drink-classes
 
 - week: 4
@@ -276,6 +342,11 @@
     de: So geht es weiter
     en: Where you go from here
   task:
-    de: Wähle drei Gewohnheiten, die du behältst, und trag dir für in vier Wochen einen Rückblick in den Kalender ein.
-    en: Choose three habits to keep, and put a date in your calendar to look back in four weeks.
+    de: "Wähle drei Gewohnheiten, die du behältst: für die Menge, für die Qualität und für schwierige Tage."
+    en: "Choose three habits to keep: for the amount, for quality and for difficult days."
+  tool: challenges
+  figure: daysMet
+  note:
+    de: Meine drei Gewohnheiten
+    en: My three habits
   videoId: habits

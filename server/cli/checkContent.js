@@ -20,6 +20,7 @@ const inventoryOf = (content) =>
     counted(content.programmes.length, "programme"),
     counted(content.sponsors.length, "sponsor"),
     counted(content.trainingUnits.length, "training unit"),
+    counted(content.challenges.length, "challenge"),
     counted(content.glossary.length, "keyword"),
     counted(content.quizQuestions.length, "quiz question"),
     counted(content.videos.length, "video"),

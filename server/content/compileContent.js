@@ -1,5 +1,6 @@
 import { errorsOf } from "./problems.js";
 import { openFolder } from "./reading/folder.js";
+import { readChallenges } from "./sections/challenges.js";
 import { readDrinks } from "./sections/drinks.js";
 import { readGlossary } from "./sections/glossary.js";
 import { readProgrammes } from "./sections/programmes.js";
@@ -22,6 +23,7 @@ export const compileContent = (contentDir, now = new Date()) => {
     programmes: readProgrammes(folder, new Set(sponsors.map(({ id }) => id))),
     sponsors,
     trainingUnits: readTraining(folder, videoIds),
+    challenges: readChallenges(folder),
     glossary: readGlossary(folder),
     videos,
     quizQuestions: readQuiz(folder),

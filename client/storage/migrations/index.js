@@ -1,6 +1,7 @@
 import log from "./001-log";
 import learning from "./002-learning";
 import services from "./003-services";
+import challenges from "./004-challenges";
 
 /** Migration n brings the database to version n. A released migration never changes. */
-export default [log, learning, services];
+export default [log, learning, services, challenges];

@@ -27,6 +27,9 @@ export const fieldWhere = (isValid, what, remedy) =>
 
 export const matching = (pattern, what, remedy) => fieldWhere((text) => pattern.test(text), what, remedy);
 
+export const oneOf = (names, what) =>
+  fieldWhere((text) => names.includes(text), what, `Use one of these: ${names.join(", ")}.`);
+
 /** A group with exactly these keys. The message for any other key lists them. */
 export const group = (shape) => z.strictObject(shape, { error: () => Object.keys(shape).join(", ") });
 

@@ -1,5 +1,6 @@
+import { FIGURES, TOOLS } from "../../../core/learning/unitTools.js";
 import { checkReference, checkUnique } from "../reading/crossChecks.js";
-import { group, id, optional, translated, wholeNumber } from "../reading/fields.js";
+import { group, id, oneOf, optional, translated, wholeNumber } from "../reading/fields.js";
 import { readMarkdownFiles } from "../reading/markdown.js";
 import { readYamlList } from "../reading/yamlFile.js";
 
@@ -12,6 +13,9 @@ const unit = group({
   day: wholeNumber(1, DAYS),
   title: translated,
   task: translated,
+  tool: optional(oneOf(TOOLS, "a tool")),
+  figure: optional(oneOf(FIGURES, "a figure")),
+  note: optional(translated),
   videoId: optional(id),
 });
 
@@ -46,11 +50,14 @@ export const readTraining = (folder, videoIds) => {
 };
 
 export const trainingIn = (language, units) =>
-  units.map(({ week, day, title, body, videoId, task }) => ({
+  units.map(({ week, day, title, body, videoId, task, tool, figure, note }) => ({
     week,
     day,
     title: title[language],
     body: body[language],
     videoId,
     task: task[language],
+    tool: tool ?? undefined,
+    figure: figure ?? undefined,
+    note: note?.[language],
   }));

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { challengesIn } from "../sections/challenges.js";
 import { drinksIn } from "../sections/drinks.js";
 import { glossaryIn } from "../sections/glossary.js";
 import { normaliseCode } from "../sections/programmes.js";
@@ -35,6 +36,7 @@ export const createEdition = (content, now) => {
   const sharedPart = remembered((language) => {
     const json = JSON.stringify({
       trainingUnits: trainingIn(language, content.trainingUnits),
+      challenges: challengesIn(language, content.challenges),
       glossary: glossaryIn(language, content.glossary),
       videos: videosIn(language, content.videos),
       quizQuestions: quizIn(language, content.quizQuestions),

@@ -1,0 +1,127 @@
+import { addDays, daysBetween } from "../days.js";
+import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
+import { volumesOf } from "../drinks/quality.js";
+import { dailyMeans, periodEnding } from "../log/statistics.js";
+import { targetOn } from "../log/targets.js";
+import { DAYS_TO_COMPARE, heavyWeekG, safeToPropose } from "./challenges.js";
+import { alcoholFreeMl, appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayRules.js";
+
+// Weeks count from the start date and go on after the fourth. For `log`, see dayRules.js.
+
+export const weekPeriod = (startDate, week) => periodEnding(addDays(startDate, week * 7 - 1), 7);
+
+export const weeksOver = (startDate, today) => Math.max(0, Math.floor(daysBetween(startDate, today) / 7));
+
+export const entriesIn = (entries, { firstDay, lastDay }) =>
+  entries.filter(({ day }) => day >= firstDay && day <= lastDay);
+
+const COMPARED = ["amountMl", "score", "freeSugarG", "caffeineMg"];
+
+const meansOf = (period, log) => {
+  const entries = entriesIn(log.entries, period);
+  const means = dailyMeans(entries);
+  return means && { ...means, alcoholFreeMl: alcoholFreeMl(entries) / means.loggedDays };
+};
+
+/**
+ * Two weeks by their means over logged days, as whole numbers: { daysBefore, daysAfter, isComparable, rows }.
+ * A row is { measure, before, after, change, isBetter }. Without enough logged days there is no `change`.
+ */
+export const compareWeeks = (earlier, later, log) => {
+  const [before, after] = [earlier, later].map((period) => meansOf(period, log));
+  const [daysBefore, daysAfter] = [before, after].map((means) => means?.loggedDays ?? 0);
+  const isComparable = Math.min(daysBefore, daysAfter) >= DAYS_TO_COMPARE;
+
+  const isBetter = (measure, change) => {
+    if (measure !== "amountMl") return measure === "score" ? change > 0 : change < 0;
+    const wasShort = before.alcoholFreeMl < targetOn(log.targets, earlier.lastDay);
+    return (
+      change > 0 && wasShort && after.alcoholFreeMl > before.alcoholFreeMl && !log.conditions.hasFluidLimit
+    );
+  };
+  const rows = COMPARED.map((measure) => {
+    const [from, to] = [before, after].map((means) => means && Math.round(means[measure]));
+    const change = isComparable ? to - from : null;
+    return { measure, before: from, after: to, change, isBetter: isComparable && isBetter(measure, change) };
+  });
+  return { daysBefore, daysAfter, isComparable, rows };
+};
+
+/**
+ * The day that came closest to a target met with green drinks, or null: { day, amountMl, score, hasAlcohol }.
+ * `amountMl` leaves alcohol out. Under a doctor's limit only the score counts.
+ */
+export const bestDayOf = (period, { entries, targets, conditions }) =>
+  [...groupBy(entriesIn(entries, period), ({ day }) => day)]
+    .map(([day, logged]) => {
+      const { score, total } = volumesOf(logged);
+      const amountMl = alcoholFreeMl(logged);
+      const reached = conditions.hasFluidLimit ? 1 : Math.min(1, amountMl / targetOn(targets, day));
+      return { day, amountMl, score, hasAlcohol: amountMl < total, rank: reached * (100 + score) };
+    })
+    .filter(({ amountMl }) => amountMl > 0)
+    .sort((a, b) => b.rank - a.rank || a.hasAlcohol - b.hasAlcohol || (a.day < b.day ? 1 : -1))[0] ?? null;
+
+/** What the training teaches, as rules for a day. */
+const habitsFor = (log) =>
+  safeToPropose(
+    [
+      { id: "amount", measure: "targetPct", bound: 100 },
+      { id: "sugar", measure: "freeSugarG", bound: log.references.freeSugarBetterDayG.value },
+      { id: "green", measure: "score", bound: 50 },
+      { id: "lateCaffeine", measure: "lateCaffeineMg", bound: 0 },
+      { id: "alcohol", measure: "alcoholG", bound: 0 },
+      { id: "caffeine", measure: "caffeineMg", bound: log.references.caffeineDayMg.value },
+    ].filter((habit) => appliesTo(habit, log.conditions)),
+    log,
+  );
+
+/**
+ * One thing to do after a week: { id, measure?, value?, source? }. The id is that of the habit that the week
+ * fell furthest short of, with its mean `value`, or else "advice", "noAlcohol", "log" or "keep".
+ */
+export const nextStepOf = (period, log) => {
+  const entries = entriesIn(log.entries, period);
+  const asItEnded = { ...log, today: addDays(period.lastDay, 1) };
+  const heavyG = heavyWeekG(asItEnded);
+  if (heavyG !== null) return { id: "advice", value: heavyG };
+  if (log.references.noAlcohol && intakeOf(entries).alcoholG > 0) return { id: "noAlcohol" };
+  if ((dailyMeans(entries)?.loggedDays ?? 0) < DAYS_TO_COMPARE) return { id: "log" };
+
+  const steps = habitsFor(asItEnded).map((habit) => {
+    const logged = judgeWeek(habit, period.firstDay, asItEnded).days.filter(({ isLogged }) => isLogged);
+    const value =
+      habit.measure === "score" ? volumesOf(entries).score : meanOf(logged.map((day) => day.value));
+    return { ...habit, value, gap: shortfallOf(habit, value, log.references) };
+  });
+  const { id, measure, value, gap } = steps.reduce((best, next) => (next.gap > best.gap ? next : best));
+  if (gap === 0) return { id: "keep" };
+  return { id, measure, value, ...(id === "sugar" && { source: topSources(entries, measure, 1)[0] }) };
+};
+
+export const recapOf = (startDate, week, log) => {
+  const period = weekPeriod(startDate, week);
+  return {
+    period,
+    comparison: compareWeeks(weekPeriod(startDate, week - 1), period, log),
+    bestDay: bestDayOf(period, log),
+    nextStep: nextStepOf(period, log),
+  };
+};
+
+/**
+ * Three habits to keep: [{ id, daysKept, days }], by the last week. A habit gained since the first week goes
+ * before one that was always there, and one never kept comes last.
+ */
+export const habitsToKeep = (first, last, log) =>
+  habitsFor(log)
+    .map((habit) => {
+      const [before, { days, daysWon, judged }] = [first, last].map(({ firstDay }) =>
+        judgeWeek(habit, firstDay, log),
+      );
+      const isComparable = Math.min(before.judged.length, judged.length) >= DAYS_TO_COMPARE;
+      const gain = isComparable ? daysWon / judged.length - before.daysWon / before.judged.length : 0;
+      return { ...habit, days, daysKept: daysWon, rank: daysWon / 7 + Math.max(0, gain) };
+    })
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, 3);

@@ -1,0 +1,42 @@
+/** What a unit's task can open. */
+export const TOOLS = [
+  "log",
+  "logbookYesterday",
+  "logbookWeek",
+  "logbookFourWeeks",
+  "sugarToday",
+  "caffeineToday",
+  "compare",
+  "mix",
+  "labelReader",
+  "myDay",
+  "glass",
+  "moment",
+  "proposedPlan",
+  "plan",
+  "reminders",
+  "swap",
+  "challenges",
+];
+
+/** Which of the user's own figures a unit's task can show. unitFigures.js works them out. */
+export const FIGURES = [
+  "amountToday",
+  "amountYesterday",
+  "usualAmount",
+  "firstDrink",
+  "drySpell",
+  "bestDay",
+  "daysMet",
+  "weekend",
+  "score",
+  "usualDrinks",
+  "sugarYesterday",
+  "sugarSource",
+  "sweetDrinks",
+  "lever",
+  "caffeineToday",
+  "lateCaffeine",
+  "alcoholWeek",
+  "change",
+];
