@@ -1,0 +1,121 @@
+import { addDays, dayOf, daysFrom, timeOf } from "../days.js";
+import { intakeOf } from "../drinks/intake.js";
+import { qualityOf, volumesOf } from "../drinks/quality.js";
+import { drinkOfEntry } from "../log/entries.js";
+import { KEPT_WITHIN_MS, markKept, occasionsOn } from "./moments.js";
+import { drinkingMinutes, isAsleep, LATE_CAFFEINE_MIN, minutesBetween, paceAt } from "./myDay.js";
+
+export const MOST_AN_HOUR_ML = 500;
+
+const MINUTE_MS = 60_000;
+const SMALLEST_OFFER_ML = 100;
+const BEHIND_FROM_ML = 200;
+const NEAR_REFERENCE = 0.75;
+// Leaves out decaffeinated coffee and cocoa.
+const NOTABLE_CAFFEINE_MG = 20;
+
+/** What the rules go by. */
+const factsOf = ({ now, entries, targetMl, myDay, conditions, moments, references, usual }) => {
+  const day = dayOf(now);
+  const time = timeOf(now);
+  const today = entries.filter((entry) => entry.day === day);
+  const within = (minutes) => entries.filter(({ takenAt }) => takenAt >= now - minutes * MINUTE_MS);
+  const awakeMin = minutesBetween(myDay.wakeTime, time);
+  const totalMl = volumesOf(today).total;
+  const roomMl = Math.min(MOST_AN_HOUR_ML - volumesOf(within(60)).total, targetMl - totalMl);
+  const offerOf = ({ drink, amountMl }) =>
+    qualityOf(drink) === "green" && roomMl >= Math.min(amountMl, SMALLEST_OFFER_ML)
+      ? { drink, amountMl: Math.min(amountMl, roomMl) }
+      : undefined;
+
+  const planned = markKept(occasionsOn(moments, daysFrom(addDays(day, -1), 3)), entries)
+    .filter(({ at, isKept }) => at !== null && !isKept && at + KEPT_WITHIN_MS >= now)
+    .filter(({ moment }) => qualityOf(moment) === "green" && !isAsleep(myDay, moment.time))
+    .map(({ moment, at }) => ({ ...moment, inMin: (at - now) / MINUTE_MS }))
+    .sort((a, b) => Math.abs(a.inMin) - Math.abs(b.inMin));
+
+  return {
+    ...conditions,
+    ...intakeOf(today),
+    myDay,
+    time,
+    awakeMin,
+    toBedMin: minutesBetween(time, myDay.bedTime),
+    sinceWaking: within(awakeMin + 60),
+    lastHour: intakeOf(within(60)),
+    targetMl,
+    totalMl,
+    soberMl: volumesOf(today.filter(({ alcoholPct }) => alcoholPct === 0)).total,
+    paceMl: paceAt(myDay, targetMl, time),
+    references,
+    planned,
+    offerOf,
+    offer: usual && offerOf(usual),
+  };
+};
+
+const caffeine = ({ caffeineMg, references: { caffeineDayMg } }) =>
+  caffeineMg >= caffeineDayMg.value * NEAR_REFERENCE && {
+    kind: "caffeine",
+    caffeineMg,
+    referenceMg: caffeineDayMg.value,
+  };
+
+const lateCaffeine = ({ toBedMin, myDay }) =>
+  toBedMin <= LATE_CAFFEINE_MIN && { kind: "lateCaffeine", bedTime: myDay.bedTime };
+
+const dueMoment = ({ planned, offerOf }) => {
+  const moment = planned.find(({ inMin }) => inMin <= 30);
+  const offer = moment && offerOf({ drink: drinkOfEntry(moment), amountMl: moment.amountMl });
+  // Less than half would not keep it.
+  return offer && offer.amountMl * 2 >= moment.amountMl && { kind: "moment", cue: moment.cue, offer };
+};
+
+const behind = ({ paceMl, totalMl, offer }) =>
+  paceMl - totalMl >= BEHIND_FROM_ML && {
+    kind: offer ? "behind" : "noHurry",
+    behindMl: Math.round((paceMl - totalMl) / 50) * 50,
+    offer,
+  };
+
+const nextMoment = ({ planned, toBedMin }) => {
+  const moment = planned.find(({ inMin }) => inMin > 30 && inMin < toBedMin);
+  return moment && { kind: "next", cue: moment.cue, time: moment.time };
+};
+
+const alcohol = ({ soberMl, offer }) => ({ kind: offer ? "waterBetween" : "alcohol", soberMl, offer });
+
+// The first rule that has something to say wins. None above "fluidLimit" may urge or offer anything.
+const RULES = [
+  ({ myDay, time }) => isAsleep(myDay, time) && { kind: "asleep", wakeTime: myDay.wakeTime },
+  (facts) => facts.lastHour.caffeineMg >= NOTABLE_CAFFEINE_MG && (caffeine(facts) || lateCaffeine(facts)),
+  (facts) => facts.hasFluidLimit && (caffeine(facts) || { kind: "fluidLimit" }),
+  (facts) => facts.lastHour.alcoholG > 0 && alcohol(facts),
+  ({ soberMl, targetMl }) => soberMl >= targetMl && { kind: "targetMet" },
+  ({ awakeMin, myDay }) => awakeMin >= drinkingMinutes(myDay) && { kind: "bedtime" },
+  dueMoment,
+  ({ awakeMin, sinceWaking, offer }) =>
+    awakeMin < 120 && sinceWaking.length === 0 && offer && { kind: "firstGlass", offer },
+  behind,
+  caffeine,
+  // Once, as the late hours begin, and only for someone who drinks caffeine.
+  (facts) =>
+    facts.toBedMin > LATE_CAFFEINE_MIN - 60 &&
+    intakeOf(facts.sinceWaking).caffeineMg >= NOTABLE_CAFFEINE_MG &&
+    lateCaffeine(facts),
+  ({ freeSugarG, references }) =>
+    freeSugarG >= references.freeSugarDayG.value && { kind: "sugar", freeSugarG },
+  (facts) =>
+    (facts.totalMl >= facts.targetMl || facts.paceMl - facts.soberMl >= BEHIND_FROM_ML) && alcohol(facts),
+  nextMoment,
+  ({ soberMl, offer }) => (soberMl === 0 ? { kind: "freshDay", offer } : { kind: "onPace" }),
+];
+
+/**
+ * The most useful thing to say now: { kind, …its figures, offer?: { drink, amountMl } }.
+ * `entries` are today's and yesterday's, `moments` all versions, and `usual` is the user's green { drink, amountMl }.
+ */
+export const coachLine = (situation) => {
+  const facts = factsOf(situation);
+  return RULES.reduce((line, rule) => line || rule(facts), null);
+};
