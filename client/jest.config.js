@@ -1,5 +1,5 @@
 const UNCOMPILED_PACKAGES =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|marked";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|marked|ical.js|@leeoniya";
 
 const project = (platform) => ({
   displayName: platform,
@@ -10,6 +10,8 @@ const project = (platform) => ({
 
 // Set before the workers start, as a running test cannot change its zone.
 process.env.TZ = "Europe/Berlin";
+// Expo's fetch is native code. This leaves Node's in its place, which reaches the real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 module.exports = {
   projects: ["ios", "android"].map(project),

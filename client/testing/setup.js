@@ -25,7 +25,10 @@ for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "Materia
 
 jest.mock("expo-notifications", () => require("./notificationCentre"));
 
-jest.mock("expo-av/build/ExponentAV", () => ({ addListener() {}, removeListeners() {} }));
+jest.mock("expo-video", () => {
+  const player = Object.assign(new (require("expo").EventEmitter)(), { play: jest.fn(), pause: jest.fn() });
+  return { player, useVideoPlayer: () => player, VideoView: require("react-native").View };
+});
 
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 
