@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from "../days.js";
 import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
-import { dailyMeans, periodEnding } from "../log/statistics.js";
+import { dailyMeans, periodEnding, within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
 import { DAYS_TO_COMPARE, heavyWeekG, safeToPropose } from "./challenges.js";
 import { alcoholFreeMl, appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayRules.js";
@@ -12,13 +12,10 @@ export const weekPeriod = (startDate, week) => periodEnding(addDays(startDate, w
 
 export const weeksOver = (startDate, today) => Math.max(0, Math.floor(daysBetween(startDate, today) / 7));
 
-export const entriesIn = (entries, { firstDay, lastDay }) =>
-  entries.filter(({ day }) => day >= firstDay && day <= lastDay);
-
 const COMPARED = ["amountMl", "score", "freeSugarG", "caffeineMg"];
 
 const meansOf = (period, log) => {
-  const entries = entriesIn(log.entries, period);
+  const entries = within(log.entries, period);
   const means = dailyMeans(entries);
   return means && { ...means, alcoholFreeMl: alcoholFreeMl(entries) / means.loggedDays };
 };
@@ -52,7 +49,7 @@ export const compareWeeks = (earlier, later, log) => {
  * `amountMl` leaves alcohol out. Under a doctor's limit only the score counts.
  */
 export const bestDayOf = (period, { entries, targets, conditions }) =>
-  [...groupBy(entriesIn(entries, period), ({ day }) => day)]
+  [...groupBy(within(entries, period), ({ day }) => day)]
     .map(([day, logged]) => {
       const { score, total } = volumesOf(logged);
       const amountMl = alcoholFreeMl(logged);
@@ -81,7 +78,7 @@ const habitsFor = (log) =>
  * fell furthest short of, with its mean `value`, or else "advice", "noAlcohol", "log" or "keep".
  */
 export const nextStepOf = (period, log) => {
-  const entries = entriesIn(log.entries, period);
+  const entries = within(log.entries, period);
   const asItEnded = { ...log, today: addDays(period.lastDay, 1) };
   const heavyG = heavyWeekG(asItEnded);
   if (heavyG !== null) return { id: "advice", value: heavyG };
