@@ -10,7 +10,6 @@ const DATE_SERIAL = /^[3-7]\d{4}([.,]0+)?$/;
 const SCIENTIFIC = /^\d+([.,]\d+)?e[-+]?\d+$/i;
 const ONE_GROUP_OF_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
 const SPACE_BETWEEN_DIGITS = /\d\s+(?!\d{3}(?!\d))\d/;
-const UNITS = { g: /^g(\/100ml)?$/, mg: /^mg(\/100ml)?$/, "%": /^(%|%vol\.?|vol\.?%)$/ };
 const LONGEST_NUMBER = 400;
 
 const looksLikeDate = (text) =>
@@ -39,27 +38,18 @@ export const readYesNoCell = (text) => {
 };
 
 /**
- * Reads a decimal with comma or point. The cell may repeat the column's `unit` ("g", "mg" or "%"; any of
- * them if none is given). "1.000" is ambiguous only where the range allows a thousand.
- * Returns { value } or
- * { error: "blank" | "notANumber" | "outOfRange" | "wrongUnit" | "becameDate" | "ambiguousNumber" }.
+ * Reads a cell as readDecimal does, with its options. "1.000" is ambiguous only where the range allows a thousand.
+ * Returns what readDecimal does, or { error: "becameDate" | "ambiguousNumber" }.
  */
-export const readDecimalCell = (text, { unit, ...range } = {}) =>
+export const readDecimalCell = (text, options) =>
   readNumberCell(text, (number) => {
-    const result = readDecimal(number, range);
-    if (result.error) return result;
-    const written = number
-      .toLowerCase()
-      .replace(/\s/g, "")
-      .replace(/^[-−+\d.,]+/, "");
-    const allowed = unit ? [UNITS[unit]] : Object.values(UNITS);
-    if (written && !allowed.some((pattern) => pattern.test(written))) return { error: "wrongUnit" };
+    const result = readDecimal(number, options);
     const couldBeThousands =
-      ONE_GROUP_OF_THOUSANDS.test(number) && !readDecimal(number.replace(/[.,]/, ""), range).error;
-    return couldBeThousands ? { error: "ambiguousNumber" } : result;
+      ONE_GROUP_OF_THOUSANDS.test(number) && !readDecimal(number.replace(/[.,]/, ""), options).error;
+    return couldBeThousands && !result.error ? { error: "ambiguousNumber" } : result;
   });
 
-/** Returns { value } or { error: "blank" | "notANumber" | "notWhole" | "outOfRange" | "becameDate" }. */
+/** Returns what readMillilitres does, or { error: "becameDate" }. */
 export const readMillilitresCell = (text, range) =>
   // A spreadsheet's number format gives "1.500,00" and "1,500.00".
   readNumberCell(text, (number) => readMillilitres(number.replace(/([.,]\d{3})[.,]00?$/, "$1"), range));

@@ -4,6 +4,12 @@ import { INGREDIENT_MAX } from "./quality.js";
 
 export const CUSTOM_ID_PREFIX = "custom-";
 
+const UNITS = { sugarG100: "g", caffeineMg100: "mg", alcoholPct: "%" };
+
+/** Reads a typed figure as readDecimal does, in the unit and the range of that ingredient. */
+export const readIngredient = (text, ingredient, perMl) =>
+  readDecimal(text, { unit: UNITS[ingredient], max: INGREDIENT_MAX[ingredient], perMl });
+
 const readName = (text) => {
   // eslint-disable-next-line no-control-regex -- pasted names can hold control characters
   const value = text.replace(/[\s\u0000-\u001f]+/g, " ").trim();
@@ -19,8 +25,8 @@ export const readCustomDrink = (form) => {
   const name = readName(form.name);
   const errors = name.error ? { name: name.error } : {};
   const figures = {};
-  for (const [field, max] of Object.entries(INGREDIENT_MAX)) {
-    const { value, error } = readDecimal(form[field], { max });
+  for (const field of Object.keys(UNITS)) {
+    const { value, error } = readIngredient(form[field], field);
     if (error) errors[field] = error;
     figures[field] = value;
   }
