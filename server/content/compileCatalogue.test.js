@@ -60,7 +60,7 @@ for (const [name, csv, line, expected] of [
   ["a blank ingredient", rowWith(",30,", ",,"), 2, /caffeine_mg_100ml is empty.*never read as 0/],
   ["an impossible ingredient", rowWith("7.5", "175"), 2, /"175", which is not possible.*0 to 100/],
   ["a number turned into a date", rowWith("7.5", "07. Mai"), 2, /turned into a date.*as text/],
-  ["another unit", rowWith(",30,", ",0.03 g,"), 2, /column is in mg/],
+  ["another unit", rowWith(",30,", ",30 ml,"), 2, /column is in mg/],
   ["an ambiguous number", rowWith(",30,", ",1.000,"), 2, /decimal or a thousand/],
   ["more milk sugar than sugar", rowWith("3.8", "8"), 2, /more than all the sugar/],
   ["a fraction of a millilitre", rowWith("250", "250.5"), 2, /whole number/],
