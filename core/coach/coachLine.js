@@ -1,7 +1,7 @@
 import { addDays, dayOf, daysFrom, timeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
 import { qualityOf, volumesOf } from "../drinks/quality.js";
-import { drinkOfEntry } from "../log/entries.js";
+import { AMOUNT_ML } from "../limits.js";
 import { KEPT_WITHIN_MS, markKept, occasionsOn } from "./moments.js";
 import { drinkingMinutes, isAsleep, LATE_CAFFEINE_MIN, minutesBetween, paceAt } from "./myDay.js";
 
@@ -9,10 +9,22 @@ export const MOST_AN_HOUR_ML = 500;
 
 const MINUTE_MS = 60_000;
 const SMALLEST_OFFER_ML = 100;
+const SMALLEST_GLASS_ML = 200;
 const BEHIND_FROM_ML = 200;
 const NEAR_REFERENCE = 0.75;
 // Leaves out decaffeinated coffee and cocoa.
 const NOTABLE_CAFFEINE_MG = 20;
+
+/** The green { drink, amountMl } that the user logs most, or a glass of water. */
+export const usualGreenDrink = (uses, findDrink) => {
+  const water = { drinkId: "still-water", amountMl: AMOUNT_ML.default, count: 0 };
+  for (const { drinkId, amountMl } of [...uses, water].sort(
+    (a, b) => b.count - a.count || b.lastAt - a.lastAt,
+  )) {
+    const drink = amountMl >= SMALLEST_GLASS_ML && findDrink(drinkId);
+    if (drink && qualityOf(drink) === "green") return { drink, amountMl };
+  }
+};
 
 /** What the rules go by. */
 const factsOf = ({ now, entries, targetMl, myDay, conditions, moments, references, usual }) => {
@@ -47,18 +59,19 @@ const factsOf = ({ now, entries, targetMl, myDay, conditions, moments, reference
     totalMl,
     soberMl: volumesOf(today.filter(({ alcoholPct }) => alcoholPct === 0)).total,
     paceMl: paceAt(myDay, targetMl, time),
-    references,
+    caffeineDayMg: references?.caffeineDayMg.value ?? Infinity,
+    freeSugarDayG: references?.freeSugarDayG.value ?? Infinity,
     planned,
     offerOf,
     offer: usual && offerOf(usual),
   };
 };
 
-const caffeine = ({ caffeineMg, references: { caffeineDayMg } }) =>
-  caffeineMg >= caffeineDayMg.value * NEAR_REFERENCE && {
+const caffeine = ({ caffeineMg, caffeineDayMg }) =>
+  caffeineMg >= caffeineDayMg * NEAR_REFERENCE && {
     kind: "caffeine",
     caffeineMg,
-    referenceMg: caffeineDayMg.value,
+    referenceMg: caffeineDayMg,
   };
 
 const lateCaffeine = ({ toBedMin, myDay }) =>
@@ -66,7 +79,7 @@ const lateCaffeine = ({ toBedMin, myDay }) =>
 
 const dueMoment = ({ planned, offerOf }) => {
   const moment = planned.find(({ inMin }) => inMin <= 30);
-  const offer = moment && offerOf({ drink: drinkOfEntry(moment), amountMl: moment.amountMl });
+  const offer = moment && offerOf(moment);
   // Less than half would not keep it.
   return offer && offer.amountMl * 2 >= moment.amountMl && { kind: "moment", cue: moment.cue, offer };
 };
@@ -103,8 +116,7 @@ const RULES = [
     facts.toBedMin > LATE_CAFFEINE_MIN - 60 &&
     intakeOf(facts.sinceWaking).caffeineMg >= NOTABLE_CAFFEINE_MG &&
     lateCaffeine(facts),
-  ({ freeSugarG, references }) =>
-    freeSugarG >= references.freeSugarDayG.value && { kind: "sugar", freeSugarG },
+  ({ freeSugarG, freeSugarDayG }) => freeSugarG >= freeSugarDayG && { kind: "sugar", freeSugarG },
   (facts) =>
     (facts.totalMl >= facts.targetMl || facts.paceMl - facts.soberMl >= BEHIND_FROM_ML) && alcohol(facts),
   nextMoment,
@@ -113,7 +125,8 @@ const RULES = [
 
 /**
  * The most useful thing to say now: { kind, …its figures, offer?: { drink, amountMl } }.
- * `entries` are today's and yesterday's, `moments` all versions, and `usual` is the user's green { drink, amountMl }.
+ * `entries` are today's and yesterday's, `moments` all versions with their `drink`, and `usual` is the user's green
+ * { drink, amountMl }. Without `references`, which come with the content, the rules that need them stay silent.
  */
 export const coachLine = (situation) => {
   const facts = factsOf(situation);

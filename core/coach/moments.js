@@ -60,24 +60,30 @@ export const markKept = (occasions, entries) => {
   return occasions.map((occasion) => ({ ...occasion, isKept: keepers.has(occasion) }));
 };
 
-/** From waking to bedtime, then those without a time. */
-export const inDayOrder = (moments, { wakeTime }) => {
-  const position = ({ time }) => (time ? minutesBetween(wakeTime, time) : Number.MAX_SAFE_INTEGER);
+/** By their time, counted from `start`; then those without one. */
+export const inDayOrder = (moments, start = "00:00") => {
+  const position = ({ time }) => (time ? minutesBetween(start, time) : Number.MAX_SAFE_INTEGER);
   return [...moments].sort((a, b) => position(a) - position(b));
 };
 
+const timingOf = (at, now) => {
+  if (at === null || Math.abs(at - now) <= KEPT_WITHIN_MS) return "now";
+  return at > now ? "coming" : "past";
+};
+
 /**
- * Each current moment with its last seven days: { moment, days: [{ day, status }], keptCount, dueCount }.
- * A status is "kept", "open" or "free". Today counts as due only once it is kept or its hour has passed.
+ * Each current moment with its last seven days: { moment, days: [{ day, status }], keptCount, dueCount, timing }.
+ * A status is "kept", "open" or "free". Today's `timing` is "coming", "now" while an entry would keep it, or "past";
+ * today counts as due only once it is kept or past.
  * `entries` begin a day earlier, since one before midnight can keep a moment after it.
  */
 export const momentWeeks = (versions, entries, now) => {
   const today = dayOf(now);
   const [eve, ...week] = daysFrom(addDays(today, -7), 8);
   const occasions = markKept(occasionsOn(versions, [eve, ...week, addDays(today, 1)]), entries);
-  const isOver = ({ day, at }) => (at === null ? day < today : at + KEPT_WITHIN_MS < now);
+  const isDecided = ({ day, at, isKept }) => isKept || day < today || timingOf(at, now) === "past";
 
-  return currentMoments(versions).map((moment) => {
+  return inDayOrder(currentMoments(versions)).map((moment) => {
     const own = occasions.filter(
       (occasion) => occasion.moment.id === moment.id && week.includes(occasion.day),
     );
@@ -89,7 +95,8 @@ export const momentWeeks = (versions, entries, now) => {
       moment,
       days: week.map((day) => ({ day, status: statusOn(day) })),
       keptCount: own.filter(({ isKept }) => isKept).length,
-      dueCount: own.filter((occasion) => occasion.isKept || isOver(occasion)).length,
+      dueCount: own.filter(isDecided).length,
+      timing: timingOf(moment.time && dateAt(today, moment.time), now),
     };
   });
 };
@@ -108,6 +115,20 @@ export const movedMoments = (moments, oldDay, newDay) => {
     .map((moment) => ({ ...moment, time: addMinutes(newDay.wakeTime, fit(offsetOf(moment))) }))
     .filter(({ time }, index) => time !== movable[index].time);
 };
+
+/** The timed moments as weekly calendar events from today on. They say nothing but the neutral `title`. */
+export const calendarEventsOf = (moments, { myDay, today, title }) =>
+  moments
+    .filter(({ time }) => time && !isAsleep(myDay, time))
+    .map(({ id, time, weekdays }) => ({
+      uid: id,
+      title,
+      start: { day: daysFrom(today, 7).find((day) => weekdays.includes(weekdayOf(day))), time },
+      durationMin: 5,
+      weekdays,
+      alarmMinutesBefore: 0,
+      isFree: true,
+    }));
 
 const checkName = (text) => {
   const value = text.replace(/[\s\p{Cc}]+/gu, " ").trim();

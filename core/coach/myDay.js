@@ -32,6 +32,11 @@ export const minutesBetween = (from, to) => withinDay(minutesOf(to) - minutesOf(
 /** `myDays` is [{ fromDay, wakeTime, bedTime }], oldest first. Days before the first have the default. */
 export const myDayOn = (myDays, day) => myDays.findLast(({ fromDay }) => fromDay <= day) ?? SHIFTS.day;
 
+export const isSameMyDay = (a, b) => a.wakeTime === b.wakeTime && a.bedTime === b.bedTime;
+
+/** The name of the shift with these times, if there is one. */
+export const shiftOf = (myDay) => Object.keys(SHIFTS).find((name) => isSameMyDay(SHIFTS[name], myDay));
+
 export const wakingMinutes = ({ wakeTime, bedTime }) => minutesBetween(wakeTime, bedTime);
 
 /** The waking minutes up to an hour before bed. */

@@ -18,7 +18,7 @@ const ANCHORS = {
   lastMeal: 0.8,
   firstBreak: 0.2,
   secondBreak: 0.53,
-  afterWork: 0.67,
+  breather: 0.67,
   windingDown: 0.93,
   gettingStarted: 0.1,
   stretching: 0.28,

@@ -14,6 +14,7 @@ export const momentAt = (time, { drink = WATER, ...changes } = {}) => ({
   id: `at ${time}`,
   cue: `Cue ${time}`,
   ...copyOfDrink(drink),
+  drink,
   amountMl: 250,
   weekdays: EVERY_DAY,
   time,
