@@ -16,13 +16,17 @@ export const run = (command, args, options = {}) => {
 
 export const runNode = (args, options) => run(process.execPath, args, options);
 
-/** Runs the command that an installed package offers under its own name. */
-export const runTool = (name, args, options) => {
+/** The script of the command that an installed package offers under its own name. */
+export const toolScript = (name) => {
   const require = createRequire(join(CLIENT, "package.json"));
   const manifest = require.resolve(`${name}/package.json`);
   const { bin } = require(manifest);
-  runNode([join(dirname(manifest), bin[name] ?? bin), ...args], options);
+  return join(dirname(manifest), bin[name] ?? bin);
 };
 
-export const runExpo = (args) =>
-  runTool("expo", args, { cwd: CLIENT, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } });
+export const runTool = (name, args, options) => runNode([toolScript(name), ...args], options);
+
+/** Expo's commands contact no service of Expo's. */
+export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+export const runExpo = (args) => runTool("expo", args, { cwd: CLIENT, env: EXPO_ENV });
