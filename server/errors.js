@@ -12,6 +12,7 @@ const REFUSALS = {
   tooManyRequests: { status: 429, message: "Too many requests. Try again later." },
   serverError: { status: 500, message: "Something went wrong on the server. Try again later." },
   databaseDown: { status: 503, message: "The database does not answer." },
+  databaseNotWritable: { status: 503, message: "The database cannot be written to. Its disk may be full." },
   invalidFrame: { message: "The frame is not valid." },
   chatClosed: { message: "The chat is closed at the moment." },
   notYourThread: { message: "This thread belongs to someone else." },

@@ -1,7 +1,17 @@
 import pino from "pino";
 
-export const createLogger = (level) =>
-  pino({ level, base: null }, pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 }));
+const MAX_UNWRITTEN_BYTES = 1024 * 1024;
+
+/**
+ * Logs to stdout, and drops the lines that it cannot take: on a full disk, or in a pipe that nobody reads.
+ * pino's own destination would retry them for ever, and hang the process.
+ */
+export const createLogger = (level) => {
+  const { stdout } = process;
+  stdout.on("error", () => {});
+  const write = (line) => stdout.writableLength < MAX_UNWRITTEN_BYTES && stdout.write(line);
+  return pino({ level, base: null }, { write });
+};
 
 /** Logs where an error came from, but not its message, which may quote what a user wrote. */
 export const logFailure = (logger, what, error) => {

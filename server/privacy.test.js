@@ -1,17 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
 import { it } from "node:test";
 import { onBothEngines } from "./testing/engines.js";
 import { serverFor } from "./testing/forTest.js";
-import { withDatabase } from "./testing/testServer.js";
-
-const bytesOnDisk = ({ env }) =>
-  readdirSync(env.DATA_DIR)
-    .filter((name) => name.startsWith("server.sqlite"))
-    .map((name) => readFileSync(path.join(env.DATA_DIR, name), "latin1"))
-    .join("");
+import { bytesOnDisk, withDatabase } from "./testing/testServer.js";
 
 const activeParticipant = async (server, name) => {
   const participant = await server.newParticipant({ pseudonym: `Pseudonym of ${name}` });

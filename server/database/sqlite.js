@@ -4,6 +4,7 @@ import path from "node:path";
 const PRAGMAS = ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON", "secure_delete = ON"];
 
 const MAX_KEPT_STATEMENTS = 200;
+const CHECKPOINT_RETRY_MS = 1000;
 
 // Knex compiles every query anew, and each statement holds native memory until a full garbage collection.
 const reuseStatements = (connection) => {
@@ -29,10 +30,32 @@ const prepareConnection = (connection, done) => {
   }
 };
 
+// Waiting for another process's reader would hold up every request, since SQLite runs on the main thread.
+const tryCheckpoint = (connection) => {
+  const timeoutMs = connection.pragma("busy_timeout", { simple: true });
+  try {
+    connection.pragma("busy_timeout = 0");
+    return !connection.pragma("wal_checkpoint(truncate)")[0].busy;
+  } catch {
+    // The disk is full, or a retry came in the middle of a transaction.
+    return false;
+  } finally {
+    connection.pragma(`busy_timeout = ${timeoutMs}`);
+  }
+};
+
 /** SQLite serves one server process, so events only have to reach this one. */
 export const sqliteEngine = (dataDir) => {
   const filename = path.join(dataDir, "server.sqlite");
   let onCommitted = null;
+  let retry;
+
+  // secure_delete zeroes the pages, but the write-ahead log still holds their old versions.
+  const emptyLog = (connection) => {
+    clearTimeout(retry);
+    if (!connection.open || tryCheckpoint(connection)) return;
+    retry = setTimeout(emptyLog, CHECKPOINT_RETRY_MS, connection).unref();
+  };
 
   return {
     label: `the database ${filename}`,
@@ -57,7 +80,10 @@ export const sqliteEngine = (dataDir) => {
       onCommitted = onEvent;
       return async () => (onCommitted = null);
     },
-    // secure_delete zeroes the pages, but the write-ahead log still holds their old versions.
-    wipeDeleted: (db) => db.raw("pragma wal_checkpoint(truncate)"),
+    wipeDeleted: async (db) => {
+      const connection = await db.client.acquireConnection();
+      emptyLog(connection);
+      await db.client.releaseConnection(connection);
+    },
   };
 };

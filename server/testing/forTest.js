@@ -21,8 +21,8 @@ export const serverFor = async (t, newDatabase, { content, env, ...options } = {
 };
 
 /** A server process that ends with the test t. */
-export const processFor = async (t, env) => {
-  const server = await spawnServer(env);
+export const processFor = async (t, env, limits) => {
+  const server = await spawnServer(env, limits);
   t.after(() => server.stop("SIGKILL"));
   return server;
 };

@@ -1,5 +1,5 @@
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import Database from "better-sqlite3";
 import pino from "pino";
 import { openDatabase } from "../database/openDatabase.js";
 import { createModels } from "../models/index.js";
@@ -20,22 +20,18 @@ export const withDatabase = async (env, work, now = () => new Date()) => {
 
 const TABLES = ["sessions", "threads", "messages", "experts", "workshops", "seats", "feedback"];
 
-const dumpWith = async (rowsOf) =>
-  Object.fromEntries(await Promise.all(TABLES.map(async (table) => [table, await rowsOf(table)])));
-
 /** Every row of every table, by table name. */
-export const dumpDatabase = (env) => withDatabase(env, (models, db) => dumpWith(db));
+export const dumpDatabase = (env) =>
+  withDatabase(env, async (models, db) =>
+    Object.fromEntries(await Promise.all(TABLES.map(async (table) => [table, await db(table)]))),
+  );
 
-// Opening SQLite as the server does takes the write lock, which can fail a write of a server in this same thread.
-const dumpBesideServer = async (env) => {
-  if (env.DATABASE_URL) return dumpDatabase(env);
-  const sqlite = new Database(join(env.DATA_DIR, "server.sqlite"), { readonly: true });
-  try {
-    return await dumpWith((table) => sqlite.prepare(`SELECT * FROM ${table}`).all());
-  } finally {
-    sqlite.close();
-  }
-};
+/** The raw bytes of a server's SQLite files, as text. */
+export const bytesOnDisk = ({ env }) =>
+  readdirSync(env.DATA_DIR)
+    .filter((name) => name.startsWith("server.sqlite"))
+    .map((name) => readFileSync(join(env.DATA_DIR, name), "latin1"))
+    .join("");
 
 /**
  * The real server in this process, on a free port and with a new data folder, unless `env` says otherwise.
@@ -69,6 +65,6 @@ export const startTestServer = async ({ env: givenEnv, time, rates } = {}) => {
     start,
     stop: () => server.close(),
     addExpert: (name = "Expert") => withDatabase(env, ({ experts }) => experts.add(name)),
-    dump: () => dumpBesideServer(env),
+    dump: () => dumpDatabase(env),
   };
 };
