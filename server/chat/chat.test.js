@@ -65,6 +65,29 @@ onBothEngines((newDatabase) => {
     );
   });
 
+  it("lets an expert close a thread that was read to its end, until the participant writes again", async (t) => {
+    const server = await serverFor(t, newDatabase);
+    const code = await server.addExpert();
+    const queueLength = async () => (await server.signInExpert(code)).queue.length;
+    const { threadId, ...anna } = await server.newParticipant();
+    const [question, thanks] = [await anna.say(threadId, "Frage"), await anna.say(threadId, "Danke")];
+    const [expert, colleague] = [await server.signInExpert(code), await server.signInExpert(code)];
+
+    assert.equal((await anna.closeThread(threadId, thanks.seq)).error, "invalidFrame");
+    assert.equal((await expert.closeThread("gone", 0)).isClosed, false);
+    assert.equal((await expert.closeThread(threadId, question.seq)).isClosed, false);
+    assert.equal(await queueLength(), 1);
+
+    assert.equal((await expert.closeThread(threadId, thanks.seq)).isClosed, true);
+    while ((await colleague.next("thread")).isOpen);
+    await anna.say(threadId, "Danke", thanks.id);
+    assert.equal(await queueLength(), 0);
+    assert.deepEqual(bodiesOf(await anna.history(threadId)), ["Frage", "Danke"]);
+
+    await anna.say(threadId, "Noch etwas");
+    assert.equal(await queueLength(), 1);
+  });
+
   it("stores a resent message once, and does not reopen an answered thread for it", async (t) => {
     const server = await serverFor(t, newDatabase);
     const expert = await server.signInExpert(await server.addExpert());

@@ -11,6 +11,7 @@ const INTERNAL_ERROR = 1011;
 const frameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("send"), id: fields.id, threadId: fields.id, body: fields.chatBody }),
   z.object({ type: z.literal("history"), threadId: fields.id, after: z.int().min(0).default(0) }),
+  z.object({ type: z.literal("close"), threadId: fields.id, lastSeq: z.int().min(0) }),
   z.object({ type: z.literal("signIn"), code: z.string() }),
 ]);
 
@@ -103,6 +104,10 @@ export const createFrameHandler = (services, hub) => {
       threadId: frame.threadId,
       ...(await models.messages.page(author, frame)),
     }),
+    close: async (author, { threadId, lastSeq }) => {
+      if (author.role !== "expert") throw new Refusal("invalidFrame", "Only an expert can close a thread.");
+      return { type: "closed", threadId, isClosed: await models.threads.close(threadId, lastSeq) };
+    },
     signIn: () => {
       throw new Refusal("invalidFrame", "This socket is already signed in.");
     },

@@ -33,6 +33,10 @@ export const createHub = ({ models, logger }, onMissedEvents) => {
       broadcast(readers, { type: "message", ...found.message });
       broadcast(experts, { type: "thread", ...found.thread });
     },
+    threadClosed: async ({ threadId }) => {
+      const thread = experts.size > 0 && (await models.threads.find(threadId));
+      if (thread) broadcast(experts, { type: "thread", ...thread });
+    },
     threadErased: ({ threadId }) => broadcast(experts, { type: "threadErased", threadId }),
     dismissed: ({ sessionId, why }) => {
       for (const peer of participants.get(sessionId) ?? []) peer.refuse(new Refusal(why));

@@ -45,7 +45,7 @@ onBothEngines((newDatabase) => {
         (line) => runAdmin(server.env, ...line.split(" ")),
       ),
     );
-    assert.equal(workshops.stdout, "sugar\t2099-03-10T11:00:00.000Z\t3\n");
+    assert.equal(workshops.stdout, "sugar\t2099-03-10 12:00 Europe/Berlin\t3\tZucker\n");
     assert.equal(nicknames.stdout, "Änne\nZoe\nZoe\n");
     assert.deepEqual([unknown.status, unknown.stdout], [1, ""]);
 

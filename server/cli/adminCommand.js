@@ -1,6 +1,11 @@
 import { Command } from "commander";
+import { DateTime } from "luxon";
 import { literal, writeTable } from "../../core/csv/writeTable.js";
+import { DEFAULT_TIME_ZONE } from "../../core/services/chatHours.js";
 import { PSEUDONYM_MAX, readPseudonym } from "../../core/services/messages.js";
+import { supportedLanguage } from "../content/languages.js";
+import { loadLastGood } from "../content/lastGood.js";
+import { findSession } from "../content/sections/workshops.js";
 import { openDatabase } from "../database/openDatabase.js";
 import { OperatorError } from "../errors.js";
 import { createModels } from "../models/index.js";
@@ -44,13 +49,17 @@ const revokeExpert = async ({ experts }, name) => {
   console.log(`The code for "${name}" is revoked.`);
 };
 
-const listWorkshops = async ({ seats }) =>
-  printLines(
-    (await seats.counts()).map(
-      ({ id, startsAt, registered }) => `${id}\t${startsAt.toISOString()}\t${registered}`,
-    ),
-    "No workshop has been booked yet.",
-  );
+const listWorkshops = async ({ seats }, { lang }) => {
+  const schedule = (await loadLastGood(loadSettings().dataDir))?.workshops ?? [];
+  const lineOf = ({ id, startsAt, registered }) => {
+    const session = findSession(schedule, id);
+    const zone = session?.timeZone ?? DEFAULT_TIME_ZONE;
+    const start = DateTime.fromJSDate(new Date(session?.startsAt ?? startsAt), { zone });
+    const topic = session?.topic[supportedLanguage(lang)] ?? "(no longer in the schedule)";
+    return [id, start.toFormat("yyyy-MM-dd HH:mm z"), registered, topic].join("\t");
+  };
+  printLines((await seats.counts()).map(lineOf), "No workshop has been booked yet.");
+};
 
 const listNicknames = async ({ seats }, id) => {
   if (!(await seats.counts()).some((workshop) => workshop.id === id)) {
@@ -87,7 +96,8 @@ export const adminCommand = () => {
   const workshop = admin.command("workshop").description("list booked workshops and their nicknames");
   workshop
     .command("list")
-    .description("print each booked workshop's id, start and seats taken")
+    .description("print each booked workshop's id, local start, seats taken and topic")
+    .option("--lang <de|en>", "the topics' language", "de")
     .action(withModels(listWorkshops));
   workshop
     .command("nicknames <id>")

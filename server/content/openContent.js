@@ -4,6 +4,7 @@ import { supportedLanguage } from "./languages.js";
 import { loadLastGood, saveLastGood } from "./lastGood.js";
 import { describeProblems, errorsOf } from "./problems.js";
 import { VIDEO_FOLDER } from "./sections/videos.js";
+import { findSession } from "./sections/workshops.js";
 import { createEdition } from "./serving/edition.js";
 import { mediaRouter } from "./serving/mediaRouter.js";
 import { fingerprintOf, watchFolder } from "./watchFolder.js";
@@ -68,6 +69,7 @@ export const openContent = async ({ contentDir, dataDir, logger, now = () => new
     programmes: () =>
       edition.content.programmes.map(({ code, timeZone, chatHours }) => ({ code, timeZone, chatHours })),
     workshops: () => currentEdition().sessions,
+    findWorkshop: (id) => findSession(edition.content.workshops, id),
     tips: (language) => edition.content.quizQuestions.map(({ tip }) => tip[supportedLanguage(language)]),
     close,
   };

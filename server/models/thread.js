@@ -21,16 +21,29 @@ export const threadModel = ({ db, publish }) => {
     return ids.length;
   };
 
+  const select = () => db("threads").join("sessions", "sessions.id", "session_id").select(THREAD_COLUMNS);
+
   return {
     /** The open threads, longest wait first. */
     queue: async () => {
-      const rows = await db("threads")
-        .join("sessions", "sessions.id", "session_id")
-        .select(THREAD_COLUMNS)
-        .whereNotNull("waiting_since")
-        .orderBy(["waiting_since", "threads.id"]);
+      const rows = await select().whereNotNull("waiting_since").orderBy(["waiting_since", "threads.id"]);
       return rows.map(threadOf);
     },
+
+    find: async (id) => (await select().where("threads.id", id)).map(threadOf)[0],
+
+    /** Takes the thread out of the queue, unless it is gone or has a message after lastSeq. Tells whether it did. */
+    close: (id, lastSeq) =>
+      db.transaction(async (trx) => {
+        const update = (changes) => trx("threads").where({ id }).update(changes);
+        // Holds the row, so that a new message comes wholly before or after.
+        if ((await update({ preview: trx.ref("preview") })) === 0) return false;
+        if (await trx("messages").first("seq").where({ thread_id: id }).where("seq", ">", lastSeq))
+          return false;
+        await update({ waiting_since: null });
+        await publish(trx, { type: "threadClosed", threadId: id });
+        return true;
+      }),
 
     eraseOfSessions: (trx, sessionIds) => erase(trx, trx("threads").whereIn("session_id", sessionIds)),
 

@@ -3,7 +3,7 @@ import { Refusal } from "../errors.js";
 import { jsonBody, limitByAddress, requireSession } from "../http/guards.js";
 import { fields, readInput } from "../inputs.js";
 
-const query = z.object({ lang: fields.lang });
+const query = z.object({ lang: fields.lang, started: z.literal("own").optional() });
 const booking = z.object({ nickname: fields.nickname });
 
 export const addWorkshopRoutes = (app, services) => {
@@ -32,7 +32,14 @@ export const addWorkshopRoutes = (app, services) => {
   };
 
   app.get("/workshops", withOptionalSession, async (req, res) => {
-    res.json(await describe(upcoming(), req.session, readInput(query, req.query).lang));
+    const { lang, started } = readInput(query, req.query);
+    const listed = upcoming();
+    const ownIds = started && req.session ? (await models.seats.heldBy(req.session.id)).keys() : [];
+    const ownStarted = [...ownIds]
+      .filter((id) => !listed.some((workshop) => workshop.id === id))
+      .flatMap((id) => content.findWorkshop(id) ?? [])
+      .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+    res.json(await describe([...ownStarted, ...listed], req.session, lang));
   });
 
   app.post("/workshops/:id/registrations", withSession, jsonBody, async (req, res) => {

@@ -93,6 +93,29 @@ onBothEngines((newDatabase) => {
     assert.equal(await firstWorkshop(server), undefined);
   });
 
+  it("adds one's own started workshops on request, with the current link, until they are removed", async (t) => {
+    const series = { ...WORKSHOP, id: "desk", date: undefined, every: "Tuesday", time: "11:45" };
+    const content = { workshops: [WORKSHOP, series] };
+    const server = await serverFor(t, newDatabase, { content, time: "2099-03-09T12:00Z" });
+    const [anna, ben] = [await server.newSession(), await server.newSession()];
+    for (const id of ["sugar", "desk-2099-03-10"]) await server.book(anna, id, "Anna");
+    server.setTime(STARTS_AT);
+    const started = async (token, query = "?started=own") =>
+      (await server.request("GET", `/workshops${query}`, { token })).body
+        .filter(({ startsAt }) => startsAt <= STARTS_AT)
+        .map(({ id, link }) => `${id} ${link}`);
+
+    assert.deepEqual(await started(anna), [`desk-2099-03-10 ${WORKSHOP.link}`, `sugar ${WORKSHOP.link}`]);
+    assert.deepEqual([await started(ben), await started(), await started(anna, "")], [[], [], []]);
+
+    const link = "https://workshops.example/new";
+    writeYaml(server.env.CONTENT_DIR, "workshops.yaml", [
+      { ...WORKSHOP, link },
+      { ...series, except: ["2099-03-10"] },
+    ]);
+    await eventually(async () => assert.deepEqual(await started(anna), [`sugar ${link}`]));
+  });
+
   it("keeps the seats when an editor changes the workshop", async (t) => {
     const server = await serverFor(t, newDatabase);
     await server.book(await server.newSession(), "sugar", "Anna");

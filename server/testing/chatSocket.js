@@ -50,6 +50,7 @@ export const openChatSocket = async (url, token) => {
     send,
     say: (threadId, body, id = randomUUID()) => ask({ type: "send", id, threadId, body }, "ack"),
     history: (threadId, after) => ask({ type: "history", threadId, after }, "history"),
+    closeThread: (threadId, lastSeq) => ask({ type: "close", threadId, lastSeq }, "closed"),
     close: () => {
       socket.close();
       return closed;

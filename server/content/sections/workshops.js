@@ -7,6 +7,7 @@ const { day, fault, group, optional, optionalList, translated } = fields;
 
 /** How many sessions of a weekly series can be booked at a time. */
 const SESSIONS_AHEAD = 4;
+const SESSION_ID = /^(.+)-(\d{4}-\d{2}-\d{2})$/;
 
 const workshop = group({
   id: fields.id,
@@ -77,8 +78,17 @@ const sessionsOf = (entry, now) => {
 export const upcomingSessions = (workshops, now) =>
   workshops.flatMap((entry) => sessionsOf(entry, now)).sort((a, b) => a.startsAt.localeCompare(b.startsAt));
 
+/** The session with this id, past or future, with its time zone. Undefined once the editor has removed it. */
+export const findSession = (workshops, id) => {
+  const [, seriesId, date] = id.match(SESSION_ID) ?? [];
+  const entry = workshops.find((other) => other.id === (other.every ? seriesId : id));
+  if (!entry) return undefined;
+  const [session] = sessionsOf(entry, new Date(startOn(entry.date ?? date, entry) - 1));
+  return session?.id === id ? { ...session, timeZone: entry.timeZone } : undefined;
+};
+
 const checkSchedule = (place, entry, ids, now) => {
-  const [, seriesId] = entry.id.match(/^(.+)-\d{4}-\d{2}-\d{2}$/) ?? [];
+  const [, seriesId] = entry.id.match(SESSION_ID) ?? [];
   if (ids.has(seriesId)) {
     place
       .at("id")
