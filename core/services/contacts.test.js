@@ -32,9 +32,43 @@ test("keeps hours and prices out of the number before them", () => {
     "24/7",
     "(14 Cent pro Minute)",
     "am Montag",
+    "365 Tage im Jahr",
+    "– 365 Tage im Jahr",
+    "7 days a week",
+    "an 365 Tagen",
+    "montags bis freitags",
+    "oder per E-Mail",
+    "to reach us",
   ]) {
     assert.deepEqual(urlsIn(`030 23125 100 ${rest}`), ["tel:03023125100"], rest);
   }
+});
+
+test("links no number whose last digits may belong to the words after it", () => {
+  for (const rest of [
+    "14 Cent pro Minute",
+    "0,14 € pro Minute",
+    "100 % kostenlos",
+    "52 Wochen im Jahr",
+    "5 Tage die Woche",
+    "12 months a year",
+    "8 bis 18 Uhr",
+    "8-18 täglich",
+    "9 am to 5 pm",
+    "9am",
+    "24-Stunden-Hotline",
+    "10115 Berlin",
+  ]) {
+    const urls = urlsIn(`030 23125 200 ${rest}`);
+    assert.ok(
+      urls.every((url) => url === "tel:03023125200"),
+      `${rest}: ${urls}`,
+    );
+  }
+  expectUrls([
+    ["030 23125200 Kundenservice", "tel:03023125200"],
+    ["030 23125-200 Kundenservice", "tel:03023125200"],
+  ]);
 });
 
 test("takes no date, time, postcode or account number for a phone number", () =>

@@ -22,8 +22,8 @@ export const initialsOf = (name) => {
 export const currentOffers = ({ offers }, today) =>
   (offers ?? []).filter(({ validUntil }) => !validUntil || validUntil >= today);
 
-/** The sponsor's first phone number, mail address and web address, as far as it names them. */
+/** The sponsor's first phone number, mail address and web address. A stated one wins over one found in its text. */
 export const shortcutsOf = ({ contactText, contacts }) => {
-  const links = [...splitContacts(contactText), ...(contacts ?? []).flatMap(linksOfContact)];
+  const links = [...(contacts ?? []).flatMap(linksOfContact), ...splitContacts(contactText)];
   return SHORTCUT_ORDER.flatMap((scheme) => links.find(({ url }) => url && schemeOf(url) === scheme) ?? []);
 };

@@ -29,14 +29,14 @@ test("only an embedded PNG, JPEG or SVG is a logo", () => {
   }
 });
 
-test("shortcuts come from the contact text first, then from the service contacts", () => {
+test("a shortcut uses what a service contact states, and only then what the contact text holds", () => {
   const shortcuts = shortcutsOf({
-    contactText: "Schreib an a@kasse.example oder b@kasse.example",
+    contactText: "Fax 030 23125 999, a@kasse.example oder www.kasse.example",
     contacts: [{ phone: "030 23125 100", email: "c@kasse.example" }],
   });
   assert.deepEqual(
     shortcuts.map(({ url }) => url),
-    ["tel:03023125100", "mailto:a@kasse.example"],
+    ["tel:03023125100", "mailto:c@kasse.example", "https://www.kasse.example"],
   );
   assert.deepEqual(shortcutsOf({ contactText: "Komm vorbei." }), []);
 });
