@@ -5,6 +5,7 @@
   sponsorId: quellental
   weeks: 4
   timeZone: Europe/Berlin
+  certificate: { minUnits: 20 }
   chatHours:
     - { weekday: Monday, from: "00:00", to: "24:00" }
     - { weekday: Tuesday, from: "00:00", to: "24:00" }

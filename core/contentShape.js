@@ -21,6 +21,7 @@ export const SECTION_SHAPES = {
     code: text,
     timeZone: text,
     chatHours: listOf(recordOf({ weekday: amount, from: text, to: text })),
+    certificate: optional(recordOf({ minUnits: amount })),
   }),
   sponsor: recordOf({
     id: text,
@@ -96,6 +97,14 @@ export const SECTION_SHAPES = {
     alcoholLowRiskWeekG: reference,
     alcoholRiskyWeekG: reference,
   }),
+  legal: optional(
+    recordOf({
+      imprint: optional(text),
+      controller: optional(text),
+      dataProtectionOfficer: optional(text),
+      accessibility: optional(text),
+    }),
+  ),
 };
 
 export const isContent = recordOf(SECTION_SHAPES);

@@ -9,6 +9,9 @@ import {
   compileWith,
   contentFolder,
   edited,
+  JPEG,
+  LEGAL_FILES,
+  mp4,
   NOW,
   SOUND_FILES,
   sponsorFiles,
@@ -154,6 +157,31 @@ const SLIPS = {
     /^error videos\/videos.yaml: The file is missing/,
   ],
   "an emptied list": [{ "glossary.yaml": "" }, /^error glossary.yaml:1 The file is empty/],
+  ...Object.fromEntries(
+    Object.entries({
+      "a cut video": mp4("pictures").subarray(0, -1),
+      "a video without its pictures": mp4("").subarray(0, -8),
+      "a video with overwritten tables": mp4("pictures").fill(0, 20, 40),
+      "a video whose download stopped": mp4(Buffer.alloc(5000)),
+      "a web page saved as a video": "<!doctype html><title>Not found</title>",
+    }).map(([name, bytes]) => [
+      name,
+      [{ "videos/intro.en.mp4": bytes }, /^error videos\/intro.en.mp4: .*damaged/],
+    ]),
+  ),
+  "a cut thumbnail": [
+    { "videos/intro.de.jpg": JPEG.subarray(0, -2) },
+    /^error videos\/intro.de.jpg: .*damaged/,
+  ],
+  "a certificate that nobody can earn": [
+    edited("programmes.yaml", "  review", "  certificate: { minUnits: 29 }\n  review"),
+    /^error programmes.yaml:7 .*from 1 to 28/,
+  ],
+  "a glossary without keywords": [{ "glossary.yaml": "[]" }, /^warning glossary.yaml: .*no keyword/],
+  "no legal texts": [
+    Object.fromEntries(Object.keys(LEGAL_FILES).map((name) => [name, null])),
+    /^warning legal: .*missing: imprint, controller, data protection officer, accessibility statement/,
+  ],
   "a script tag": [{ [ABOUT]: "Eins\n\n<script>alert(1)</script>" }, /^warning .*:3 .*is HTML/],
   "a remote image": [{ [ABOUT]: "![x](https://other.example/x.png)" }, /^warning .*:1 The picture/],
   "a missing translation": [
@@ -216,7 +244,10 @@ test("files saved with a byte order mark and Windows line ends read the same", (
   const resaved = Object.entries(SOUND_FILES)
     .filter(([name]) => /\.(yaml|md|csv|svg)$/.test(name))
     .map(([name, text]) => [name, `\uFEFF${text.replaceAll("\n", "\r\n")}`]);
-  assert.deepEqual(compileWith(t, Object.fromEntries(resaved)).content, compileWith(t).content);
+  const folder = contentFolder(t);
+  const { content } = compileContent(folder, NOW);
+  writeFiles(folder, Object.fromEntries(resaved));
+  assert.deepEqual(compileContent(folder, NOW).content, content);
 });
 
 test("any slip of the keyboard gives either servable content or an error with a remedy", async (t) => {

@@ -1,8 +1,9 @@
 import path from "node:path";
 import { compileContent } from "./compileContent.js";
 import { supportedLanguage } from "./languages.js";
-import { loadLastGood, saveLastGood } from "./lastGood.js";
+import { ChangedSinceCheck, loadLastGood, mediaCopyOf, pruneMedia, saveLastGood } from "./lastGood.js";
 import { describeProblems, errorsOf } from "./problems.js";
+import { legalIn } from "./sections/legal.js";
 import { VIDEO_FOLDER } from "./sections/videos.js";
 import { findSession } from "./sections/workshops.js";
 import { createEdition } from "./serving/edition.js";
@@ -28,14 +29,27 @@ class BrokenContent extends Error {
 export const openContent = async ({ contentDir, dataDir, logger, now = () => new Date() }) => {
   let edition = null;
 
+  const sourceOf = (name) => path.resolve(contentDir, VIDEO_FOLDER, name);
+
+  /** Resolves to the content to serve. Without room for a copy, its media come from the editor's folder. */
+  const keep = async (content) => {
+    try {
+      await saveLastGood(dataDir, content, sourceOf);
+      // Another process may serve the previous content for a moment longer.
+      await pruneMedia(dataDir, [...content.mediaCopies, ...(edition?.content.mediaCopies ?? [])]);
+      return content;
+    } catch (error) {
+      if (error instanceof ChangedSinceCheck) throw error;
+      logger.error({ err: error }, "The content could not be kept for a restart");
+      return { ...content, mediaCopies: [] };
+    }
+  };
+
   const publish = async () => {
     const { content, problems } = compileContent(contentDir, now());
     if (content === null) throw new BrokenContent(contentDir, errorsOf(problems));
     // Saved first, so that whatever anyone has seen survives a restart.
-    await saveLastGood(dataDir, content).catch((error) =>
-      logger.error({ err: error }, "The content could not be kept for a restart"),
-    );
-    edition = createEdition(content, now());
+    edition = createEdition(await keep(content), now());
     logger.info({ warnings: problems.length }, "Content is live");
   };
 
@@ -61,11 +75,22 @@ export const openContent = async ({ contentDir, dataDir, logger, now = () => new
     return edition;
   };
 
+  const mediaPathOf = (name) => {
+    const copy = edition.content.mediaCopies?.find((media) => media.name === name);
+    return copy ? mediaCopyOf(dataDir, copy) : edition.mediaFiles.has(name) && sourceOf(name);
+  };
+
   return {
     fileOf: (code, language) =>
       currentEdition().fileOf(edition.programmeOf(code), supportedLanguage(language)),
     hasCode: (code) => edition.programmeOf(code) !== undefined,
-    media: mediaRouter(path.resolve(contentDir, VIDEO_FOLDER), (file) => edition.mediaFiles.has(file)),
+    /** A known code's { programme, sponsor }. */
+    programmeOf: (code, language) => {
+      const programme = edition.programmeOf(code);
+      return { programme, sponsor: edition.sponsorOf(programme, supportedLanguage(language)) };
+    },
+    legal: (language) => legalIn(supportedLanguage(language), edition.content.legal),
+    media: mediaRouter(mediaPathOf),
     programmes: () =>
       edition.content.programmes.map(({ code, timeZone, chatHours }) => ({ code, timeZone, chatHours })),
     workshops: () => currentEdition().sessions,

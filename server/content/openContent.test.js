@@ -8,7 +8,7 @@ import { createHandler } from "../http/createHandler.js";
 import { createLimiters, RATES } from "../rateLimits.js";
 import { readSettings } from "../settings.js";
 import { openContent } from "./openContent.js";
-import { contentFolder, edited, NOW, scratchFolder, writeFiles } from "./testing/contentFolder.js";
+import { contentFolder, edited, mp4, NOW, scratchFolder, writeFiles } from "./testing/contentFolder.js";
 
 const serve = async (
   t,
@@ -46,6 +46,7 @@ test("serves the content file in the language asked for", async (t) => {
     timeZone: "Europe/Berlin",
     chatHours: [{ weekday: 1, from: "09:00", to: "24:00" }],
     review: null,
+    certificate: null,
   });
   const { logoUrl, ...sponsor } = english.sponsor;
   assert.match(logoUrl, /^data:image\/svg\+xml;base64,/);
@@ -201,6 +202,43 @@ test("a saved edit goes live, and a broken one does not, even after a restart", 
   await eventually(async () => (await colaSugar(second)) === 4);
 });
 
+test("the last good video plays through a refused edit and a restart, and old copies go", async (t) => {
+  const first = await serve(t, { dataDir: path.join(scratchFolder(t), ".local") });
+  const { contentDir, dataDir } = first;
+  const plays = async ({ get }, pictures) =>
+    (await (await get("/media/intro.de.mp4")).text()).endsWith(pictures);
+
+  for (const [index, refused] of [mp4("half").subarray(0, -2), null].entries()) {
+    writeFiles(contentDir, { "videos/intro.de.mp4": refused });
+    await eventually(() => first.errors.length > index);
+    assert.ok(await plays(first, "deutsch"));
+  }
+  await first.content.close();
+
+  const second = await serve(t, { contentDir, dataDir });
+  assert.ok(await plays(second, "deutsch"));
+  for (const pictures of ["second cut", "third cut"]) {
+    writeFiles(contentDir, { "videos/intro.de.mp4": mp4(pictures) });
+    await eventually(() => plays(second, pictures));
+  }
+  const copies = readdirSync(dataDir, { recursive: true }).filter((name) => name.endsWith("intro.de.mp4"));
+  assert.equal(copies.length, 2);
+});
+
+test("the legal texts need no code, and come with the content file too", async (t) => {
+  const contentDir = contentFolder(t, { "legal/controller.en.md": null, "legal/accessibility.de.md": null });
+  const { get, file } = await serve(t, { contentDir });
+  const legal = await (await get("/legal?lang=en")).json();
+  assert.deepEqual(legal, {
+    imprint: "imprint en",
+    controller: "controller de",
+    dataProtectionOfficer: "data-protection-officer en",
+    accessibility: null,
+  });
+  assert.deepEqual((await file("code=ALPHA&lang=en")).legal, legal);
+  assert.equal((await (await get("/legal")).json()).imprint, "imprint de");
+});
+
 test("servers that start together share one data folder", async (t) => {
   const folders = { contentDir: contentFolder(t), dataDir: scratchFolder(t) };
   const servers = await Promise.all([serve(t, folders), serve(t, folders), serve(t, folders)]);
@@ -208,7 +246,7 @@ test("servers that start together share one data folder", async (t) => {
     servers.flatMap(({ errors }) => errors),
     [],
   );
-  assert.equal(readdirSync(folders.dataDir).length, 1);
+  assert.equal(readdirSync(folders.dataDir, { recursive: true }).length, 6);
 });
 
 test("broken content without an earlier good one refuses to start, and says why", async (t) => {
@@ -225,13 +263,13 @@ test("content is served even if its copy cannot be saved", async (t) => {
 
 test("media are served in ranges, and nothing else in the folder is", async (t) => {
   const { get } = await serve(t, { contentDir: contentFolder(t, { "videos/draft.de.mp4": "draft" }) });
-  const part = await get("/media/intro.de.mp4", { Range: "bytes=2-5" });
+  const part = await get("/media/intro.de.mp4", { Range: "bytes=4-7" });
   assert.deepEqual(
     [part.status, part.headers.get("Content-Type"), await part.text()],
-    [206, "video/mp4", "2345"],
+    [206, "video/mp4", "ftyp"],
   );
 
-  const beyond = await get("/media/intro.de.mp4", { Range: "bytes=50-" });
+  const beyond = await get("/media/intro.de.mp4", { Range: "bytes=500-" });
   assert.deepEqual([beyond.status, (await beyond.json()).error], [416, "rangeNotSatisfiable"]);
 
   for (const name of ["videos.yaml", "draft.de.mp4", "..%2Fprogrammes.yaml", ""]) {

@@ -1,6 +1,7 @@
 import { readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { versionOf } from "./reading/folder.js";
 
 const POLL_MS = 1000;
 const SETTLE_MS = 250;
@@ -12,7 +13,7 @@ const LEVELS = 3;
 export const fingerprintOf = async (target, levels = LEVELS) => {
   try {
     const stats = await stat(target);
-    if (!stats.isDirectory()) return `${stats.size} ${stats.mtimeMs} ${stats.ctimeMs}`;
+    if (!stats.isDirectory()) return versionOf(stats);
     const names = levels === 0 ? [] : (await readdir(target)).filter((name) => !name.startsWith("."));
     const describe = async (name) => `${name}(${await fingerprintOf(path.join(target, name), levels - 1)})`;
     return (await Promise.all(names.map(describe))).join();

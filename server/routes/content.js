@@ -17,4 +17,6 @@ export const addContentRoutes = (app, services) => {
     if (encoding) res.set("Content-Encoding", encoding);
     res.type("json").send(body);
   });
+
+  app.get("/legal", (req, res) => res.json(services.content.legal(req.query.lang)));
 };

@@ -17,6 +17,7 @@ offers:
     text:
       de: 750 ml aus Edelstahl, kostenlos für alle im Programm. Zweimal gefüllt sind das 1,5 Liter.
       en: 750 ml in stainless steel, free for everyone on the programme. Fill it twice and you have 1.5 litres.
+    picture: bottle.svg
     url: https://www.quellental.example/trinkflasche
     validUntil: 2032-12-31
   - title:
@@ -25,6 +26,7 @@ offers:
     text:
       de: Drei Gespräche per Video oder Telefon, in denen es um deinen Alltag geht. Wir übernehmen die Kosten.
       en: Three conversations by video or phone about your everyday life. We cover the cost.
+    picture: advice.svg
     url: https://www.quellental.example/beratung
   - title:
       de: Gesundheitstag für dein Team
@@ -32,6 +34,7 @@ offers:
     text:
       de: Wir kommen mit Wasserbar und Zuckerquiz in deinen Betrieb. Frag einfach deine Personalabteilung.
       en: We bring a water bar and a sugar quiz to your workplace. Just ask your HR department.
+    picture: water-bar.svg
     validUntil: 2031-09-30
 
 questions:
@@ -70,6 +73,7 @@ contacts:
       en: Customer service
     phone: +49 30 23125 100
     email: service@quellental.example
+    url: https://www.quellental.example
     hours:
       de: Mo–Fr 8–20 Uhr, Sa 9–13 Uhr
       en: Mon–Fri 8:00–20:00, Sat 9:00–13:00

@@ -15,10 +15,14 @@ export const textOf = (bytes) => {
   }
 };
 
+/** A text that changes whenever the file with these stats is saved. */
+export const versionOf = ({ size, mtimeMs, ctimeMs }) => `${size}-${mtimeMs}-${ctimeMs}`;
+
 /** Reads the files of a content folder by relative name. What cannot be read is reported and gives null. */
 export const openFolder = (root) => {
   const { at, list } = collectProblems();
 
+  /** What `read` makes of the full path. */
   const attempt = (name, read) => {
     try {
       return read(path.join(root, name));
@@ -72,5 +76,5 @@ export const openFolder = (root) => {
       .filter((name) => !name.startsWith(".") && attempt(`${folder}/${name}`, statSync)?.isDirectory())
       .sort();
 
-  return { at, problems: list, sizeOf, bytes, text, subfolders };
+  return { at, problems: list, attempt, sizeOf, bytes, text, subfolders };
 };

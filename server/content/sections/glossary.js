@@ -4,6 +4,8 @@ import { group, id, optionalList, text, translated } from "../reading/fields.js"
 import { checkMarkdownField } from "../reading/markdown.js";
 import { readYamlList } from "../reading/yamlFile.js";
 
+const FILE = "glossary.yaml";
+
 const keyword = group({
   id,
   term: translated,
@@ -13,7 +15,10 @@ const keyword = group({
 });
 
 export const readGlossary = (folder) => {
-  const entries = readYamlList(folder, "glossary.yaml") ?? [];
+  const entries = readYamlList(folder, FILE);
+  if (entries === null) return [];
+  if (entries.length === 0)
+    folder.at(FILE).warn("The glossary has no keyword, so the A–Z is empty.", "Add some.");
   const ids = checkIds(entries);
   return entries.map((entry) => {
     checkMarkdownField(entry.at("body"));

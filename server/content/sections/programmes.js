@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { PROGRAMME_DAYS } from "../../../core/learning/programmeDay.js";
 import { checkReference, checkUnique } from "../reading/crossChecks.js";
 import * as fields from "../reading/fields.js";
 import { readYamlList } from "../reading/yamlFile.js";
@@ -28,6 +29,7 @@ const programme = fields.group({
   timeZone: fields.timeZone,
   chatHours: z.array(slot),
   review: fields.optional(fields.group({ by: fields.text, on: fields.day })),
+  certificate: fields.optional(fields.group({ minUnits: fields.wholeNumber(1, PROGRAMME_DAYS) })),
 });
 
 export const readProgrammes = (folder, sponsorIds) => {

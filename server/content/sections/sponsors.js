@@ -1,5 +1,5 @@
 import { isAllowedLink } from "../../../core/services/links.js";
-import { readLogo } from "../logo/readLogo.js";
+import { readPicture } from "../pictures/readPicture.js";
 import * as fields from "../reading/fields.js";
 import { checkMarkdownField, readMarkdownFiles } from "../reading/markdown.js";
 import { readYaml } from "../reading/yamlFile.js";
@@ -35,12 +35,21 @@ const sponsor = group({
   contactText: translated,
   brandColor: optional(matching(/^#[0-9a-f]{6}$/i, "a colour", 'Write it with quotes, like "#0B6E63".')),
   offers: optionalList(
-    group({ title: translated, text: translated, url: optional(link), validUntil: optional(fields.day) }),
+    group({
+      title: translated,
+      text: translated,
+      picture: optional(fields.text),
+      url: optional(link),
+      validUntil: optional(fields.day),
+    }),
   ),
   questions: optionalList(group({ question: translated, answer: translated })),
   contacts: optionalList(contact),
   legalLinks: optionalList(group({ label: translated, url: link })),
 });
+
+const LOGO = { key: "logo", otherwise: "initials are shown" };
+const OFFER_PICTURE = { key: "picture", otherwise: "the offer is shown without one" };
 
 const readSponsor = (folder, id) => {
   const directory = `sponsors/${id}`;
@@ -53,7 +62,17 @@ const readSponsor = (folder, id) => {
   const root = readYaml(folder, `${directory}/sponsor.yaml`);
   if (root === null) return { id };
   for (const question of root.at("questions").items()) checkMarkdownField(question.at("answer"));
-  return { id, ...root.parse(sponsor), description, logoUrl: readLogo(folder, directory, root.at("logo")) };
+  const logoUrl = readPicture(folder, directory, root.at("logo"), LOGO);
+  const pictureUrls = root
+    .at("offers")
+    .items()
+    .map((offer) => offer.at("picture"))
+    .map((place) =>
+      fields.isBlank(place.text) ? null : readPicture(folder, directory, place, OFFER_PICTURE),
+    );
+  const parsed = root.parse(sponsor);
+  const offers = parsed?.offers.map((offer, index) => ({ ...offer, pictureUrl: pictureUrls[index] }));
+  return { id, ...parsed, offers, description, logoUrl };
 };
 
 export const readSponsors = (folder) => folder.subfolders("sponsors").map((id) => readSponsor(folder, id));
@@ -65,10 +84,12 @@ export const sponsorIn = (language, sponsor) => ({
   description: sponsor.description[language],
   contactText: sponsor.contactText[language],
   brandColor: sponsor.brandColor,
-  offers: sponsor.offers.map((offer) => ({
-    ...offer,
-    title: offer.title[language],
-    text: offer.text[language],
+  offers: sponsor.offers.map(({ title, text, pictureUrl, url, validUntil }) => ({
+    title: title[language],
+    text: text[language],
+    pictureUrl,
+    url,
+    validUntil,
   })),
   questions: sponsor.questions.map(({ question, answer }) => ({
     question: question[language],

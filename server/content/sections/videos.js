@@ -1,6 +1,10 @@
+import { statSync } from "node:fs";
 import { z } from "zod";
+import { rasterOf } from "../pictures/readPicture.js";
 import { checkIds } from "../reading/crossChecks.js";
 import { fault, group, ID, id, optional, positiveNumber, text, translated } from "../reading/fields.js";
+import { versionOf } from "../reading/folder.js";
+import { isWholeMp4 } from "../reading/mp4.js";
 import { readYamlList } from "../reading/yamlFile.js";
 
 export const VIDEO_FOLDER = "videos";
@@ -49,7 +53,33 @@ export const readVideos = (folder) => {
 };
 
 export const mediaFilesOf = (videos) =>
-  new Set(videos.flatMap(({ file, thumbnail }) => [...Object.values(file), ...Object.values(thumbnail)]));
+  new Set(videos.flatMap(({ file = {}, thumbnail = {} }) => [file, thumbnail].flatMap(Object.values)));
+
+const checkMedia = (folder, file) => {
+  const report = folder.at(file);
+  if (file.endsWith(".mp4")) {
+    if (folder.attempt(file, isWholeMp4) !== false) return;
+    report.error(
+      "The video is cut short, damaged or not an MP4 file.",
+      "Copy it again, or export it again as MP4 (H.264).",
+    );
+  } else {
+    const bytes = folder.bytes(file);
+    if (bytes === null || rasterOf(bytes)?.isWhole) return;
+    report.error("The thumbnail is cut short, damaged or not a JPEG file.", "Export it again as a JPEG.");
+  }
+};
+
+/** Checks the files that the videos name, and returns each as { name, size, version }. */
+export const readMedia = (folder, videos) =>
+  [...mediaFilesOf(videos)].flatMap((name) => {
+    const file = `${VIDEO_FOLDER}/${name}`;
+    // Taken before the check, so that a save during the check shows as a later version.
+    const stats = folder.attempt(file, statSync);
+    if (!stats?.isFile() || stats.size === 0) return [];
+    checkMedia(folder, file);
+    return { name, size: stats.size, version: versionOf(stats) };
+  });
 
 const captionsIn = (language, scenes) => {
   let toSec = 0;

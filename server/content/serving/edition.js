@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { challengesIn } from "../sections/challenges.js";
 import { drinksIn } from "../sections/drinks.js";
 import { glossaryIn } from "../sections/glossary.js";
+import { legalIn } from "../sections/legal.js";
 import { normaliseCode } from "../sections/programmes.js";
 import { quizIn } from "../sections/quiz.js";
 import { referencesIn } from "../sections/references.js";
@@ -36,22 +37,25 @@ export const createEdition = (content, now) => {
   const sharedPart = remembered((language) => {
     const json = JSON.stringify({
       trainingUnits: trainingIn(language, content.trainingUnits),
-      challenges: challengesIn(language, content.challenges),
+      challenges: challengesIn(language, content.challenges ?? []),
       glossary: glossaryIn(language, content.glossary),
       videos: videosIn(language, content.videos),
       quizQuestions: quizIn(language, content.quizQuestions),
       drinks: drinksIn(language, content.drinks),
       workshops: sessionsIn(language, sessions),
       references: referencesIn(language, content.references),
+      legal: legalIn(language, content.legal),
     });
     const bytes = Buffer.from(`,${json.slice(1)}`);
     return { bytes, hash: hashOf(bytes) };
   });
 
+  const sponsorOf = (programme, language) => sponsorIn(language, sponsors.get(programme.sponsorId));
+
   const createFile = (programme, language) => {
     const shared = sharedPart(language);
     const ownPart = () => {
-      const sponsor = sponsorIn(language, sponsors.get(programme.sponsorId));
+      const sponsor = sponsorOf(programme, language);
       return Buffer.from(JSON.stringify({ language, programme, sponsor }).slice(0, -1));
     };
     const tag = `"${hashOf(ownPart(), shared.hash)}"`;
@@ -68,6 +72,7 @@ export const createEdition = (content, now) => {
     mediaFiles: mediaFilesOf(content.videos),
     holdsAt: (moment) => moment >= now && moment < expiry,
     programmeOf: (code) => (typeof code === "string" ? programmes.get(normaliseCode(code)) : undefined),
+    sponsorOf,
     /** The content file as { tag, body(encoding) }. */
     fileOf: (programme, language) => files(programme)(language),
   };

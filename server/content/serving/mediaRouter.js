@@ -6,14 +6,16 @@ const REFUSALS = {
   416: { error: "rangeNotSatisfiable", message: "The requested range lies outside the file." },
 };
 
-/** Serves the files in `root` that `isListed` names, with range requests. */
-export const mediaRouter = (root, isListed) => {
+/** Serves the files that `pathOf` finds for a name, with range requests. */
+export const mediaRouter = (pathOf) => {
   const refuse = (res, status) => res.status(status).type("json").json(REFUSALS[status]);
 
   return Router()
     .get("/:file", (req, res, next) => {
-      if (!isListed(req.params.file)) return next();
-      res.sendFile(req.params.file, { root }, (error) => {
+      const file = pathOf(req.params.file);
+      if (!file) return next();
+      // The data folder often lies under ~/.local.
+      res.sendFile(file, { dotfiles: "allow" }, (error) => {
         // Players abort requests whenever they seek.
         if (!error || res.headersSent || error.code === "ECONNABORTED") return;
         if (error.status in REFUSALS) refuse(res, error.status);

@@ -13,6 +13,29 @@ export const drinksCsv = (...rows) => `${[DRINKS_HEADER, ...rows].join("\n")}\n`
 export const svg = (inside, attributes = "") =>
   `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" viewBox="0 0 9 9" ${attributes}>${inside}</svg>`;
 
+// The markers of a JPEG: its start, the start of its picture data, and its end.
+export const JPEG = Buffer.from("ffd8ffe00002ffda000200ffd9", "hex");
+
+const box = (name, inside = "") => {
+  const bytes = Buffer.concat([Buffer.from(`size${name}`), Buffer.from(inside)]);
+  bytes.writeUInt32BE(bytes.length);
+  return bytes;
+};
+
+/** The structure of an MP4 file, which ends in `pictures`. */
+export const mp4 = (pictures) =>
+  Buffer.concat([
+    box("ftyp", "isom"),
+    ["stbl", "minf", "mdia", "trak", "moov"].reduce((inside, name) => box(name, inside), ""),
+    box("mdat", pictures),
+  ]);
+
+export const LEGAL_FILES = Object.fromEntries(
+  ["imprint", "controller", "data-protection-officer", "accessibility"].flatMap((name) =>
+    ["de", "en"].map((language) => [`legal/${name}.${language}.md`, `${name} ${language}`]),
+  ),
+);
+
 export const sponsorFiles = (id, more = "") => ({
   [`sponsors/${id}/sponsor.yaml`]: `name: Kasse ${id}\nlogo: logo.svg\ncontactText: { de: Ruf an, en: Call us }\n${more}`,
   [`sponsors/${id}/description.de.md`]: `Über ${id}\n`,
@@ -39,6 +62,7 @@ export const SOUND_FILES = {
   chatHours: []
   review: { by: Reviewer, on: 2026-12-01 }
 `,
+  ...LEGAL_FILES,
   ...sponsorFiles("alpha"),
   ...sponsorFiles("beta"),
   "training/units.yaml": UNITS.map(
@@ -79,10 +103,10 @@ export const SOUND_FILES = {
     - { seconds: 4, caption: { de: Hallo, en: Hello }, picture: glass }
     - { seconds: 5.5, caption: Ende }
 `,
-  "videos/intro.de.mp4": "0123456789",
-  "videos/intro.en.mp4": "abcdefghij",
-  "videos/intro.de.jpg": "picture",
-  "videos/intro.en.jpg": "picture",
+  "videos/intro.de.mp4": mp4("deutsch"),
+  "videos/intro.en.mp4": mp4("english"),
+  "videos/intro.de.jpg": JPEG,
+  "videos/intro.en.jpg": JPEG,
   "workshops.yaml": `- id: desk
   topic: { de: Schreibtisch, en: Desk }
   every: Tuesday

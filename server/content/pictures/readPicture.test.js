@@ -1,14 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { Resvg } from "@resvg/resvg-js";
-import { compileWith, edited, svg } from "../testing/contentFolder.js";
+import { compileWith, edited, JPEG, sponsorFiles, svg } from "../testing/contentFolder.js";
 
 const LOGO = "sponsors/alpha/logo.svg";
 const PNG = new Resvg(svg('<rect width="9" height="9"/>'), { font: { loadSystemFonts: false } })
   .render()
   .asPng();
-// The markers of a JPEG: its start, the start of its picture data, and its end.
-const JPEG = Buffer.from("ffd8ffe00002ffda000200ffd9", "hex");
 
 const paddedTo = (size) => Buffer.concat([PNG], size);
 
@@ -42,4 +40,21 @@ for (const [name, changes, expected] of [
 test("a logo may have 512 KB and no more", (t) => {
   assert.deepEqual(compileWith(t, { [LOGO]: paddedTo(512 * 1024) }).report, []);
   assert.match(compileWith(t, { [LOGO]: paddedTo(512 * 1024 + 1) }).report[0], /^error .*513 KB, and 512 KB/);
+});
+
+test("an offer's picture is checked and embedded like a logo, and an offer needs none", (t) => {
+  const offers = ["", ", picture: offer.png", ", picture: gone.png", ", picture: script.svg"]
+    .map((picture) => `  - { title: A, text: B${picture} }\n`)
+    .join("");
+  const { content, report } = compileWith(t, {
+    ...sponsorFiles("alpha", `offers:\n${offers}`),
+    "sponsors/alpha/offer.png": PNG,
+    "sponsors/alpha/script.svg": svg("<script>alert(1)</script>"),
+  });
+  assert.deepEqual(
+    content.sponsors[0].offers.map(({ pictureUrl }) => pictureUrl),
+    [null, `data:image/png;base64,${PNG.toString("base64")}`, null, null],
+  );
+  assert.equal(report.length, 2);
+  for (const line of report) assert.match(line, /^warning .*the offer is shown without one/);
 });
