@@ -1,6 +1,6 @@
 import { addDays, daysFrom } from "../days.js";
 import { groupBy, intakeOf } from "../drinks/intake.js";
-import { appliesTo, judgeWeek, meanOf, MEASURES, shortfallOf } from "./dayRules.js";
+import { appliesTo, judgeDay, judgeWeek, meanOf, MEASURES, shortfallOf } from "./dayRules.js";
 
 // A challenge is a day's rule (see dayRules.js) with an id, a title, a text and `daysToWin`.
 // A run is one attempt at it, with its own copy of the rule.
@@ -12,6 +12,8 @@ export const DAYS_TO_COMPARE = 4;
 
 /** How far back a heavy week of alcohol is remembered. */
 export const LOOK_BACK_DAYS = 28;
+
+const RESULT_SHOWN_DAYS = 3;
 
 /** No challenge allows more than the user's own references do. */
 const withinReferences = (challenge, references) => {
@@ -46,25 +48,44 @@ export const lastDayOf = (run) => addDays(run.startDay, CHALLENGE_DAYS - 1);
 
 export const isRunning = (run, today) => run.stopDay === null && today <= lastDayOf(run);
 
+/** The run to show first: the latest, while it runs and for three days after its end. Otherwise null. */
+export const currentRun = ([latest], today) =>
+  latest && isRunning(latest, addDays(today, -RESULT_SHOWN_DAYS)) ? latest : null;
+
+/** Whether a challenge started at `time` would begin with a day that cannot be won any more. */
+export const isLostToday = (challenge, log, time) => {
+  const { status } = judgeDay(challenge, log.today, log);
+  const isTooLate = !MEASURES[challenge.measure].isLimit && time >= (challenge.beforeTime ?? "24:00");
+  return status === "missed" || (status === "open" && isTooLate);
+};
+
 /** The days whose entries decide a run. Its last night reaches into the day after. */
 export const periodOfRun = (run) => ({ firstDay: run.startDay, lastDay: addDays(lastDayOf(run), 1) });
 
-/** The run's week (see judgeWeek) with `isRunning`, `isWon` and `canBeWon`. A stopped run stays at its stop day. */
+const outcomeOf = (run, isWon, today) => {
+  if (isWon) return "won";
+  if (isRunning(run, today)) return "running";
+  return run.stopDay ? "stopped" : "ended";
+};
+
+/** The run's week (see judgeWeek) and how it stands. A run that was given up stays as it was on that day. */
 export const progressOf = (run, log) => {
   const week = judgeWeek(run, run.startDay, { ...log, today: run.stopDay ?? log.today });
   const daysLeft = week.days.filter(({ status }) => status === "open" || status === "ahead").length;
+  const isWon = week.daysWon >= run.daysToWin;
   return {
     ...week,
     isRunning: isRunning(run, log.today),
-    isWon: week.daysWon >= run.daysToWin,
+    isWon,
+    outcome: outcomeOf(run, isWon, log.today),
     canBeWon: week.daysWon + daysLeft >= run.daysToWin,
   };
 };
 
-/** The seven days before a run by the run's rule, or null if too few of them were logged. */
+/** The seven days before a run by the run's rule, or null if either week has too few judged days. */
 export const weekBeforeRun = (run, log) => {
   const week = judgeWeek(run, addDays(run.startDay, -CHALLENGE_DAYS), log);
-  return week.judged.length >= DAYS_TO_COMPARE ? week : null;
+  return [week, progressOf(run, log)].every(({ judged }) => judged.length >= DAYS_TO_COMPARE) ? week : null;
 };
 
 /** The most alcohol in any seven days of the last four weeks, in g, if that is a risky amount; otherwise null. */
@@ -81,15 +102,19 @@ export const heavyWeekG = ({ entries, today, references }) => {
 export const safeToPropose = (rules, log) =>
   heavyWeekG(log) === null ? rules : rules.filter(({ measure }) => measure !== "alcoholG");
 
+/** The seven days before today by a challenge's rule. */
+export const lastWeekBy = (challenge, log) => judgeWeek(challenge, addDays(log.today, -CHALLENGE_DAYS), log);
+
 /**
  * The challenge that the last seven days fall furthest short of, or null if there is none to offer:
  * { challenge, week, reason: "gap" | "keep" | "start" }. The one just won makes way for another.
  */
-export const proposeChallenge = (challenges, log, justWonId = null) => {
+export const proposeChallenge = (challenges, log, lastRun) => {
+  const justWonId = lastRun && progressOf(lastRun, log).isWon && lastRun.challengeId;
   const candidates = safeToPropose(challenges, log)
     .filter(({ id }) => id !== justWonId)
     .map((challenge) => {
-      const week = judgeWeek(challenge, addDays(log.today, -CHALLENGE_DAYS), log);
+      const week = lastWeekBy(challenge, log);
       if (week.judged.length === 0) return { challenge, week, reason: "start", gap: -1 };
       if (week.daysWon * CHALLENGE_DAYS >= challenge.daysToWin * week.judged.length)
         return { challenge, week, reason: "keep", gap: 0 };

@@ -102,17 +102,20 @@ test("a run lasts seven days, and one that was given up gains no later day", () 
 
 test("the week before is compared only from four judged days", () => {
   const before = (days) =>
-    weekBeforeRun(runOf(sugar), logOf("2027-03-31", daily("2027-03-17", days, [cola, 500])));
+    weekBeforeRun(
+      runOf(sugar),
+      logOf("2027-03-31", [daily("2027-03-17", days, [cola, 500]), daily(START, 7, [water, 1500])]),
+    );
   assert.equal(before(3), null);
   assert.deepEqual([before(4).daysWon, before(4).mean], [0, 50]);
 });
 
 test("the proposal is what the last seven days fall furthest short of", () => {
-  const proposal = (drinks, justWonId) => {
+  const proposal = (drinks, lastRun) => {
     const { challenge, reason } = proposeChallenge(
       ALL,
       logOf(START, daily("2027-03-19", 5, ...drinks)),
-      justWonId,
+      lastRun,
     );
     return `${challenge.id} ${reason}`;
   };
@@ -140,7 +143,7 @@ test("the proposal is what the last seven days fall furthest short of", () => {
     "alcohol gap",
   );
   assert.equal(proposal([[water, 1500]]), "target keep");
-  assert.equal(proposal([[water, 1500]], "target"), "morning keep");
+  assert.equal(proposal([[water, 1500]], { ...runOf(target), startDay: "2027-03-17" }), "morning keep");
   assert.equal(proposeChallenge([], logOf(START, [])), null);
 });
 

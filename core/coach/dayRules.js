@@ -1,6 +1,7 @@
-import { daysFrom, wallTimeOf } from "../days.js";
+import { addDays, daysFrom, wallTimeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
+import { within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
 import { nightOf } from "./myDay.js";
 
@@ -15,6 +16,7 @@ const sumOf = (substance) => (entries) => intakeOf(entries)[substance];
 
 /**
  * What a rule can measure. A limit is kept by staying at or below its bound, any other by reaching it.
+ * `isMore` asks for more fluid. `dayOf` names the day that an entry counts for, where that may be the one before.
  * `scale` is a day's reference amount, which makes grams and milligrams above a limit comparable.
  */
 export const MEASURES = {
@@ -28,7 +30,7 @@ export const MEASURES = {
     isLimit: true,
     of: sumOf("caffeineMg"),
     scale: ({ caffeineNearBedtimeMg }) => caffeineNearBedtimeMg.value,
-    dayOf: nightOf,
+    dayOf: (entry, myDays) => entry.caffeineMg100 > 0 && nightOf(entry, myDays),
   },
   alcoholG: {
     isLimit: true,
@@ -62,7 +64,11 @@ export const judgeDay = (rule, day, { entries, today, targets, myDays }) => {
   const { of, dayOf } = MEASURES[rule.measure];
   const targetMl = targetOn(targets, day);
   const logged = entries.filter((entry) => entry.day === day);
-  const counted = dayOf ? entries.filter((entry) => dayOf(entry, myDays) === day) : logged;
+  const counted = dayOf
+    ? within(entries, { firstDay: day, lastDay: addDays(day, 1) }).filter(
+        (entry) => dayOf(entry, myDays) === day,
+      )
+    : logged;
   const inHours = counted.filter((entry) => isInHours(rule, entry));
   const figures = {
     day,

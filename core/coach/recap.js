@@ -1,16 +1,14 @@
-import { addDays, daysBetween } from "../days.js";
+import { addDays } from "../days.js";
 import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
 import { dailyMeans, periodEnding, within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
-import { DAYS_TO_COMPARE, heavyWeekG, safeToPropose } from "./challenges.js";
+import { DAYS_TO_COMPARE, heavyWeekG, progressOf, safeToPropose } from "./challenges.js";
 import { alcoholFreeMl, appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayRules.js";
 
 // Weeks count from the start date and go on after the fourth. For `log`, see dayRules.js.
 
 export const weekPeriod = (startDate, week) => periodEnding(addDays(startDate, week * 7 - 1), 7);
-
-export const weeksOver = (startDate, today) => Math.max(0, Math.floor(daysBetween(startDate, today) / 7));
 
 const COMPARED = ["amountMl", "score", "freeSugarG", "caffeineMg"];
 
@@ -99,7 +97,6 @@ export const nextStepOf = (period, log) => {
 export const recapOf = (startDate, week, log) => {
   const period = weekPeriod(startDate, week);
   return {
-    period,
     comparison: compareWeeks(weekPeriod(startDate, week - 1), period, log),
     bestDay: bestDayOf(period, log),
     nextStep: nextStepOf(period, log),
@@ -107,18 +104,32 @@ export const recapOf = (startDate, week, log) => {
 };
 
 /**
- * Three habits to keep: [{ id, daysKept, days }], by the last week. A habit gained since the first week goes
+ * Three habits to keep: [{ id, measure, daysKept }], by the last week. A habit gained since the first week goes
  * before one that was always there, and one never kept comes last.
  */
-export const habitsToKeep = (first, last, log) =>
+const habitsToKeep = (first, last, log) =>
   habitsFor(log)
     .map((habit) => {
-      const [before, { days, daysWon, judged }] = [first, last].map(({ firstDay }) =>
+      const [before, { daysWon, judged }] = [first, last].map(({ firstDay }) =>
         judgeWeek(habit, firstDay, log),
       );
       const isComparable = Math.min(before.judged.length, judged.length) >= DAYS_TO_COMPARE;
       const gain = isComparable ? daysWon / judged.length - before.daysWon / before.judged.length : 0;
-      return { ...habit, days, daysKept: daysWon, rank: daysWon / 7 + Math.max(0, gain) };
+      return { ...habit, daysKept: daysWon, rank: daysWon / 7 + Math.max(0, gain) };
     })
     .sort((a, b) => b.rank - a.rank)
     .slice(0, 3);
+
+/** The four weeks as a whole, with the runs that began in them. */
+export const finishOf = (startDate, allRuns, log) => {
+  const [first, last] = [1, 4].map((week) => weekPeriod(startDate, week));
+  const whole = { firstDay: first.firstDay, lastDay: last.lastDay };
+  const runs = allRuns.filter(({ startDay }) => startDay >= whole.firstDay && startDay <= whole.lastDay);
+  return {
+    loggedDays: dailyMeans(within(log.entries, whole))?.loggedDays ?? 0,
+    comparison: compareWeeks(first, last, log),
+    habits: habitsToKeep(first, last, { ...log, today: addDays(last.lastDay, 1) }),
+    runs,
+    badges: runs.filter((run) => progressOf(run, log).isWon).length,
+  };
+};

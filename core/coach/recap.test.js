@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { weeksOver } from "../learning/programmeDay.js";
 import { beer, coffee, cola, daily, logOf, water } from "../testing/coachLog.js";
-import { habitsToKeep, recapOf, weekPeriod, weeksOver } from "./recap.js";
+import { finishOf, recapOf } from "./recap.js";
 
 const [START, WEEK_2] = ["2027-01-04", "2027-01-11"];
 const first = daily(START, 7, [water, 500], [cola, 500]);
@@ -93,9 +94,7 @@ test("the next step is the largest shortfall, and never a sudden stop", () => {
 
 test("the habits to keep are those gained, and three even without a log", () => {
   const habits = (entries) =>
-    habitsToKeep(weekPeriod(START, 1), weekPeriod(START, 4), logOf("2027-02-01", entries)).map(
-      ({ id, daysKept }) => `${id} ${daysKept}`,
-    );
+    finishOf(START, [], logOf("2027-02-01", entries)).habits.map(({ id, daysKept }) => `${id} ${daysKept}`);
   assert.deepEqual(habits([first, daily("2027-01-25", 6, [water, 1500])]), [
     "amount 6",
     "sugar 6",

@@ -11,6 +11,9 @@ export const programmeDayOf = (startDate, today) => {
   return { phase: "running", dayNumber, week: Math.ceil(dayNumber / 7) };
 };
 
+/** The whole weeks since the start. They go on after the fourth. */
+export const weeksOver = (startDate, today) => Math.max(0, Math.floor(daysBetween(startDate, today) / 7));
+
 export const startDateRange = (today) => ({
   min: addDays(today, -START_DAYS.back),
   max: addDays(today, START_DAYS.ahead),

@@ -1,4 +1,5 @@
 import { addDays } from "../days.js";
+import { NOTE_MAX } from "../limits.js";
 import { PROGRAMME_DAYS, programmeDayOf } from "./programmeDay.js";
 
 const DAYS_A_WEEK = 7;
@@ -38,3 +39,12 @@ export const trainingOf = (trainingUnits, { startDate, today, doneKeys }) => {
 };
 
 export const countDone = (units) => units.filter(({ isDone }) => isDone).length;
+
+/** Checks a typed note, which may be empty. Returns { value } or { error: "tooLong" }. */
+export const checkNote = (typed) => {
+  const value = typed
+    .replace(/\r\n?/g, "\n")
+    .replace(/(?!\n)[\p{Cc}\p{Cs}]/gu, " ")
+    .trim();
+  return [...value].length > NOTE_MAX ? { error: "tooLong" } : { value };
+};

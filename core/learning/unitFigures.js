@@ -6,7 +6,6 @@ import { addDays, dateAt, wallTimeOf } from "../days.js";
 import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
 import { AMOUNT_ML } from "../limits.js";
-import { drinkOfEntry } from "../log/entries.js";
 import { biggestLever } from "../log/lever.js";
 import { periodEnding, weeksToCompare, within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
@@ -75,13 +74,9 @@ const WORKINGS = {
   usualDrinks: [
     week,
     (entries) => ({
-      drinks: mostFrequent(entries, "drinkId")
+      uses: mostFrequent(entries, "drinkId")
         .slice(0, 3)
-        .map((group) => ({
-          drink: drinkOfEntry(group[0]),
-          amountMl: group[0].amountMl,
-          count: group.length,
-        })),
+        .map((group) => ({ entry: group[0], count: group.length })),
     }),
   ],
   sugarYesterday: [yesterday, intakeOf],
