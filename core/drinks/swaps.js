@@ -1,81 +1,90 @@
-import { groupBy, portionOf, SUBSTANCES } from "./intake.js";
-import { qualityOf } from "./quality.js";
+import { AMOUNT_ML } from "../limits.js";
+import { portionOf, SUBSTANCES } from "./intake.js";
+import { INGREDIENTS, qualityOf } from "./quality.js";
 
-const MAX_SWAPS = 3;
+export const MAX_SWAPS = 3;
 
-// Where to look for a drink that fills the same need, nearest first. Energy drinks are in no list.
+// Where to look when the editor names no swap, nearest first. Energy drinks are in no list.
 const SAME_NEED = {
   water: ["water", "tea"],
   tea: ["tea", "water"],
   coffee: ["coffee", "tea"],
-  spritzer: ["spritzer", "water", "tea"],
-  juice: ["spritzer", "water", "tea"],
-  soft: ["spritzer", "soft", "water"],
-  energy: ["tea", "spritzer", "water"],
-  milk: ["milk", "plant", "tea"],
-  plant: ["plant", "tea"],
+  spritzer: ["spritzer", "water"],
+  juice: ["spritzer", "water"],
+  soft: ["spritzer", "water"],
+  energy: ["water", "tea"],
+  milk: ["milk", "water"],
+  plant: ["plant", "water"],
   beer: ["beer", "spritzer", "water"],
   wine: ["wine", "spritzer", "water"],
-  spirits: ["spirits", "spritzer", "water"],
+  spirits: ["spritzer", "water"],
 };
-const FIZZY = ["spritzer", "soft", "energy", "beer", "wine", "spirits"];
+
+// Nobody replaces an espresso or a schnaps with the same few millilitres of tea.
+const SMALL_SERVING_ML = 100;
 
 /** Custom drinks have no category, so their ingredients tell what they stand in for. */
 const categoryOf = (drink) => {
-  if (drink.category) return drink.category;
   if (drink.alcoholPct > 0) return drink.alcoholPct < 9 ? "beer" : drink.alcoholPct < 20 ? "wine" : "spirits";
   if (drink.caffeineMg100 > 32) return "coffee";
   if (drink.milkSugarG100 > 0) return "milk";
   return drink.caffeineMg100 > 0 && drink.sugarG100 <= 5 && !drink.sweetener ? "tea" : "soft";
 };
 
-// A little sugar is a fair price only for getting rid of alcohol.
-const addsNothing = (drink, other) =>
-  other.caffeineMg100 <= drink.caffeineMg100 && (other.sugarG100 <= drink.sugarG100 || drink.alcoholPct > 0);
-
-// No yellow or green drink has alcohol.
-const BETTER_THAN = { green: [], yellow: ["green"], red: ["yellow", "green"] };
-
-const shelves = new WeakMap();
-
-/** The catalogue's drinks of one category and class, sorted out once for each catalogue. */
-const shelfOf = (catalogue, category, quality) => {
-  if (!shelves.has(catalogue)) {
-    shelves.set(
-      catalogue,
-      groupBy(catalogue, (drink) => `${drink.category} ${qualityOf(drink)}`),
-    );
-  }
-  return shelves.get(catalogue).get(`${category} ${quality}`) ?? [];
-};
-
-/** The candidate whose id shares most words with the wanted ones; the catalogue's order breaks ties. */
-const closest = (candidates, wanted) => {
-  const likeness = candidates.map(({ id }) => id.split("-").filter((word) => wanted.includes(word)).length);
-  return candidates[likeness.indexOf(Math.max(...likeness))];
-};
-
-/** Up to three catalogue drinks that fill the same need and rate better, a green one among them if any fits. */
-export const swapsFor = (drink, catalogue) => {
-  const category = categoryOf(drink);
-  const wanted = [...drink.id.split("-"), ...(FIZZY.includes(category) ? ["sparkling"] : [])];
-  const picks = SAME_NEED[category]
-    .flatMap((need) => BETTER_THAN[qualityOf(drink)].map((quality) => shelfOf(catalogue, need, quality)))
-    .map((shelf) =>
-      closest(
-        shelf.filter((other) => addsNothing(drink, other)),
-        wanted,
-      ),
-    )
-    .filter(Boolean);
-  const green = picks.find((pick) => qualityOf(pick) === "green");
-  const leadsWithGreen = !green || picks.indexOf(green) < MAX_SWAPS;
-  return leadsWithGreen ? picks.slice(0, MAX_SWAPS) : [...picks.slice(0, MAX_SWAPS - 1), green];
-};
-
-/** What the same amount of `swap` holds less than `drink`; negative where it holds more. */
-export const savingOf = (drink, swap, amountMl) => {
+/** What `swapMl` of `swap` holds less than `amountMl` of `drink`; negative where it holds more. */
+export const savingOf = (drink, swap, amountMl, swapMl = amountMl) => {
   const before = portionOf(drink, amountMl);
-  const after = portionOf(swap, amountMl);
+  const after = portionOf(swap, swapMl);
   return Object.fromEntries(SUBSTANCES.map((substance) => [substance, before[substance] - after[substance]]));
+};
+
+// A little sugar is a fair price only for getting rid of alcohol.
+const addsNothing = ({ freeSugarG, caffeineMg, alcoholG }) =>
+  caffeineMg >= 0 && (freeSugarG >= 0 || alcoholG > 0);
+
+/** A swap is never red, has less of some ingredient, and has no more caffeine or free sugar. */
+export const isLighter = (swap, drink) =>
+  qualityOf(swap) !== "red" &&
+  INGREDIENTS.some((ingredient) => swap[ingredient] < drink[ingredient]) &&
+  addsNothing(savingOf(drink, swap, 100));
+
+/** From each category that fills the same need, its first green drink, or else its first lighter one. */
+const plainSwaps = (drink, category, catalogue) =>
+  SAME_NEED[category].flatMap(
+    (need) =>
+      catalogue.find((other) => other.category === need && qualityOf(other) === "green") ??
+      catalogue.find((other) => other.category === need && isLighter(other, drink)) ??
+      [],
+  );
+
+const listingOf = (drink, catalogue) => catalogue.find(({ id }) => id === drink.id) ?? drink;
+
+/**
+ * The lighter drinks that the editor names for this one, or else plain ones by category. `drink` may be an
+ * entry's copy: its own figures count, and the rest is looked up by its id.
+ */
+export const swapsFor = (drink, catalogue) => {
+  if (qualityOf(drink) === "green") return [];
+  const { swapIds = [], category } = listingOf(drink, catalogue);
+  const named = swapIds
+    .flatMap((swapId) => catalogue.find(({ id }) => id === swapId) ?? [])
+    .filter((swap) => isLighter(swap, drink));
+  const swaps = named.length > 0 ? named : plainSwaps(drink, category ?? categoryOf(drink), catalogue);
+  return swaps.slice(0, MAX_SWAPS);
+};
+
+/**
+ * The swaps for an amount of a drink: [{ swap, amountMl, saving }]. `amountMl` is what to log of the swap, and
+ * `saving` holds for exactly that. It is the same amount, or for a small drink as many of the swap's servings.
+ */
+export const swapOffers = (drink, amountMl, catalogue) => {
+  const servingMl = listingOf(drink, catalogue).servingMl ?? amountMl;
+  const servings = Math.max(1, Math.round(amountMl / servingMl));
+  return swapsFor(drink, catalogue)
+    .map((swap) => {
+      const isByServing = servingMl <= SMALL_SERVING_ML && swap.servingMl > SMALL_SERVING_ML;
+      const swapMl = isByServing ? Math.min(servings * swap.servingMl, AMOUNT_ML.max) : amountMl;
+      return { swap, amountMl: swapMl, saving: savingOf(drink, swap, amountMl, swapMl) };
+    })
+    .filter(({ saving }) => addsNothing(saving));
 };

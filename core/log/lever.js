@@ -2,7 +2,7 @@ import { drinkOfEntry, ingredientsOf } from "./entries.js";
 import { groupBy } from "../drinks/intake.js";
 import { qualityOf, volumesOf } from "../drinks/quality.js";
 import { weeksCovered } from "./statistics.js";
-import { savingOf, swapsFor } from "../drinks/swaps.js";
+import { savingOf, swapOffers } from "../drinks/swaps.js";
 
 // Shares of a week's reference values make grams of sugar, caffeine and alcohol comparable.
 const weightOf = (saving, references) =>
@@ -17,12 +17,12 @@ export const biggestLever = ({ entries, lastDay, catalogue, references }) => {
   const sameDrink = (entry) => JSON.stringify([entry.drinkId, ingredientsOf(entry)]);
 
   const levers = [...groupBy(improvable, sameDrink).values()].flatMap((group) => {
-    const listed = catalogue.find(({ id }) => id === group[0].drinkId);
-    const drink = { ...drinkOfEntry(group[0]), category: listed?.category };
-    const [swap] = swapsFor(drink, catalogue);
-    if (!swap) return [];
-    const weeklyMl = volumesOf(group).total / weeks;
-    return [{ drink, swap, weeklyMl, saving: savingOf(drink, swap, weeklyMl) }];
+    const drink = { ...catalogue.find(({ id }) => id === group[0].drinkId), ...drinkOfEntry(group[0]) };
+    const usualMl = volumesOf(group).total / group.length;
+    const [offer] = swapOffers(drink, usualMl, catalogue);
+    if (!offer) return [];
+    const [weeklyMl, swapMl] = [usualMl, offer.amountMl].map((ml) => (ml * group.length) / weeks);
+    return [{ drink, swap: offer.swap, weeklyMl, saving: savingOf(drink, offer.swap, weeklyMl, swapMl) }];
   });
   const weight = ({ saving }) => weightOf(saving, references);
   return levers.sort((a, b) => weight(b) - weight(a) || b.weeklyMl - a.weeklyMl)[0] ?? null;
