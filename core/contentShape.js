@@ -86,6 +86,8 @@ export const SECTION_SHAPES = {
       caffeineMg100: amount,
       alcoholPct: amount,
       sweetener: flag,
+      brands: optional(listOf(text)),
+      swapIds: optional(listOf(text)),
     }),
   ),
   workshops: listOf(recordOf({ id: text, topic: text, startsAt: text })),
