@@ -108,7 +108,7 @@ test("a 1.0 app's requests get the answers that it relies on", async (t) => {
     assertHolds(await server.request(...line.split(" "), options), { status, ...(body && { body }) });
 
   await answers("GET /content?code=NONE&lang=de", {}, 404, { error: "unknownCode" });
-  await answers("GET /media/intro.en.mp4", { headers: { Range: "bytes=2-4" } }, 206, "cde");
+  await answers("GET /media/intro.en.mp4", { headers: { Range: "bytes=4-7" } }, 206, "ftyp");
 
   const push = await server.request("PUT", "/push/registration", {
     token,
