@@ -133,7 +133,7 @@ test("acceptance check 11: offline, Koffein opens, and every spelling of an umla
   await expectText(page, "keyword-term", "Koffein");
 });
 
-test("a video plays with its captions, and says so when the network or the server is gone", async (t) => {
+test("a video plays with its captions, plays on without a network, and offers a retry when the server is gone or hangs", async (t) => {
   const { page, server } = await openJoinedApp(t);
   const [first, second] = (await contentOf(server)).videos;
   const video = page.locator("video");
@@ -155,7 +155,23 @@ test("a video plays with its captions, and says so when the network or the serve
   await expectText(page, "video-caption", first.captions[2].text);
   await expectAccessible(page);
 
-  await page.context().setOffline(true);
+  await video.evaluate((film) => film.requestFullscreen());
+  await eventually(async () => {
+    const cue = await video.evaluate(({ textTracks: [track] }) => [track.mode, track.activeCues[0].text]);
+    assert.deepEqual(cue, ["showing", first.captions[2].text]);
+  });
+  await video.evaluate((film) => document.exitFullscreen().then(() => film.play()));
+
+  for (const isOffline of [true, false, true]) {
+    await page.context().setOffline(isOffline);
+    await expectCount(page, "video-offline", Number(isOffline));
+    assert.ok(
+      await video.evaluate(
+        (film, from) => !film.paused && film.currentTime > from,
+        first.captions[2].fromSec,
+      ),
+    );
+  }
   await expectText(page, "video-offline", /No connection/);
   await tap(page, "back");
   await expectText(page, "videos-offline", /No connection/);
@@ -167,6 +183,15 @@ test("a video plays with its captions, and says so when the network or the serve
   await expectShown(page, second.captions.at(-1).text);
   await expectAccessible(page);
   await server.start();
+
+  await page.route("**/*.mp4*", () => {});
+  await tap(page, "retry-video");
+  await expectCount(page, "retry-video", 0);
+  await eventually(async () => {
+    await page.clock.fastForward(10_000);
+    assert.equal(await byId(page, "retry-video").count(), 1);
+  });
+  await page.route("**/*.mp4*", (route) => route.continue());
   await tap(page, "retry-video");
   await expectPlaying();
 });

@@ -27,13 +27,14 @@ jest.mock("expo-notifications", () => require("./notificationCentre"));
 
 jest.mock("expo-video", () => {
   const player = Object.assign(new (require("expo").EventEmitter)(), { play: jest.fn(), pause: jest.fn() });
-  return { player, useVideoPlayer: () => player, VideoView: require("react-native").View };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: require("react-native").View };
 });
 
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en", regionCode: "GB", decimalSeparator: "." }],
+  getCalendars: jest.fn(() => [{ timeZone: "Europe/Berlin" }]),
 }));
 
 jest.mock("@react-native-async-storage/async-storage", () =>

@@ -11,6 +11,8 @@ export default {
   videoLength: (seconds) => `Video · ${seconds}\u00a0Sekunden`,
   transcript: "Das Video als Text",
   videosOffline: "Du kannst jedes Video trotzdem öffnen und seinen Text lesen.",
+  fullScreen: "Vollbild",
+  leaveFullScreen: "Vollbild beenden",
   videoOffline: "Das Video lässt sich gerade nicht laden. Seinen Text kannst du unten lesen.",
   notReviewed: "Diese Inhalte wurden nicht von einer Fachkraft geprüft.",
   reviewed: (by, on) => `Inhalte geprüft von ${by} am ${on}.`,

@@ -11,6 +11,8 @@ export default {
   videoLength: (seconds) => `Video · ${seconds}\u00a0seconds`,
   transcript: "The video as text",
   videosOffline: "You can still open each video and read its text.",
+  fullScreen: "Full screen",
+  leaveFullScreen: "Leave full screen",
   videoOffline: "The video cannot be loaded right now. You can read its text below.",
   notReviewed: "This content has not been reviewed by an expert.",
   reviewed: (by, on) => `Content reviewed by ${by} on ${on}.`,

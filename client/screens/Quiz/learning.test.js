@@ -1,5 +1,6 @@
 import { tipFor } from "@drinking-habit/core/learning/tips";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useVideoPlayer } from "expo-video";
 import { expectText, fill, joinFresh, startApp, tap } from "../../testing/app";
 import { appDatabase } from "../../testing/sqlite";
 
@@ -49,13 +50,17 @@ test("day 2 is announced as locked, a failed save is shown, and a unit's video f
 
   await tap("video-row");
   const { url, captions } = cached("videos").find(({ id }) => id === cached("trainingUnits")[0].videoId);
-  const player = await screen.findByTestId("video");
-  expect(player.props.source.uri).toBe(process.env.EXPO_PUBLIC_API_URL + url);
-  const status = { isLoaded: true, positionMillis: captions[1].fromSec * 1000 };
-  await act(async () => player.props.onStatusUpdate({ nativeEvent: status }));
+  await screen.findByTestId("video");
+  expect(useVideoPlayer.mock.lastCall[0]).toBe(process.env.EXPO_PUBLIC_API_URL + url);
+  const player = useVideoPlayer.mock.results[0].value;
+  expect(player.play).toHaveBeenCalled();
+  await act(async () => player.emit("timeUpdate", { currentTime: captions[1].fromSec }));
   await expectText("video-caption", captions[1].text);
-  await act(async () => player.props.onError({ nativeEvent: { error: "offline" } }));
-  await expectText("video-offline", /No connection/);
+  await tap("video-full-screen");
+  await expectText("full-screen-caption", captions[1].text);
+  await act(async () => player.emit("statusChange", { status: "error" }));
+  await screen.findByTestId("retry-video");
+  expect(screen.queryByTestId("full-screen-caption")).toBeNull();
 });
 
 test("the day's question and an unlocked level outlast answers elsewhere and new content", async () => {
