@@ -3,11 +3,8 @@ import { addDays, dateAt, dayOf, timeOf } from "@drinking-habit/core/days";
 import { Platform, Pressable, StyleSheet, Text } from "react-native";
 import { colors, size } from "../constants/theme";
 
-// iOS reuses a closed picker for the next one. It reads a limit that is then missing as 1970, and applies the new
-// value under the old limits. So every picker has limits, and a time rides on a day that all limits include.
-const EARLIEST_DAY = "2000-01-01";
-const LATEST_DAY = "2099-12-31";
-
+// iOS reuses a closed picker for the next one. It applies the new value under the old limits, so a time rides on a
+// day that all limits include.
 const hasClockChange = (day) =>
   dateAt(day, "00:00").getTimezoneOffset() !== dateAt(day, "23:59").getTimezoneOffset();
 
@@ -21,11 +18,9 @@ const DateTimeInput = ({ mode, value, shown, min, max, onChange, label, language
   const picker = {
     mode,
     value: mode === "date" ? dateAt(value) : momentWithTime(value),
-    minimumDate: dateAt(min ?? EARLIEST_DAY, "00:00"),
-    maximumDate: dateAt(max ?? LATEST_DAY, "23:59"),
-    onChange: (event, date) => {
-      if (event.type === "set") onChange(mode === "date" ? dayOf(date) : timeOf(date));
-    },
+    minimumDate: min && dateAt(min, "00:00"),
+    maximumDate: max && dateAt(max, "23:59"),
+    onValueChange: (event, date) => onChange(mode === "date" ? dayOf(date) : timeOf(date)),
   };
 
   if (Platform.OS === "ios") {

@@ -73,6 +73,12 @@ test("iOS is asked for no entitlement, sensor or background work, and shares no 
   expect(config.plugins).toContain("./plugins/withoutICloudBackup");
 });
 
+test("iOS starts the app through a scene, without which a build from Xcode 27 stops at launch", () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+  });
+});
+
 test("no build is tied to a hosted service", () => {
   expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
   expect(JSON.stringify(config)).not.toMatch(/googleServicesFile|projectId/);

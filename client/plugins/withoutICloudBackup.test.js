@@ -1,27 +1,17 @@
 /** @jest-environment node */
+const { execFileSync } = require("node:child_process");
+const { dirname, join } = require("node:path");
 const { excludeDatabaseFolder } = require("./withoutICloudBackup");
 
-const APP_DELEGATE = `import Expo
-
-@UIApplicationMain
-public class AppDelegate: ExpoAppDelegate {
-  public override func application(
-    _ app: UIApplication,
-    didFinishLaunchingWithOptions options: [UIApplication.LaunchOptionsKey: Any]? = nil
-  ) -> Bool {
-    startTheApp()
-    return super.application(app, didFinishLaunchingWithOptions: options)
-  }
-
-  public override func application(_ app: UIApplication, open url: URL) -> Bool {
-    return false
-  }
-}
-`;
+// The file that `expo prebuild` starts from.
+const TEMPLATE = join(dirname(require.resolve("expo/package.json")), "template.tgz");
+const APP_DELEGATE = String(
+  execFileSync("tar", ["-xzOf", TEMPLATE, "package/ios/HelloWorld/AppDelegate.swift"]),
+);
 
 test("the database's folder is excluded once, before the app starts", () => {
   const changed = excludeDatabaseFolder(APP_DELEGATE);
-  const [, added] = /= nil\n {2}\) -> Bool \{\n(.*) {4}startTheApp/s.exec(changed);
+  const [, added] = /= nil\n {2}\) -> Bool \{\n(.*) {4}let delegate/s.exec(changed);
   expect(added).toMatch(/\.documentDirectory.*"SQLite".*createDirectory.*isExcludedFromBackup = true/s);
   expect(changed.replace(added, "")).toBe(APP_DELEGATE);
   expect(excludeDatabaseFolder(changed)).toBe(changed);

@@ -69,5 +69,5 @@ export const pickMoment = async (id, date) => {
   }
   const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
   await tap(id);
-  await act(async () => open.mock.lastCall[0].onChange({ type: "set" }, date));
+  await act(async () => open.mock.lastCall[0].onValueChange({}, date));
 };

@@ -5,10 +5,10 @@ import Icon from "../text/Icon";
 
 /** A calm hint or, with `isError`, a failure that is announced. `action` is an optional button. */
 const Notice = ({ isError, icon = isError ? "alert-circle" : "info", action, children, testID }) => (
-  <View role={isError ? "alert" : undefined} style={[styles.notice, isError && styles.error]} testID={testID}>
+  <View style={[styles.notice, isError && styles.error]} testID={testID}>
     <View style={styles.line}>
       <Icon name={icon} tone={isError ? "danger" : "accentLight"} />
-      <AppText variant="small" style={styles.text}>
+      <AppText variant="small" role={isError ? "alert" : undefined} style={styles.text}>
         {children}
       </AppText>
     </View>
