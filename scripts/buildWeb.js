@@ -1,5 +1,6 @@
-import { readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { createHash } from "node:crypto";
+import { readFileSync, renameSync, writeFileSync } from "node:fs";
+import { basename, join, relative, sep } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { filesIn } from "./files.js";
@@ -18,29 +19,56 @@ const precompress = async (file) => {
   writeFileSync(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 };
 
-const refuseCommonChunk = () => {
-  const chunk = filesIn(WEB_BUILD).find((file) => /__common-\w+\.js$/.test(file));
-  if (!chunk) return;
-  throw new Error(
-    `SQLite's worker needs the modules in ${chunk} and cannot load them. ` +
-      "Require them in client/navigation/loadLaterParts.web.js.",
-  );
+const hashOf = (file, algorithm, encoding) =>
+  createHash(algorithm).update(readFileSync(file)).digest(encoding);
+
+const urlOf = (name) => {
+  const file = filesIn(WEB_BUILD).find((path) => name.test(basename(path)));
+  return `/${relative(WEB_BUILD, file).replaceAll(sep, "/")}`;
 };
 
-const writeServiceWorker = async () => {
+/** Gives start.js a name that can be cached for good, and tells it the names of the other parts. */
+const linkStartScript = () => {
+  const src = `/_expo/start-${hashOf(join(WEB_BUILD, "start.js"), "md5", "hex")}.js`;
+  renameSync(join(WEB_BUILD, "start.js"), join(WEB_BUILD, src));
+  const parts = Object.entries({ main: /^index-\w+\.js$/, worker: /^worker-\w+\.js$/, wasm: /\.wasm$/ });
+  const attributes = parts.map(([part, name]) => `data-${part}="${urlOf(name)}"`).join(" ");
+  const page = join(WEB_BUILD, "index.html");
+  writeFileSync(page, readFileSync(page, "utf8").replace('src="/start.js"', `src="${src}" ${attributes}`));
+};
+
+// A version is taken only if every file is the one that was built, and not another version's or a maintenance page.
+const withIntegrity = (folder) => (entries) => ({
+  manifest: entries.map((entry) => ({
+    ...entry,
+    integrity: `sha256-${hashOf(join(folder, entry.url), "sha256", "base64")}`,
+  })),
+});
+
+export const writeServiceWorker = async (folder) => {
   const { generateSW } = await import("workbox-build");
-  await generateSW({
-    swDest: join(WEB_BUILD, "sw.js"),
-    globDirectory: WEB_BUILD,
+  const { warnings } = await generateSW({
+    swDest: join(folder, "sw.js"),
+    globDirectory: folder,
     globPatterns: ["index.html", "favicon.ico", "_expo/**/*.js", "assets/**/*.{wasm,woff2,ttf}"],
     // Workbox skips folders with node_modules in their name by default, and Expo's assets lie in one.
     globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8_000_000,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    manifestTransforms: [withIntegrity(folder)],
+    // Release 1.0 filled the default cache without that check, so nothing is taken over from it.
+    cacheId: "checked",
+    cleanupOutdatedCaches: true,
+    navigateFallback: "index.html",
+    navigateFallbackAllowlist: [/^\/(join\/[^/?]+\/?)?(\?|$)/],
+    // An open page has all its files, so it runs on undisturbed until its next load.
+    skipWaiting: true,
     clientsClaim: true,
     importScripts: ["notificationTaps.js"],
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
+  if (warnings.length > 0) throw new Error(`The app would not start offline: ${warnings.join(" ")}`);
 };
 
 /** Builds the web app into dist/web unless its sources are unchanged. */
@@ -54,8 +82,8 @@ export const ensureWebBuild = () => {
     async () => {
       console.error("Building the web app …");
       runExpo(["export", "--platform", "web", "--output-dir", WEB_BUILD]);
-      refuseCommonChunk();
-      await writeServiceWorker();
+      linkStartScript();
+      await writeServiceWorker(WEB_BUILD);
       await Promise.all(
         filesIn(WEB_BUILD)
           .filter((file) => COMPRESSIBLE.test(file))

@@ -16,10 +16,15 @@ const COLOURED = `
 const draw = (name, width, viewBox, shapes) => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>`;
   const png = new Resvg(svg, { fitTo: { mode: "width", value: width } }).render().asPng();
-  writeFileSync(new URL(`../client/assets/${name}.png`, import.meta.url), png);
+  writeFileSync(new URL(`../client/${name}.png`, import.meta.url), png);
 };
 
-draw("icon", 1024, "112 112 800 800", `<rect width="1024" height="1024" fill="#050816"/>${COLOURED}`);
+// The ring lies within the middle 80 %, which is what a mask leaves of a web app's icon.
+const drawIcon = (name, width) =>
+  draw(name, width, "112 112 800 800", `<rect width="1024" height="1024" fill="#050816"/>${COLOURED}`);
+
+drawIcon("assets/icon", 1024);
+for (const width of [180, 192, 512]) drawIcon(`public/icons/${width}`, width);
 // Android crops an adaptive icon to its middle 61 %.
-draw("mark", 1024, "0 0 1024 1024", COLOURED);
-draw("notification", 96, "192 192 640 640", mark({ track: "none", arc: "#fff", drop: "#fff" }));
+draw("assets/mark", 1024, "0 0 1024 1024", COLOURED);
+draw("assets/notification", 96, "192 192 640 640", mark({ track: "none", arc: "#fff", drop: "#fff" }));

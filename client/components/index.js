@@ -15,6 +15,8 @@ export { default as Gradient } from "./layout/Gradient";
 export { default as Header } from "./layout/Header";
 export { default as Icon } from "./text/Icon";
 export { default as IconButton } from "./controls/IconButton";
+export { default as InstallFirst } from "./status/InstallFirst";
+export { default as InstallSteps } from "./status/InstallSteps";
 export { default as ListRow } from "./controls/ListRow";
 export { default as Note } from "./text/Note";
 export { default as Notice } from "./status/Notice";

@@ -1,3 +1,3 @@
-// The page's own night background stands in for a splash screen.
+// The loading page in public/index.html is the splash screen.
 export const holdSplash = () => {};
-export const hideSplash = () => {};
+export const hideSplash = () => document.getElementById("splash")?.remove();

@@ -1,5 +1,6 @@
 import { createQueue } from "@drinking-habit/core/queue";
 import { openDatabaseAsync } from "expo-sqlite";
+import { storageStarted } from "../device/storage";
 import { connect } from "./connection";
 import { migrate } from "./migrate";
 import migrations from "./migrations";
@@ -19,6 +20,7 @@ const SETTINGS = `
   PRAGMA secure_delete = ON;`;
 
 const open = async () => {
+  await storageStarted();
   const db = connect(await openDatabaseAsync("drinking-habit.db"));
   await db.exec(SETTINGS);
   await migrate(db, migrations);

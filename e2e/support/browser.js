@@ -1,19 +1,22 @@
 import { chromium } from "playwright-core";
 import { findChromium } from "../../scripts/chromium.js";
 
-export const launchBrowser = () =>
-  chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      "--disable-gpu",
-      "--disable-quic",
-      "--disable-background-networking",
-      "--disable-component-update",
-      "--disable-sync",
-    ],
-  });
+export const LAUNCH = {
+  executablePath: findChromium(),
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-sync",
+  ],
+};
 
-const PHONE = { width: 390, height: 844 };
+export const launchBrowser = () => chromium.launch(LAUNCH);
+
+export const PATIENCE_MS = 20_000;
+
+export const DEVICE = { viewport: { width: 390, height: 844 }, locale: "en-GB", timezoneId: "Europe/Berlin" };
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 /**
@@ -22,13 +25,11 @@ export const SMALL_PHONE = { width: 320, height: 568 };
  */
 export const newDevice = async (browser, { time, textScale, ...options } = {}) => {
   const context = await browser.newContext({
-    viewport: PHONE,
-    locale: "en-GB",
-    timezoneId: "Europe/Berlin",
+    ...DEVICE,
     serviceWorkers: "block",
     ...options,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(PATIENCE_MS);
   if (time) await context.clock.install({ time: new Date(time) });
   const page = await context.newPage();
   if (textScale) {

@@ -11,6 +11,12 @@ const setHeaders = (res) =>
   );
 
 export const addWebRoutes = (app, { settings }) => {
+  // The app reads the code from its address, and says itself if it is unknown.
+  app.get("/join/:code", (req, res, next) => {
+    req.url = "/";
+    next();
+  });
+
   // As a route, Express refuses a malformed path before the library answers it in plain text.
   app.get(
     "/{*file}",

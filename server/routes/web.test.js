@@ -42,7 +42,10 @@ onSqlite((newDatabase) => {
         assert.ok(headers.get("content-type").includes(type), name);
       }
     }
-    assert.equal((await server.request("GET", "/")).body, "/index.html");
+    for (const url of ["/", "/join/DEMO", "/join/unknown/?from=poster"]) {
+      const { body, headers } = await server.request("GET", url);
+      assert.deepEqual([body, headers.get("cache-control")], ["/index.html", "no-cache"]);
+    }
     const missing = await server.request("GET", "/_expo/static/js/web/index-old.js");
     assert.deepEqual([missing.status, missing.headers.get("cache-control")], [404, "no-store"]);
   });

@@ -29,6 +29,11 @@ export default {
     crash: "Deine Einträge sind sicher gespeichert. Starte die Ansicht neu oder sichere vorher eine Kopie.",
     storageTitle: "Deine Daten lassen sich gerade nicht öffnen",
     storage: "Es wurde nichts gelöscht. Prüfe, ob genug Speicher frei und die App aktuell ist.",
+    privateWindowTitle: "In diesem Fenster kann die App nichts speichern",
+    privateWindow:
+      "Es ist ein privates Fenster, oder der Browser blockiert Website-Daten. Öffne die Adresse in einem normalen Fenster.",
+    insecureTitle: "Diese Adresse ist nicht sicher",
+    insecure: "Dein Browser speichert dein Logbuch nur unter einer Adresse, die mit https:// beginnt.",
     otherTabTitle: "Schon in einem anderen Tab geöffnet",
     otherTab:
       "Damit kein Eintrag verloren geht, läuft die App nur in einem Tab. Schließe den anderen und versuche es erneut.",

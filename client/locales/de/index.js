@@ -9,6 +9,7 @@ import custom from "./custom";
 import detail from "./detail";
 import logbook from "./logbook";
 import home from "./home";
+import install from "./install";
 import knowledge from "./knowledge";
 import links from "./links";
 import log from "./log";
@@ -34,6 +35,7 @@ export default {
   detail,
   logbook,
   home,
+  install,
   knowledge,
   links,
   log,

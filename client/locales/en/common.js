@@ -29,6 +29,11 @@ export default {
     crash: "Your entries are stored safely. Restart the view, or save a copy first.",
     storageTitle: "Your data cannot be opened right now",
     storage: "Nothing has been deleted. Check that there is free storage and that the app is up to date.",
+    privateWindowTitle: "The app cannot store anything in this window",
+    privateWindow:
+      "This is a private window, or the browser blocks site data. Open the address in a normal window.",
+    insecureTitle: "This address is not secure",
+    insecure: "Your browser stores your log only under an address that begins with https://.",
     otherTabTitle: "Already open in another tab",
     otherTab: "So that no entry gets lost, the app runs in one tab only. Close the other one and try again.",
     notLoaded: "This page could not be loaded. Check your connection.",

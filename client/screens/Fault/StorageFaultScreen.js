@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Button } from "../../components";
-import { isLockedElsewhere, retryOpening } from "../../device/databaseLock";
+import { retryOpening, storageFaultOf } from "../../device/storage";
 import { useRestart } from "../../state/restart";
 import FaultPage from "./FaultPage";
 
@@ -8,7 +8,7 @@ const StorageFaultScreen = ({ error }) => {
   const restart = useRestart();
   useEffect(() => console.error(error), [error]);
   return (
-    <FaultPage fault={isLockedElsewhere(error) ? "otherTab" : "storage"}>
+    <FaultPage fault={storageFaultOf(error)}>
       {(t) => <Button label={t.common.retry} onPress={() => retryOpening(restart)} />}
     </FaultPage>
   );
