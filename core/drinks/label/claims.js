@@ -10,13 +10,13 @@ const QUALIFIER = anyOf(
   "zusatz (?:von|an)|(?:zugesetzt|zusatzlich|kunstlich|raffiniert|synthetisch)e[mnrs]?",
   "added|artificial|refined",
 );
-const ADDED = "(?:[ -]?zusatze?| added| zugesetzt| gesusst)";
+const ADDED = "(?:[ -]{0,3}zusatze?| added| zugesetzt| hinzugefugt| gesusst| hergestellt)";
 const DENIED = anyOf(
   `[a-z]*${SUGAR}|${SWEETENER_CLASS}|${CAFFEINE}|${ALCOHOL}|aspartame?|stevia|sucralose|kaffee|coffee`,
   "[a-z]*stoffen?|farb ?-|aromen|gluten|la[ck]tose|kalorien|fett|taurine?",
   "colou?r(?:ing)?s|flavou?r(?:ing)?s|preservatives|additives|calories",
 );
-const ITEM = `(?:${QUALIFIER} ){0,2}${DENIED}${ADDED}?(?![a-z])`;
+const ITEM = `(?:${QUALIFIER} ){0,2}${DENIED}(?:${ADDED}|-)?(?![a-z])`;
 const AND = " ?(?:und|oder|sowie|and|or|&|/) ?";
 // A denial runs over commas only when "und" or "or" closes the list: "ohne Zucker, Koffein 0,03 %" denies sugar alone.
 const DENIAL = words(`${NEGATOR} ${ITEM}(?:(?:, ?${ITEM}){0,5}(?:${AND}${ITEM}){1,3})?`);
@@ -39,8 +39,13 @@ const TOPICS = {
 };
 
 const NARROWED = new RegExp(`${QUALIFIER}|${ADDED}`);
-const NARROWED_SUGAR = new RegExp(`(?:${QUALIFIER} .*${SUGAR}|${SUGAR}${ADDED})`);
+// A hyphen stands for the end of a later word: "ohne Zucker- und Farbstoffzusatz".
+const NARROWED_SUGAR = new RegExp(`${QUALIFIER} .*${SUGAR}|${SUGAR}${ADDED}| ${SUGAR}-`);
 const ALLOWS_HALF_A_PER_CENT = /frei|free|non/;
+
+// "Nicht koffeinfrei", "fast ohne Zucker", "auch als zuckerfreie Sorte".
+const HEDGE =
+  /\b(?:nicht|not|fast|nahezu|praktisch|almost|virtually|auch|also|try|probier[a-z]*)\b[^.,]*$|\d ?% $/;
 
 const isNarrowed = (kind, text) => (kind === "sugarFree" ? NARROWED_SUGAR : NARROWED).test(text);
 
@@ -59,7 +64,7 @@ const claimsIn = (span, removed) =>
  * `claims` are those that deny a whole ingredient, as { kind, start, end, removed, leavesTraces }.
  */
 export const findClaims = (plain) => {
-  const isMeant = ({ start }) => !/\b(?:nicht|not) $/.test(plain.slice(Math.max(0, start - 7), start));
+  const isMeant = ({ start }) => !HEDGE.test(plain.slice(Math.max(0, start - 40), start));
   const absent = [...spansOf(plain, DENIAL), ...spansOf(plain, FREE_OF)].filter(isMeant);
   const removed = spansOf(plain, REMOVED);
   return {

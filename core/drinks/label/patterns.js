@@ -14,15 +14,15 @@ export const spansOf = (plain, pattern) =>
   }));
 
 /** Blanks the spans out and keeps every position, so that later rules cannot read the same words again. */
-export const without = (plain, spans) => {
+export const without = (plain, spans, blank = "#") => {
   const characters = plain.split("");
-  for (const { start, end } of spans) characters.fill("#", start, end);
+  for (const { start, end } of spans) characters.fill(blank, start, end);
   return characters.join("");
 };
 
 export const mentions = (plain, pattern) => plain.search(pattern) >= 0;
 
-export const NUMBER = "\\d+(?:[.,]\\d+){0,2}";
-
-/** What may stand before an amount. An upper bound is read as the bound itself, never as zero. */
-export const ABOUT = "(?:(?:<|unter|weniger als|less than|max\\.?|ca\\.?|approx\\.?|about|etwa) ?)?";
+export const isInBrackets = (plain, position) => {
+  const before = plain.slice(0, position);
+  return before.split(/[([{]/).length > before.split(/[)\]}]/).length;
+};

@@ -20,7 +20,7 @@ const plainToken = ([token, number, misreadMl, word, gap]) => {
   if (number) return number.replace(/O/g, "0").replace(" ", "");
   if (misreadMl) return "ml";
   if (word) return respell(foldWord(word));
-  if (gap) return " ";
+  if (gap) return /[\n•]/.test(gap) ? "\n" : " ";
   return token.replace(/[‐‑–—]/, "-").replace("≤", "<");
 };
 
@@ -29,7 +29,7 @@ const isSpelled = (token) => token !== undefined && /^[a-z\d]/.test(token.plain)
 /** Index of the word before a trailing " ", "-" or " - ", where a line break may have split one word. */
 const wordBeforeBreak = (tokens) => {
   let at = tokens.length - 1;
-  while (at > 0 && at > tokens.length - 4 && /^[ -]$/.test(tokens[at].plain)) at -= 1;
+  while (at > 0 && at > tokens.length - 4 && /^[\s-]$/.test(tokens[at].plain)) at -= 1;
   return at;
 };
 
@@ -54,14 +54,18 @@ const tokensOf = (text) => {
 
 /**
  * Turns a label into the one spelling that the rules are written for: lower case, "a" for "ä" and "ae",
- * single spaces, numbers apart from their units, slips repaired.
+ * single spaces or line breaks, numbers apart from their units, slips repaired.
  * `quote` gives the label's own words for a span of that plain text.
  */
 export const plainLabel = (text) => {
   const tokens = tokensOf(text);
   const tokenAt = tokens.flatMap((token) => Array(token.plain.length).fill(token));
   return {
-    plain: tokens.map((token) => token.plain).join(""),
-    quote: ({ start, end }) => text.slice(tokenAt[start].from, tokenAt[end - 1].to).trim(),
+    lines: tokens.map((token) => token.plain).join(""),
+    quote: ({ start, end }) => {
+      const [{ from }, { to }] = [tokenAt[start], tokenAt[end - 1]];
+      // Takes in the bracket that closes "Koffein (0,03 %)".
+      return text.slice(from, text[to] === ")" && /\([^)]*$/.test(text.slice(from, to)) ? to + 1 : to).trim();
+    },
   };
 };

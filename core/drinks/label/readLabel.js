@@ -1,47 +1,82 @@
 import { LABEL_TEXT_MAX } from "../../limits.js";
-import { ingredientQuality } from "../quality.js";
-import { findAlcoholAmounts } from "./alcoholAmounts.js";
+import { roundKeepingClass } from "../quality.js";
+import { findAmounts } from "./amounts.js";
 import { findClaims } from "./claims.js";
-import { findIngredients, hasIngredientList, mayHold } from "./ingredients.js";
-import { agree, findNutrientAmounts } from "./nutrientAmounts.js";
+import { findIngredients, hasKnownList, isAllKnown, isToBeMixed, mayHold } from "./ingredients.js";
 import { without } from "./patterns.js";
 import { plainLabel } from "./plainLabel.js";
 
-const KINDS = {
-  sugarG100: { amount: "sugarAmount", source: "addedSugar", claim: "sugarFree" },
-  caffeineMg100: { amount: "caffeineAmount", source: "caffeineSource", claim: "caffeineFree" },
-  alcoholPct: { amount: "alcoholAmount", source: "alcoholSource", claim: "alcoholFree" },
+// `plausible` is the most that is taken on a label's word, and `free` the most that a "free of" claim allows.
+const FIGURES = {
+  sugarG100: { amount: "sugarAmount", source: "addedSugar", claim: "sugarFree", plausible: 20, free: 0.5 },
+  caffeineMg100: {
+    amount: "caffeineAmount",
+    source: "caffeineSource",
+    claim: "caffeineFree",
+    plausible: 150,
+    free: 5,
+  },
+  alcoholPct: {
+    amount: "alcoholAmount",
+    source: "alcoholSource",
+    claim: "alcoholFree",
+    plausible: 60,
+    free: 0.5,
+  },
 };
 
 const ask = (reason) => ({ value: null, reason });
 
-const ofKind = (found, kind) => found.filter((finding) => finding.kind === kind);
+const exceeds = (a, b) => a.value - a.margin > (b.value + b.margin) * 1.05;
 
-const statedValue = (field, amounts) => {
-  const values = amounts.map(({ value }) => value).filter((value) => value !== undefined);
-  const quality = (value) => ingredientQuality({ [field]: value }, field);
-  const same = (value) => agree(value, values[0]) && quality(value) === quality(values[0]);
-  return values.length > 0 && values.every(same) ? { value: values[0], reason: "stated" } : ask("ambiguous");
+const statedValue = (field, readings, label) => {
+  const { source, claim, plausible, free } = FIGURES[field];
+  const best = readings.find(({ ml, unit }) => ml === 100 && unit !== "%") ?? readings[0];
+  if (readings.some((other) => exceeds(other, best) || exceeds(best, other))) return ask("ambiguous");
+  if (best.value > 0 && label.isToBeMixed) return { ...ask("toBeMixed"), amount: best.value };
+  if (best.value > (label.found(claim).length > 0 ? free : plausible)) return ask("implausible");
+  if (field === "sugarG100") {
+    const carbohydrates = label.readings("carbohydrate");
+    const isTooHigh = [...carbohydrates, ...label.readings("energy")].some((most) => exceeds(best, most));
+    const isTooLow = label.found(source).length > 0 && best.value <= (carbohydrates[0]?.value ?? 0) / 4;
+    if (isTooHigh || isTooLow) return ask("implausible");
+  }
+  return { value: roundKeepingClass(best.value), reason: "stated" };
 };
 
-const valueOf = (field, { found, hasList, undenied }) => {
-  const amounts = ofKind(found, KINDS[field].amount);
-  if (amounts.length > 0) return statedValue(field, amounts);
+const unclearValue = ([{ lone, readings }, ...others]) => {
+  if (lone === undefined || readings.length > 0 || others.length > 0) return ask("ambiguous");
+  // Only nothing is the same in any volume.
+  return lone === 0 ? { value: 0, reason: "stated" } : { ...ask("volumeMissing"), amount: lone };
+};
 
-  const claims = ofKind(found, KINDS[field].claim);
-  const hasSource = ofKind(found, KINDS[field].source).length > 0 || claims.some((claim) => claim.removed);
-  if (hasSource) return ask("amountMissing");
-  if (claims.length > 0 && !claims.some((claim) => claim.leavesTraces))
+/** Asks, unless the label gives one clear and plausible amount, or rules the ingredient out. */
+const valueOf = (field, label) => {
+  const { amount, source, claim } = FIGURES[field];
+  const [sources, claims] = [label.found(source), label.found(claim)];
+  // Caffeine in per cent is what was added. Tea or guarana beside it bring more.
+  const isOnlyAPart = ({ unit }) =>
+    field === "caffeineMg100" && unit === "%" && sources.some(({ text }) => !text.includes("ffein"));
+  const readings = label.readings(field).filter((reading) => !isOnlyAPart(reading));
+  if (readings.length > 0) return statedValue(field, readings, label);
+  if (label.found(amount).length > 0) return unclearValue(label.found(amount));
+  if (sources.length > 0 || claims.some(({ removed }) => removed)) return ask("amountMissing");
+
+  // Juice and milk bring their own sugar: no list rules it out, and "ohne Zucker" on them means none added.
+  const isSugar = field === "sugarG100";
+  const isSugarFree =
+    label.hasKnownList || label.isAllKnown || claims.some(({ text }) => /fre[ie]|zero/.test(text));
+  if (isSugar && (label.mayHold(field) || (claims.length > 0 && !isSugarFree))) return ask("amountMissing");
+  if (claims.length > 0 && !claims.some(({ leavesTraces }) => leavesTraces))
     return { value: 0, reason: "claimedFree" };
-  // Juice and milk bring their own sugar, so an ingredient list never rules sugar out.
-  if (field === "sugarG100") return ask(hasList ? "amountMissing" : "unknown");
-  if (hasList && !mayHold(undenied, field)) return { value: 0, reason: "noSource" };
+  if (!isSugar && label.hasKnownList && !label.mayHold(field)) return { value: 0, reason: "noSource" };
   return ask(claims.length > 0 ? "amountMissing" : "unknown");
 };
 
-const sweetenerOf = ({ found, hasList }) => {
-  if (ofKind(found, "sweetener").length > 0) return true;
-  return hasList || ofKind(found, "sweetenerFree").length > 0 ? false : null;
+const sweetenerOf = (label) => {
+  if (label.found("sweetener").length > 0) return true;
+  const isRuledOut = label.hasKnownList && !label.mayHold("sweetener");
+  return isRuledOut || label.found("sweetenerFree").length > 0 ? false : null;
 };
 
 /** In the label's order and its own words, each once. */
@@ -49,12 +84,8 @@ const findingsOf = (found, quote) => {
   const findings = found
     .filter(({ kind }) => kind !== "sweetenerFree")
     .sort((a, b) => a.start - b.start)
-    .map(({ kind, value, ...span }) => ({
-      kind,
-      text: quote(span),
-      ...(value === undefined ? {} : { value }),
-    }));
-  const keyOf = ({ kind, text, value }) => `${kind} ${text.toLowerCase()} ${value}`;
+    .map((span) => ({ kind: span.kind, text: quote(span) }));
+  const keyOf = ({ kind, text }) => `${kind} ${text.toLowerCase()}`;
   return [...new Map(findings.map((finding) => [keyOf(finding), finding])).values()];
 };
 
@@ -65,17 +96,28 @@ const findingsOf = (found, quote) => {
  */
 export const readLabel = (text) => {
   if (text.length > LABEL_TEXT_MAX) return { error: "tooLong" };
-  const { plain, quote } = plainLabel(text);
+  const { lines, quote } = plainLabel(text);
+  const plain = lines.replace(/\n/g, " ");
   const { denials, claims } = findClaims(plain);
   const undenied = without(plain, denials);
-  const amounts = [...findNutrientAmounts(undenied), ...findAlcoholAmounts(plain)];
-  // Caffeine with an amount is still named as a source; the sugar row of a table is no added sugar.
-  const rows = amounts.filter(({ kind, value }) => kind !== "caffeineAmount" || value === 0);
-  const found = [...claims, ...amounts, ...findIngredients(without(undenied, rows))];
-  const label = { found, undenied, hasList: hasIngredientList(undenied) };
+  const amounts = findAmounts(without(lines, denials));
+  const stated = amounts
+    .filter(({ nutrient }) => nutrient in FIGURES)
+    .map((amount) => ({ ...amount, kind: FIGURES[amount.nutrient].amount }));
+  // The sugar row of a table is no added sugar.
+  const found = [...claims, ...stated, ...findIngredients(without(undenied, stated))];
+  const label = {
+    found: (kind) => found.filter((finding) => finding.kind === kind),
+    readings: (nutrient) =>
+      amounts.flatMap((amount) => (amount.nutrient === nutrient ? amount.readings : [])),
+    mayHold: (field) => mayHold(undenied, field),
+    hasKnownList: hasKnownList(undenied),
+    isAllKnown: isAllKnown(undenied),
+    isToBeMixed: isToBeMixed(lines),
+  };
   return {
     findings: findingsOf(found, quote),
     sweetener: sweetenerOf(label),
-    ...Object.fromEntries(Object.keys(KINDS).map((field) => [field, valueOf(field, label)])),
+    ...Object.fromEntries(Object.keys(FIGURES).map((field) => [field, valueOf(field, label)])),
   };
 };
