@@ -18,6 +18,7 @@ export const serve = async ({ adminCommand = "npm run admin --" } = {}) => {
       `Drinking Habit Training is running at ${server.url}`,
       ...(server.hasCode(SAMPLE_CODE) ? [`Sample programme code: ${SAMPLE_CODE}`] : []),
       `Make an expert code with: ${adminCommand} expert add NAME`,
+      `See what is left to do before going live: ${adminCommand} check`,
     ].join("\n"),
   );
 };

@@ -23,9 +23,18 @@ const defaultDataDir = (env, packageDir) =>
 const wholeNumber = (max, error) =>
   z.string().regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
 
+// The app is served at the root, so an address with anything after its host would not open it.
+const isOrigin = (text) =>
+  /^https?:\/\//i.test(text) && URL.canParse(text) && new URL(text).href === `${new URL(text).origin}/`;
+
 const schema = z.object({
   PORT: wholeNumber(65535, "must be a number from 0 to 65535").default(4000),
   HOST: z.string().default("127.0.0.1"),
+  PUBLIC_URL: z
+    .string()
+    .refine(isOrigin, "must look like https://drinks.example.org, without a path")
+    .transform((text) => new URL(text).origin)
+    .optional(),
   DATA_DIR: z.string().optional(),
   CONTENT_DIR: z.string().optional(),
   WEB_DIR: z.string().optional(),
@@ -47,6 +56,7 @@ export const readSettings = (env, packageDir = PACKAGE_DIR) => {
   return {
     port: data.PORT,
     host: data.HOST,
+    publicUrl: data.PUBLIC_URL,
     dataDir: path.resolve(data.DATA_DIR ?? defaultDataDir(env, packageDir)),
     contentDir: path.resolve(data.CONTENT_DIR ?? path.join(packageDir, "content")),
     webDir: path.resolve(data.WEB_DIR ?? path.join(packageDir, "dist", "web")),

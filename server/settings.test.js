@@ -7,6 +7,7 @@ test("a checkout listens on loopback and keeps its data beside the code", () => 
   assert.deepEqual(readSettings({ PORT: " ", DATABASE_URL: "" }, "/srv/app"), {
     port: 4000,
     host: "127.0.0.1",
+    publicUrl: undefined,
     dataDir: "/srv/app/data",
     contentDir: "/srv/app/content",
     webDir: "/srv/app/dist/web",

@@ -72,6 +72,8 @@ export const startServer = async (settings, options = {}) => {
       content,
       limiters,
       models: createModels(database, now),
+      // A function, since the port may be known only once the server listens.
+      publicUrl: () => settings.publicUrl ?? url,
     };
     cleanUps.push(await startRetention(services));
 
@@ -80,7 +82,8 @@ export const startServer = async (settings, options = {}) => {
     const stopChat = await startChat(server, { ...services, addressOf });
     cleanUps.push(() => Promise.all([drain(server), stopChat()]));
 
-    return { url: await listen(server, settings), hasCode: (code) => content.hasCode(code), close };
+    const url = await listen(server, settings);
+    return { url, hasCode: (code) => content.hasCode(code), close };
   } catch (error) {
     await close();
     throw error;

@@ -23,7 +23,7 @@ export const contrastOf = (one, other) => {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 };
 
-const blend = (colour, towards, share) => {
+export const blend = (colour, towards, share) => {
   const targets = channelsOf(towards);
   return colourOf(channelsOf(colour).map((channel, index) => channel + (targets[index] - channel) * share));
 };

@@ -1,11 +1,11 @@
 import { linksOfContact, splitContacts } from "./contacts.js";
 import { schemeOf } from "./links.js";
 
-const EMBEDDED_LOGO = /^data:image\/(?:png|jpeg|svg\+xml);base64,/;
+const EMBEDDED_PICTURE = /^data:image\/(?:png|jpeg|svg\+xml);base64,/;
 const SHORTCUT_ORDER = ["tel", "mailto", "https"];
 
-/** Whether the logo is a picture that the content carries itself, so that showing it causes no request. */
-export const isEmbeddedLogo = (logoUrl) => typeof logoUrl === "string" && EMBEDDED_LOGO.test(logoUrl);
+/** Whether the content carries this picture itself, so that showing it causes no request. */
+export const isEmbeddedLogo = (url) => typeof url === "string" && EMBEDDED_PICTURE.test(url);
 
 /** What stands in for a logo: a leading abbreviation such as "BKK", or the first letters of two words. */
 export const initialsOf = (name) => {

@@ -10,6 +10,7 @@ import { openDatabase } from "../database/openDatabase.js";
 import { OperatorError } from "../errors.js";
 import { createModels } from "../models/index.js";
 import { loadSettings } from "../settings.js";
+import { checkReadiness } from "./checkReadiness.js";
 
 const withModels =
   (action) =>
@@ -28,6 +29,16 @@ const withModels =
 // Remarks go to stderr, so that stdout holds the data alone.
 const printLines = (lines, remarkIfNone) =>
   lines.length > 0 ? console.log(lines.join("\n")) : console.error(remarkIfNone);
+
+const check = async ({ experts }) => {
+  const { isReady, report } = checkReadiness({
+    settings: loadSettings(),
+    experts: await experts.list(),
+    now: new Date(),
+  });
+  console.log(report);
+  if (!isReady) process.exitCode = 1;
+};
 
 const addExpert = async ({ experts }, typedName) => {
   const { value: name, error } = readPseudonym(typedName);
@@ -81,6 +92,11 @@ export const adminCommand = () => {
       "Manage expert codes, workshops and feedback, in the database that DATA_DIR or DATABASE_URL names.",
     )
     .showHelpAfterError();
+
+  admin
+    .command("check")
+    .description("list what is not ready for going live, and fail until all is")
+    .action(withModels(check));
 
   const expert = admin.command("expert").description("add, list and revoke expert codes");
   expert

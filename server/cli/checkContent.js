@@ -2,6 +2,7 @@ import { realpathSync, statSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
+import dotenv from "dotenv";
 import { QUALITIES, qualityOf } from "../../core/drinks/quality.js";
 import { compileContent } from "../content/compileContent.js";
 import { describeProblems, errorsOf } from "../content/problems.js";
@@ -55,6 +56,7 @@ export const checkContentCommand = () =>
     .description("Reports every problem in a content folder.")
     .argument("[folder]", "the content folder; by default CONTENT_DIR, or else the project's own")
     .action((folder) => {
+      dotenv.config({ quiet: true });
       process.exitCode = checkContent(folder);
     });
 

@@ -6,6 +6,8 @@ import { fileURLToPath } from "node:url";
 import { contentFolder, edited } from "../content/testing/contentFolder.js";
 import { checkContent } from "./checkContent.js";
 
+const COMMAND = fileURLToPath(new URL("checkContent.js", import.meta.url));
+
 const run = (folder, env = {}) => {
   const lines = [];
   const exitCode = checkContent(folder, { env, print: (line) => lines.push(line) });
@@ -29,8 +31,7 @@ test("says so if the folder does not exist", (t) => {
 
 test("the command finds a folder from where npm was called, and fails on errors", (t) => {
   const folder = contentFolder(t, edited("drinks.csv", "10.6", "10. Jun"));
-  const command = fileURLToPath(new URL("checkContent.js", import.meta.url));
-  const { status, stdout } = spawnSync(process.execPath, [command, path.basename(folder)], {
+  const { status, stdout } = spawnSync(process.execPath, [COMMAND, path.basename(folder)], {
     env: { INIT_CWD: path.dirname(folder) },
     encoding: "utf8",
   });
@@ -39,4 +40,10 @@ test("the command finds a folder from where npm was called, and fails on errors"
     stdout,
     /Error in drinks.csv, row 4\n.*turned into a date.\n {2}Fix: Format the column as text/,
   );
+});
+
+test("the command checks the folder that the server's .env names", (t) => {
+  const folder = contentFolder(t, { ".env": "CONTENT_DIR=." });
+  const { stdout } = spawnSync(process.execPath, [COMMAND], { cwd: folder, env: {}, encoding: "utf8" });
+  assert.match(stdout, /^3 drinks/m);
 });

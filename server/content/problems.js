@@ -22,7 +22,7 @@ export const collectProblems = () => {
 export const errorsOf = (problems) => problems.filter(({ severity }) => severity === "error");
 
 /** Spreadsheets number rows, and text editors number lines. */
-const placeOf = ({ file, line }) =>
+export const placeOf = ({ file, line }) =>
   line === null ? file : `${file}, ${file.endsWith(".csv") ? "row" : "line"} ${line}`;
 
 export const describeProblems = (problems) =>

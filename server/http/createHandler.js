@@ -5,6 +5,7 @@ import { addressReader, warnOfUntrustedProxy } from "../rateLimits.js";
 import { addContentRoutes } from "../routes/content.js";
 import { addFeedbackRoutes } from "../routes/feedback.js";
 import { addHealthRoutes } from "../routes/health.js";
+import { addPosterRoutes } from "../routes/poster.js";
 import { addPushRoutes } from "../routes/push.js";
 import { addSessionRoutes } from "../routes/sessions.js";
 import { addWebRoutes } from "../routes/web.js";
@@ -14,6 +15,7 @@ import { headerMiddleware } from "./headers.js";
 const API_ROUTES = [
   addHealthRoutes,
   addContentRoutes,
+  addPosterRoutes,
   addSessionRoutes,
   addPushRoutes,
   addWorkshopRoutes,
