@@ -10,7 +10,7 @@ export const fold = (text) =>
     .replace(/([aou])e/g, "$1");
 
 // A number such as "1,5" or "1:3" is one word.
-const WORD = /\d+(?:[.,:]\d+)?|[^\d\s|,.;:!?()[\]"„“”/+&%*_#–-]+/g;
+const WORD = /\d+(?:[.,:]\d+)?|[^\d\s|,.;:!?()[\]"„“”/+&%–-]+/g;
 
 export const wordsOf = (text) =>
   fold(text)

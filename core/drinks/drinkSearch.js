@@ -1,9 +1,10 @@
 import { wordsOf } from "../search.js";
 import { splitAmount } from "./search/amount.js";
 import { indexDrinks } from "./search/drinkIndex.js";
-import { byScore, candidatesFor, drinksNamedBy, honours, wouldWorsen } from "./search/matching.js";
+import { byScore, candidatesFor, drinksNamedBy, honours } from "./search/matching.js";
 import { createQueryReader, isMinor } from "./search/query.js";
 import { isWithout } from "./search/terms.js";
+import { wouldWorsen } from "./search/wishes.js";
 
 const LONGEST_QUERY = 100;
 const MOST_NEAREST = 6;
@@ -48,7 +49,8 @@ export const createDrinkSearch = (drinks) => {
     const wanted = read(text);
     const candidates = wanted.length > 0 ? candidatesFor(wanted, wordsOf(text).join(" "), index) : [];
     if (candidates.length === 0) {
-      const namesNothing = wanted.every(({ role }) => role === "incidental" || role === "filler");
+      const saysNothing = ({ role, isCorrected }) => isMinor(role) && role !== "number" && !isCorrected;
+      const namesNothing = wanted.length > 0 ? wanted.every(saysNothing) : name === "";
       return {
         matches: namesNothing ? drinks.map(plainMatch) : [],
         isSure: namesNothing,

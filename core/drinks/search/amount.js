@@ -14,6 +14,8 @@ const bottle = ({ category, servingMl }) => {
   if (servingMl <= SMALL_SERVING_ML) return servingMl;
   return ["beer", "wine", "soft", "spirits"].includes(category) ? Math.max(servingMl, 330) : 500;
 };
+const double = ({ category, servingMl }) =>
+  category === "spirits" && servingMl <= SMALL_SERVING_ML ? 2 * servingMl : servingMl;
 const can = ({ category, servingMl }) => ({ energy: servingMl, coffee: 250, beer: 500 })[category] ?? 330;
 
 /** What each vessel holds of a drink. */
@@ -21,23 +23,24 @@ const VESSELS = byWord([
   ["glas gläser gläschen glaserl glass glasses", upTo(250)],
   ["tasse tassen tässchen cup cups", upTo(200)],
   ["becher pott haferl häferl mug mugs kännchen", fixed(300)],
-  ["flasche flaschen fläschchen pulle buddel bottle bottles", bottle],
+  ["flasche flaschen fläschchen fl trinkflasche pulle buddel bottle bottles", bottle],
   ["dose dosen büchse can cans", can],
   ["portion portionen serving servings", (drink) => drink.servingMl],
   ["shots stamperl pinnchen", upTo(60)],
+  ["doppelt doppelte doppelter doppelten double", double],
   ["schluck schlucke sip sips", fixed(30)],
   ["achtel achterl", fixed(125)],
   ["stange stangen piccolo", fixed(200)],
-  ["viertel viertele vierterl schoppen", fixed(250)],
-  ["halbe seidla krug humpen", fixed(500)],
+  ["viertel viertele vierterl viertelliter schoppen", fixed(250)],
+  ["halbe halbliter seidla krug humpen", fixed(500)],
   ["pint pints", fixed(568)],
-  ["maß kanne kannen karaffe pot jug", fixed(1000)],
+  ["maß kanne kannen thermoskanne karaffe pot jug", fixed(1000)],
 ]);
 
 const SIZES = byWord([
-  ["groß große großer großes großen large big grande venti xl", 1.5],
+  ["groß große großer großes großen gr large big grande venti xl", 1.5],
   ["mittel mittlere mittlerer mittleres mittleren tall", 1],
-  ["klein kleine kleiner kleines kleinen small little", 2 / 3],
+  ["klein kleine kleiner kleines kleinen kl small little", 2 / 3],
 ]);
 
 const COUNTS = byWord([
@@ -62,6 +65,7 @@ const NUMBER = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 // Percentages and ratios stay whole, which keeps them in the name.
 const TOKEN =
   /\d+(?:[.,]\d+)?\s*(?:%|prozent|percent)|\d+[:/]\d+|[.,]?\d+(?:[.,]\d+|[.,]$)?|[^\s\d()½¼¾]+|\S/gi;
+const SEVERAL_VESSELS = /^(tassen|glaser|becher|cups|glasses|mugs|pints)$/;
 const HAS_FAT_CONTENT = /milch|milk|kefir|joghurt/;
 
 const millilitresOf = (number, unit) => {
@@ -79,6 +83,8 @@ const readAt = (words, at, isPartOfName) => {
     const long = third && millilitresOf(word, `${next} ${third}`);
     const ml = long || millilitresOf(word, next);
     if (ml) return { length: long ? 3 : 2, ml };
+    if (/^(\d\/\d|[½¼¾])$/.test(next) && COUNTS.has(next))
+      return { length: 2, count: number + COUNTS.get(next) };
     if (/^(x|×|mal)$/.test(next)) return { length: 2, count: number };
   }
   if (/^[x×]$/.test(word) && /^\d+$/.test(next) && Number(next) <= MOST_SERVINGS) {
@@ -88,11 +94,14 @@ const readAt = (words, at, isPartOfName) => {
     return { length: 1, ml: 1000 };
   }
   if (isNumber && /[.,]/.test(word)) {
+    if (number > 1 && SEVERAL_VESSELS.test(next)) return { length: 1, count: number };
     const isFat = (number >= 1 || number === 0.1) && words.some((other) => HAS_FAT_CONTENT.test(other));
     const isLitres = number > 0 && number <= MOST_LITRES && !isFat;
     return isLitres ? { length: next === "er" ? 2 : 1, ml: Math.round(number * 1000) } : null;
   }
   if (number === undefined && !VESSELS.has(word) && !SIZES.has(word)) return null;
+  // At the end, "gr" is the start of "grün".
+  if (!isNumber && word.length <= 2 && next === "") return null;
   if (isPartOfName(word, next) || isPartOfName(words[at - 1], word)) return null;
 
   // "Eine Halbe" is a vessel, and "eine halbe Tasse" is half of one.

@@ -1,15 +1,24 @@
 import { wordsOf } from "../../search.js";
 import { MEASURE_WORDS } from "./amount.js";
 import { joinNegations, roleOf, termsOfWord } from "./terms.js";
-import { FILLERS, FLAVOURS, FRUITS, INCIDENTAL, KINDS, SYNONYMS } from "./words.js";
+import { COLOUR_WORDS, FILLERS, FLAVOURS, FRUITS, INCIDENTAL, KINDS, SYNONYMS } from "./words.js";
 
 const GENERAL_WORDS = [
-  ...[KINDS, FRUITS, FLAVOURS, INCIDENTAL, FILLERS, MEASURE_WORDS, ...Object.entries(SYNONYMS)].flat(),
+  ...[
+    KINDS,
+    FRUITS,
+    FLAVOURS,
+    COLOUR_WORDS,
+    INCIDENTAL,
+    FILLERS,
+    MEASURE_WORDS,
+    ...Object.entries(SYNONYMS),
+  ].flat(),
   "zuckerfrei sugarfree zuckerzusatz koffeinfrei alkoholfrei sahne schuss",
 ].join(" ");
 
 // What a term of a name costs when it was not typed. It makes the plain drink come first.
-const COST_UNTYPED = { kind: 1.5, number: 0.2, filler: 0 };
+const COST_UNTYPED = { kind: 1.5, number: 0.6, filler: 0 };
 const USUAL_COST = 1;
 
 /**

@@ -1,15 +1,17 @@
-import { INGREDIENTS, ingredientQuality, QUALITIES } from "../quality.js";
 import { isMinor } from "./query.js";
-import { roleOf, termsOfWord } from "./terms.js";
-import { differOnlyAsAsked } from "./wishes.js";
+import { roleOf, termOf } from "./terms.js";
+import { differOnlyAsAsked, hasRefusedTrace, otherNamesOf, wouldWorsen } from "./wishes.js";
 
 // A candidate is { entry, phrase, score, untyped, unmet }: the drink, its phrase that fits best, the cost of that
 // phrase's terms that were not typed, and the wanted things that the drink neither has nor honours.
 
 const OTHER_PHRASE_SHARE = 0.8;
-const BONUS = { sameOrder: 0.5, sameSpelling: 0.2, sharedWithBase: 0.1 };
-const COST = { brand: 0.15, begunBrand: 1.2, variant: 0.5, unaskedQualifier: 0.15 };
+const BY_CHANCE_SHARE = 0.3;
+const BONUS = { sameOrder: 0.5, sameSpelling: 0.2, sharedWithName: 0.25, sharedWithAlias: 0.05 };
+const COST = { brand: 0.15, begunBrand: 1.2, variant: 0.5, otherName: 0.1, minorWord: 0.04 };
 const MOST_BASES = 3;
+
+const [SUGAR, FRUIT] = ["zucker", "frucht"].map(termOf);
 
 const strengthIn = (terms, { accepts }) => {
   let strength = 0;
@@ -21,12 +23,18 @@ export const honours = ({ drink, phrases }, want) => want.honours?.(drink, phras
 
 const isTyped = (term, wanted) => wanted.some(({ accepts }) => accepts.has(term));
 
+const isFlavour = ({ role }) => role === "fruit" || role === "flavour";
+
 const candidateOf = (entry, wanted, naming, folded) => {
   const elsewhere = wanted.map((want) => {
     const strength = strengthIn(entry.terms, want);
     if (want.role === "qualifier") return strength > 0 || honours(entry, want) ? 1 : 0;
-    return strength * OTHER_PHRASE_SHARE;
+    if (want.role === "filler") return 0;
+    return OTHER_PHRASE_SHARE * (!isFlavour(want) && honours(entry, want) ? 1 : strength);
   });
+  const metByFigures = weightOf(
+    wanted.filter((want, at) => elsewhere[at] > 0 && strengthIn(entry.terms, want) === 0),
+  );
   let best = null;
   for (const phrase of entry.phrases) {
     const { terms, costs } = phrase;
@@ -34,10 +42,15 @@ const candidateOf = (entry, wanted, naming, folded) => {
     if (!named) continue;
     let [score, untyped] = [0, 0];
     wanted.forEach((want, at) => (score += want.weight * Math.max(strengthIn(terms, want), elsewhere[at])));
-    terms.forEach((term, at) => (untyped += isTyped(term, wanted) ? 0 : costs[at]));
-    if (wanted.length > 1 && terms.length === wanted.length) {
-      if (terms.every((term, at) => wanted[at].accepts.has(term))) score += BONUS.sameOrder;
-    }
+    terms.forEach((term, at) => {
+      // Whoever has typed "oran" is on the way to the "saft" of "Orangensaft".
+      const isAhead = named.ahead?.has(term) && named.accepts.has(terms[at - 1]);
+      if (!isAhead && !isTyped(term, wanted)) untyped += costs[at];
+    });
+    const startsAt = (_, start) => terms.every((term, at) => wanted[start + at]?.accepts.has(term));
+    if (terms.length > 1 && wanted.some(startsAt)) score += BONUS.sameOrder;
+    // That a wine spritzer has no sugar does not make it the "Schorle ohne Zucker".
+    if (untyped > 0) score -= metByFigures * (1 - BY_CHANCE_SHARE);
     if (phrase.folded === folded) score += BONUS.sameSpelling;
     if (phrase.isBrand) score -= named.isBegun || untyped > 0 ? COST.begunBrand : COST.brand;
     if (!best || score - untyped > best.score) best = { entry, phrase, score: score - untyped, untyped };
@@ -48,49 +61,90 @@ const candidateOf = (entry, wanted, naming, folded) => {
   return best;
 };
 
+const weightOf = (wants) => wants.reduce((sum, { weight }) => sum + weight, 0);
+
 const isAddition = (want) => Boolean(want.honours) || want.role === "plantMilk" || want.isBegun;
 
+/** How much of `inherited` (term → worth) a phrase has; -Infinity if it says anything else, or nothing `gained`. */
+const nearnessOf = ({ terms, isBrand }, inherited, gained, wanted) => {
+  const otherNames = gained.flatMap(({ term }) => otherNamesOf(term));
+  if (isBrand || !terms.some((term) => isTyped(term, gained) || otherNames.includes(term))) return -Infinity;
+  let nearness = 0;
+  for (const term of terms.filter((one) => roleOf(one) !== "filler")) {
+    if (inherited.has(term)) nearness += inherited.get(term);
+    else if (otherNames.includes(term)) nearness -= COST.otherName;
+    else if (!isTyped(term, wanted)) nearness -= isMinor(roleOf(term)) ? COST.minorWord : Infinity;
+  }
+  return nearness;
+};
+
+/** What a variant may keep of a drink. The terms of its name are worth most. */
+const inheritedFrom = ({ terms, phrases: [name] }, fromAliases) =>
+  new Map(
+    [...(fromAliases ? terms : name.terms)]
+      .filter((term) => !isMinor(roleOf(term)) && (term !== SUGAR || name.terms.includes(term)))
+      .map((term) => [term, name.terms.includes(term) ? BONUS.sharedWithName : BONUS.sharedWithAlias]),
+  );
+
 /**
- * The drinks that are `base` with what it leaves unmet: "Limonade ohne Zucker" for Fanta and "zero". Such a
- * drink has a name made only of the base's terms, typed terms and qualifiers.
+ * The drinks that are `base` with what it leaves open: "Limonade ohne Zucker" for Fanta and "zero". A brand
+ * takes any other word too: "Krombacher Radler", "Bacardi Cola".
  */
 const variantsOf = (base, wanted, index) => {
-  const open = base.unmet.filter((want) => !want.isGuess && (want.isBegun || !isMinor(want.role)));
+  const { phrase } = base;
+  const { drink, terms, phrases } = base.entry;
+  // A brand of orange juice makes apple juice too.
+  const hasOtherFruits =
+    phrase.isBrand && phrases[0].terms.some((term) => term === FRUIT || roleOf(term) === "fruit");
+  const isOtherFruit = (want) => hasOtherFruits && want.role === "fruit" && !terms.has(want.term);
+  const isOpen = (want) => base.unmet.includes(want) || isOtherFruit(want);
+  const open = wanted.filter(
+    (want) => isOpen(want) && !want.isGuess && (want.isBegun || !isMinor(want.role)),
+  );
   const onlyAdds = open.every(isAddition);
-  if (open.length === 0 || !(onlyAdds || base.phrase.isBrand)) return [];
-  const { drink, terms: baseTerms } = base.entry;
-  const [categoryTerm] = termsOfWord(drink.category ?? "");
-  const openTerms = open.flatMap(({ accepts }) => [...accepts.keys()]);
-  const ownTerms = [...baseTerms].filter((term) => !isMinor(roleOf(term)));
+  if (!onlyAdds && !phrase.isBrand) return [];
 
-  return index.entriesWith(onlyAdds ? ownTerms : openTerms).flatMap((entry) => {
-    const isSameCategory = entry.drink.category === drink.category;
-    if (entry.drink.isCustom || (onlyAdds && !isSameCategory)) return [];
-    if (onlyAdds && !differOnlyAsAsked(drink, entry.drink, (term) => isTyped(term, open))) return [];
-    const meets = (want) => strengthIn(entry.terms, want) > 0 || honours(entry, want);
-    const gained = open.filter(meets);
-    if (gained.length === 0) return [];
+  const inherited = inheritedFrom(base.entry, !open.every(isOtherFruit));
+  const isMixedFromBase = (other) =>
+    (other.drink.alcoholPct > 0 || !wouldWorsen(other.drink, drink)) &&
+    other.phrases.some(
+      (its) =>
+        its.terms.some((term) => inherited.has(term) && !isTyped(term, open)) &&
+        open.every((want) => strengthIn(its.terms, want) > 0),
+    );
+  const isAkin = (other) => {
+    if (other.drink.category !== drink.category) return !onlyAdds && isMixedFromBase(other);
+    return !onlyAdds || differOnlyAsAsked(drink, other.drink, (term) => isTyped(term, open));
+  };
 
-    const likenesses = entry.phrases.flatMap(({ terms, isBrand }) => {
-      const foreign = terms.filter((term) => !baseTerms.has(term) && !isTyped(term, wanted)).map(roleOf);
-      const qualifiers = foreign.filter((role) => role === "qualifier").length;
-      const shared = terms.filter((term) => ownTerms.includes(term));
-      const fits =
-        !isBrand &&
-        foreign.every((role) => ["qualifier", "filler", "number"].includes(role)) &&
-        (shared.length > 0 || (isSameCategory && base.phrase.isBrand)) &&
-        gained.some((want) => strengthIn(terms, want) > 0 || (want.role === "qualifier" && qualifiers > 0));
-      const specific = shared.filter((term) => term !== categoryTerm).length;
-      return fits ? [specific * BONUS.sharedWithBase - qualifiers * COST.unaskedQualifier] : [];
+  return index
+    .entriesWith(open.flatMap(({ term, accepts }) => [...accepts.keys(), ...otherNamesOf(term)]))
+    .filter((entry) => !entry.drink.isCustom && isAkin(entry))
+    .flatMap((entry) => {
+      const meets = (want) => {
+        const isNamed = isOtherFruit(want) ? entry.terms.has(want.term) : strengthIn(entry.terms, want) > 0;
+        if (!isFlavour(want)) return isNamed || honours(entry, want);
+        // "Volvic Zitrone" is a product, and "Volvic mit Zitrone" has a slice in it.
+        return isNamed && (want.isAdded || !phrase.isBrand || honours(entry, want));
+      };
+      const gained = open.filter(meets);
+      const nearness = Math.max(...entry.phrases.map((its) => nearnessOf(its, inherited, gained, wanted)));
+      if (nearness === -Infinity) return [];
+      const unmet = wanted.filter(
+        (want) => (base.unmet.includes(want) || want.honours) && !meets(want) && !honours(entry, want),
+      );
+      const lost = unmet.filter((want) => !base.unmet.includes(want));
+      const gain = gained.reduce((sum, want) => sum + want.weight * (strengthIn(entry.terms, want) || 1), 0);
+      return [
+        {
+          ...base,
+          entry,
+          unmet,
+          isVariant: true,
+          score: base.score + gain - weightOf(lost) + nearness - COST.variant,
+        },
+      ];
     });
-    if (likenesses.length === 0) return [];
-
-    const unmet = wanted.filter((want) => (base.unmet.includes(want) || want.honours) && !meets(want));
-    const weightOf = (wants) => wants.reduce((sum, { weight }) => sum + weight, 0);
-    const score =
-      base.score + weightOf(base.unmet) - weightOf(unmet) + Math.max(...likenesses) - COST.variant;
-    return [{ ...base, entry, score, unmet }];
-  });
 };
 
 export const byScore = (a, b) =>
@@ -109,27 +163,31 @@ export const candidatesFor = (wanted, folded, index) => {
     .entriesWith(naming.flatMap(({ accepts }) => [...accepts.keys()]))
     .map((entry) => candidateOf(entry, wanted, naming, folded))
     .sort(byScore);
-  const bases = direct.filter(({ untyped }, place) => place === 0 || untyped === 0).slice(0, MOST_BASES);
+  const asBase = ({ score, unmet }) => score + weightOf(unmet.filter((want) => want.honours));
+  const bases = direct
+    .filter(({ untyped }, place) => place === 0 || untyped === 0)
+    .sort((a, b) => asBase(b) - asBase(a))
+    .slice(0, MOST_BASES);
 
   const best = new Map(direct.map((candidate) => [candidate.entry, candidate]));
   for (const variant of bases.flatMap((base) => variantsOf(base, wanted, index))) {
     if (!(best.get(variant.entry)?.score >= variant.score)) best.set(variant.entry, variant);
   }
-  return [...best.values()].sort(byScore);
+  return [...best.values()]
+    .filter(({ entry }) => !wanted.some((want) => hasRefusedTrace(entry.drink, want)))
+    .sort(byScore);
 };
 
 /** For each wanted thing, the drink that it names by itself, if any: rum in "Kakao mit Rum". */
 export const drinksNamedBy = (wanted, candidates) =>
   new Map(
-    wanted.map((want) => [
-      want,
-      candidates.find(({ phrase, untyped }) => untyped === 0 && strengthIn(phrase.terms, want) === 1)?.entry
-        .drink,
-    ]),
+    wanted
+      .filter(({ role }) => role !== "colour")
+      .map((want) => [
+        want,
+        candidates.find(
+          ({ phrase, untyped, isVariant }) =>
+            !isVariant && untyped === 0 && strengthIn(phrase.terms, want) === 1,
+        )?.entry.drink,
+      ]),
   );
-
-const gradeOf = (drink, ingredient) => QUALITIES.indexOf(ingredientQuality(drink, ingredient));
-
-/** Whether pouring `other` into `drink` could give one of its ingredients a worse class. */
-export const wouldWorsen = (drink, other) =>
-  INGREDIENTS.some((ingredient) => gradeOf(other, ingredient) > gradeOf(drink, ingredient));

@@ -6,9 +6,9 @@ const MOST_WORDS = 10;
 const SHORTEST_PART = 3;
 // Too many short words are one letter apart for a correction to be certain.
 const SURE_CORRECTION_FROM = 5;
-const LEAST_LIKENESS = 0.45;
+const LEAST_LIKENESS = 0.55;
 
-const WEIGHTS = { kind: 4, fruit: 2.5, flavour: 2.5, incidental: 0.6, filler: 0.05 };
+const WEIGHTS = { kind: 4, fruit: 2.5, flavour: 2.5, colour: 2.5, incidental: 0.6, filler: 0.05 };
 const USUAL_WEIGHT = 3;
 const ADDITION_SHARE = 0.7;
 const STRENGTH = { whole: 1, anyFruit: 0.5, partOfWord: 0.3 };
@@ -28,7 +28,7 @@ const anyOf = (readings, marks) => {
   return parts.length > 0 ? parts : null;
 };
 
-/** The words that share most pairs of letters with this one. */
+/** Those of `words` that share most pairs of letters with this one. */
 const mostAlike = (word, words) => {
   const pairs = [...new Set(Array.from(word.slice(1), (_, at) => word.slice(at, at + 2)))];
   let best = { likeness: LEAST_LIKENESS, words: [] };
@@ -44,10 +44,13 @@ const mostAlike = (word, words) => {
 
 /**
  * `vocabulary` maps each known word to its terms. The returned `read(text)` gives the things that a text asks
- * for: [{ term, typed, role, weight, accepts: Map(term → strength), honours?, isCorrected?, isGuess? }].
+ * for. Each has its `term` (and the `others` that a begun or mistyped word may mean), the words as `typed`, a `role`
+ * and a `weight`; `accepts` maps the terms that satisfy it to how well, and `honours` tests a drink's figures.
  */
 export const createQueryReader = (vocabulary) => {
   const words = [...vocabulary.keys()];
+  const stems = words.map(termOf);
+  const wordsWith = (found) => found.map((stem) => words[stems.indexOf(stem)]);
   const knownTerms = new Set([...vocabulary.values()].flat());
   const among = (found, marks) =>
     anyOf(
@@ -57,21 +60,30 @@ export const createQueryReader = (vocabulary) => {
 
   const asKnown = (word) => {
     const terms = termsOfWord(word);
-    const isKnown = terms.every((term) => knownTerms.has(term) || roleOf(term) !== "name");
-    return isKnown ? anyOf([terms]) : null;
+    const isKnown = (term) =>
+      roleOf(term) === "number" || (term.length > 1 && knownTerms.has(term.replace("-", "")));
+    return vocabulary.has(word) || terms.every(isKnown) ? anyOf([terms]) : null;
   };
-  const asBegun = (word) =>
-    among(
-      words.filter((known) => known.startsWith(word)),
-      { isBegun: true },
-    );
-  const asMistyped = (word) =>
-    among(correctionsOf(word, words), { isCorrected: true, isGuess: word.length < SURE_CORRECTION_FROM });
+  const asBegun = (word) => {
+    const found = words.filter((known) => known.startsWith(word));
+    return among(found, { isBegun: true, ahead: new Set(found.flatMap((known) => vocabulary.get(known))) });
+  };
+  const asMistyped = (word) => {
+    const parts =
+      among(correctionsOf(word, words)) ??
+      (word.length > SURE_CORRECTION_FROM ? among(wordsWith(correctionsOf(termOf(word), stems))) : null);
+    const isLikely = ({ term }) =>
+      word.length >= SURE_CORRECTION_FROM || ["kind", "qualifier"].includes(roleOf(term));
+    return parts?.map((part) => ({ ...part, isCorrected: true, isGuess: !isLikely(part) }));
+  };
   const asRunTogether = (word) => {
     for (let cut = word.length - 2; cut >= SHORTEST_PART; cut--) {
       const [start, rest] = [word.slice(0, cut), word.slice(cut)];
       const first = asKnown(start);
-      const others = first && (vocabulary.has(rest) ? asKnown(rest) : asRunTogether(rest));
+      const others =
+        first &&
+        (rest.length >= SHORTEST_PART || vocabulary.has(rest)) &&
+        (asKnown(rest) ?? asRunTogether(rest));
       if (others && [...first, ...others].every(({ term }) => term === WITH || roleOf(term) !== "filler")) {
         return [...first, ...others];
       }
@@ -80,7 +92,9 @@ export const createQueryReader = (vocabulary) => {
   };
   const asGuess = (word) => {
     const terms = termsOfWord(word);
-    const alike = terms.length === 1 && among(mostAlike(word, words), { isCorrected: true, isGuess: true });
+    const alike =
+      terms.length === 1 &&
+      among(wordsWith(mostAlike(termOf(word), stems)), { isCorrected: true, isGuess: true });
     return alike || anyOf([terms]);
   };
   const readWord = (word) =>
@@ -100,8 +114,13 @@ export const createQueryReader = (vocabulary) => {
         word += second.word;
         if (second.typed !== typed) typed += ` ${second.typed}`;
       }
-      const read = readWord(word);
-      parts.push(...read.map((part) => ({ ...part, typed, word: read.length === 1 ? word : null })));
+      const mayGoOn =
+        at === typedWords.length - 1 &&
+        /^\D/.test(word) &&
+        (word.length < SHORTEST_PART || !vocabulary.has(word));
+      const read = (mayGoOn && asBegun(word)) || readWord(word);
+
+      parts.push(...read.map((part, place) => ({ ...part, typed, word, continuesWord: place > 0 })));
     }
     return joinNegations(parts);
   };
@@ -110,17 +129,25 @@ export const createQueryReader = (vocabulary) => {
   const longerWords = (word) =>
     words.filter((known) => known.startsWith(word) || (word.length > SHORTEST_PART && known.endsWith(word)));
 
+  const roleAmong = (parts, { term, others, word }) => {
+    // A begun word that may become "ohne" or "groß" must not spoil the match.
+    if (others.length > 0) return (parts.length > 1 && [term, ...others].map(roleOf).find(isMinor)) || "name";
+    // "Eis" is no trifle in "Eistee".
+    const namesDrink = vocabulary.get(word)?.some((its) => !isMinor(roleOf(its)));
+    return namesDrink && roleOf(term) === "incidental" ? "name" : roleOf(term);
+  };
+
   return (text) => {
     const parts = partsOf(text);
     const additionsFrom = parts.findIndex(({ term }) => term === WITH);
     return parts.map((part, at) => {
-      const terms = part.isListed ? [part.term] : [part.term, ...part.others];
-      const roles = terms.map(roleOf);
-      // A begun word that may become "ohne" or "groß" must not spoil the match.
-      const role = terms.length === 1 ? roles[0] : (parts.length > 1 && roles.find(isMinor)) || "name";
+      const terms = [part.term, ...part.others];
+      const role = roleAmong(parts, part);
       const accepts = new Map();
-      if (parts.length === 1 && part.word) {
+      let { ahead } = part;
+      if (parts.length === 1 && !part.isRefused) {
         const longer = longerWords(part.word).map((known) => vocabulary.get(known));
+        if (role !== "kind") ahead = new Set(longer.flat());
         for (const [term] of longer.filter((its) => !its.includes(part.term))) {
           accepts.set(term, STRENGTH.partOfWord);
         }
@@ -130,12 +157,15 @@ export const createQueryReader = (vocabulary) => {
       if (accepts.size > 1)
         for (const term of accepts.keys()) if (roleOf(term) === "filler") accepts.delete(term);
 
+      const isAdded = additionsFrom > 0 && at > additionsFrom;
       const weight = (terms.length === 1 && WEIGHTS[role]) || USUAL_WEIGHT;
       return {
         ...part,
         role,
         accepts,
-        weight: additionsFrom > 0 && at > additionsFrom ? weight * ADDITION_SHARE : weight,
+        ahead,
+        isAdded,
+        weight: isAdded ? weight * ADDITION_SHARE : weight,
         honours: terms.length === 1 ? wishOf(part.term) : undefined,
       };
     });

@@ -4,8 +4,8 @@ import * as words from "./words.js";
 
 // Names and queries are both reduced to terms, so that "Apfelsäfte", "Apfel Saft" and "apple juice" are equal.
 
-// Cut like the others, these would become "Beere", "Port", "Spritz", "Hafer" and a water with cherries.
-const UNCUT = /^(beer|porter|spritzer|haferl|kirschwasser|obstwasser)s?$/;
+// Cut like the others, these would become "Beere", "Port", "Spritz", "Hafer", "apple" and fruit waters.
+const UNCUT = /^(beer|porter|spritzer|haferl|appler|kirschwasser|obstwasser)s?$/;
 
 /** A folded word without its ending, and without what is often misspelt: double letters, c or k. */
 const stemOf = (word) =>
@@ -16,7 +16,7 @@ const stemOf = (word) =>
     .replace(/^(.{2,}[^s])s$/, "$1")
     .replace(/c/g, "k")
     .replace(/([a-z])\1+/g, "$1")
-    .replace(/^(.{3,}?)e[nrm]?$/, "$1");
+    .replace(/^(.{3,}?)(?:e[nrm]?){1,2}$/, "$1");
 
 export const termOf = (word) => (word.startsWith("-") ? without(termOf(word.slice(1))) : stemOf(fold(word)));
 
@@ -50,12 +50,13 @@ const ROLES = new Map(
     kind: words.KINDS,
     fruit: words.FRUITS,
     flavour: words.FLAVOURS,
+    colour: words.COLOUR_WORDS,
     plantMilk: words.PLANT_MILKS,
     qualifier: ["zero", "light"],
   }).flatMap(([role, list]) => list.map((word) => [termsOfWord(fold(word))[0], role])),
 );
 
-/** "kind", "fruit", "flavour", "plantMilk", "qualifier", "incidental", "filler", "number" or "name". */
+/** "kind", "fruit", "flavour", "colour", "plantMilk", "qualifier", "incidental", "filler", "number" or "name". */
 export const roleOf = (term) =>
   ROLES.get(term) ?? (isWithout(term) ? "qualifier" : /^\d/.test(term) ? "number" : "name");
 
@@ -64,19 +65,23 @@ const CAN_BE_FREE_OF = ["zucker", "koffein", "alkohol", "laktose", "milch", "fet
 
 /**
  * Joins what is said in several words, "ohne Milch und Zucker", "sugar free" or "zero sugar", into terms with
- * a minus. `parts` are [{ term, typed? }]; whatever else they hold is kept.
+ * a minus. `parts` are [{ term, … }], as query.js describes them; a name's have only `term`.
  */
 export const joinNegations = (parts) => {
   const joined = [];
-  const negate = (part, typed) => joined.push({ ...part, term: without(part.term), typed });
+  const negate = (part, typed) => joined.push({ ...part, term: without(part.term), others: [], typed });
   for (const part of parts) {
     const last = joined.at(-1);
     const isNegated =
       last?.term === WITHOUT ||
-      (last?.term === AND && joined.length > 1 && joined.at(-2).isListed) ||
+      (last?.term === AND && joined.length > 1 && joined.at(-2).isRefused) ||
       (last?.term === ZERO && CAN_BE_FREE_OF.includes(part.term));
     if (isNegated && !isWithout(part.term) && roleOf(part.term) !== "filler") {
-      negate({ ...part, isListed: true }, `${joined.pop().typed} ${part.typed}`);
+      const term =
+        [part.term, ...(part.others ?? [])].find((one) => CAN_BE_FREE_OF.includes(one)) ?? part.term;
+      negate({ ...part, term, isRefused: true }, `${joined.pop().typed} ${part.typed}`);
+    } else if (last?.isRefused && part.continuesWord) {
+      negate({ ...part, isRefused: true }, last.typed);
     } else if (part.term !== FREE) {
       joined.push(part);
     } else if (CAN_BE_FREE_OF.includes(last?.term)) {

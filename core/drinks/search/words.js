@@ -18,12 +18,12 @@ export const COMPOUND_ENDS = list(`
 /** Each word on the right means what stands on the left. A minus means "without". */
 export const SYNONYMS = {
   wasser: "water aqua h2o wassa",
-  sprudel: "sparkling fizzy carbonated kohlensäure gas spritzig prickelnd blubber bubbles sprudelig",
+  sprudel: "sparkling fizzy carbonated kohlensäure gas spritzig prickelnd blubber sprudelig",
   tee: "tea",
   kaffee: "coffee",
   saft: "juice",
   schorle: "spritzer gespritzt gspritzt",
-  limo: "limonade lemonade",
+  limo: "limonade lemonade fizzydrink",
   cola: "coke",
   milch: "milk dairy",
   kakao: "cocoa",
@@ -92,14 +92,15 @@ export const SYNONYMS = {
   süßstoff:
     "sweetener süßungsmittel süßungsmitteln stevia saccharin sucralose aspartam xylit erythrit natreen",
   koffein: "caffeine teein koffeinhaltig",
-  alkohol: "alcoholic alk",
+  alkohol: "alcoholic alcohol",
   laktose: "lactose",
   zero: "max cero null nullnull 0 00 0,0 0,00",
   light: "leicht lite diet diät zuckerarm kalorienarm zuckerreduziert dünn",
   "-zucker": "ungesüßt ungezuckert unsweetened sugarless zuckerlos kalorienfrei",
   "-koffein": "entkoffeiniert decaf decaffeinated decaffeinato",
-  "-alkohol": "bleifrei virgin entalkoholisiert nonalcoholic",
+  "-alkohol": "bleifrei alkfrei virgin entalkoholisiert nonalcoholic",
   "orange saft": "osaft",
+  "orange limo": "orangeade",
 };
 
 /** Any of them finds a drink that has "Frucht" in its name, unless one has the fruit itself. */
@@ -113,6 +114,9 @@ export const FRUITS = list(`
 /** With the fruits: in milk, coffee or bottled water they mean sugar. */
 export const FLAVOURS = list(`vanille karamell schoko haselnuss pistazie waldmeister pumpkin toffee`);
 
+/** They weigh little: "white mocha" is a mocha. */
+export const COLOUR_WORDS = list(`schwarz weiß rot grün gelb blau blue gold pink`);
+
 /** What goes into a drink in place of milk. */
 export const PLANT_MILKS = list(`hafer soja mandel kokos`);
 
@@ -122,7 +126,7 @@ export const INCIDENTAL = list(`
   frisch fresh freshly gepresst frischgepresst squeezed selbst gemacht selbstgemacht hausgemacht homemade bio
   organic natur naturtrüb trüb cloudy direkt pur pure neat plain normal regular classic klassisch original
   premium extra stark strong schwach weak mild herb trocken dry skinny vegan laktose fett fat zimt cinnamon
-  scheibe slice geschmack blüte fass gezapft draft draught beutel
+  scheibe slice geschmack blüte fass gezapft draft draught beutel fruchtfleisch pulp viel nitro
 `);
 
 /** They say nothing about the drink. */
@@ -130,5 +134,5 @@ export const FILLERS = list(`
   mit und ohne ein eine ne nen der die das dem den mein etwas bisschen noch vom von aus im in am zum zur auf
   nach für ich habe hab getrunken a an the my some of from on to go togo for i had drink getränk ml l stück
   löffel teelöffel tl würfel spoon dash morgen morning guten frühstück breakfast mittag nachmittag abend
-  feierabend pause büro office kantine bäcker lieblings lecker oma
+  feierabend pause büro office kantine bäcker lieblings lecker oma er ca circa etwa ungefähr about approx
 `);
