@@ -1,3 +1,5 @@
+import { likelyCategory } from "./categories.js";
+
 /** What each vessel holds when it is drawn full. */
 const CAPACITY_ML = {
   glass: 400,
@@ -46,16 +48,6 @@ const BY_CATEGORY = {
   beer: { vessel: "beer", colour: "gold" },
   wine: { vessel: "wine", colour: "red" },
   spirits: { vessel: "shot", colour: "amber" },
-};
-
-const likelyCategory = ({ alcoholPct, caffeineMg100, sugarG100, milkSugarG100, sweetener }) => {
-  if (alcoholPct > 15) return "spirits";
-  if (alcoholPct > 8) return "wine";
-  if (alcoholPct > 0) return "beer";
-  if (caffeineMg100 > 32) return "coffee";
-  if (milkSugarG100 > 0) return caffeineMg100 > 0 ? "coffee" : "milk";
-  if (sugarG100 > 0 || sweetener) return "soft";
-  return caffeineMg100 > 0 ? "tea" : "water";
 };
 
 /** A drink's own vessel and colour, else its category's. Names that only a later version knows count as unset. */

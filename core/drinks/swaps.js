@@ -1,4 +1,5 @@
 import { AMOUNT_ML } from "../limits.js";
+import { likelyCategory } from "./categories.js";
 import { portionOf, SUBSTANCES } from "./intake.js";
 import { INGREDIENTS, qualityOf } from "./quality.js";
 
@@ -22,14 +23,6 @@ const SAME_NEED = {
 
 // Nobody replaces an espresso or a schnaps with the same few millilitres of tea.
 const SMALL_SERVING_ML = 100;
-
-/** Custom drinks have no category, so their ingredients tell what they stand in for. */
-const categoryOf = (drink) => {
-  if (drink.alcoholPct > 0) return drink.alcoholPct < 9 ? "beer" : drink.alcoholPct < 20 ? "wine" : "spirits";
-  if (drink.caffeineMg100 > 32) return "coffee";
-  if (drink.milkSugarG100 > 0) return "milk";
-  return drink.caffeineMg100 > 0 && drink.sugarG100 <= 5 && !drink.sweetener ? "tea" : "soft";
-};
 
 /** What `swapMl` of `swap` holds less than `amountMl` of `drink`; negative where it holds more. */
 export const savingOf = (drink, swap, amountMl, swapMl = amountMl) => {
@@ -69,7 +62,7 @@ export const swapsFor = (drink, catalogue) => {
   const named = swapIds
     .flatMap((swapId) => catalogue.find(({ id }) => id === swapId) ?? [])
     .filter((swap) => isLighter(swap, drink));
-  const swaps = named.length > 0 ? named : plainSwaps(drink, category ?? categoryOf(drink), catalogue);
+  const swaps = named.length > 0 ? named : plainSwaps(drink, category ?? likelyCategory(drink), catalogue);
   return swaps.slice(0, MAX_SWAPS);
 };
 
