@@ -37,7 +37,7 @@ export const writeYaml = (dir, file, value) => {
 /** A content folder that compiles in a moment, with the programme DEMO. Returns its path. */
 export const smallContent = ({ chatHours = ALL_HOURS, workshops = [WORKSHOP] } = {}) => {
   const dir = tempDir();
-  for (const name of ["references.yaml", "sponsors/quellental"]) {
+  for (const name of ["legal", "references.yaml", "sponsors/quellental"]) {
     cpSync(path.join(SAMPLE_DIR, name), path.join(dir, name), { recursive: true });
   }
   const firstDrinks = readFileSync(path.join(SAMPLE_DIR, "drinks.csv"), "utf8").split("\n").slice(0, 4);
