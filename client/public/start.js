@@ -11,6 +11,7 @@
       event.preventDefault();
       splash.dataset.state = "loading";
       // A maintenance page may lie in the browser's cache under a script's name, and a reload would keep it.
+      // eslint-disable-next-line no-restricted-globals -- These are the app's own files.
       const renew = async (url) => (await fetch(url, { cache: "no-cache" })).blob();
       await Promise.allSettled([main, workerUrl, wasm].map(renew));
       location.reload();
@@ -49,7 +50,12 @@
     document.documentElement.lang = "en";
     document.querySelector("link[rel=manifest]").href = "/manifest.en.json";
   }
-  addEventListener("error", ({ target }) => target instanceof HTMLScriptElement && showFailure(), true);
+  // The main script did not arrive, or something else did in its place.
+  addEventListener(
+    "error",
+    ({ target, filename }) => (target.src ?? filename)?.endsWith(main) && showFailure(),
+    true,
+  );
   // The browser makes its offer once, perhaps before the app runs.
   addEventListener("beforeinstallprompt", (offer) => {
     offer.preventDefault();

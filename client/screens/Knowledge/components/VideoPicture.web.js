@@ -2,6 +2,15 @@ import { escapeText } from "entities/escape";
 import { VideoView } from "expo-video";
 import { useEffect, useRef } from "react";
 
+const setCaptionMode = (element, captions, mode) => {
+  if (element.textTracks.length === 0) {
+    const track = element.addTextTrack("captions", "", document.documentElement.lang);
+    for (const { fromSec, toSec, text } of captions)
+      track.addCue(new VTTCue(fromSec, toSec, escapeText(text)));
+  }
+  element.textTracks[0].mode = mode;
+};
+
 /** In the browser's full screen only the video element shows, so there the captions are a text track. */
 const VideoPicture = ({ player, title, captions, shouldPlay, style }) => {
   const view = useRef(null);
@@ -17,20 +26,7 @@ const VideoPicture = ({ player, title, captions, shouldPlay, style }) => {
   // On the web expo-video never releases a player, and its timer would run on.
   useEffect(() => () => void Object.assign(player, { timeUpdateEventInterval: 0 }), [player]);
 
-  const addTrack = () => {
-    const track = view.current.nativeRef.current.addTextTrack(
-      "captions",
-      title,
-      document.documentElement.lang,
-    );
-    for (const { fromSec, toSec, text } of captions)
-      track.addCue(new VTTCue(fromSec, toSec, escapeText(text)));
-    return track;
-  };
-  const setTrackMode = (mode) => {
-    const track = view.current.nativeRef.current.textTracks[0] ?? addTrack();
-    track.mode = mode;
-  };
+  const setMode = (mode) => setCaptionMode(view.current.nativeRef.current, captions, mode);
 
   return (
     <VideoView
@@ -38,8 +34,8 @@ const VideoPicture = ({ player, title, captions, shouldPlay, style }) => {
       player={player}
       playsInline
       fullscreenOptions={{ enable: true }}
-      onFullscreenEnter={() => setTrackMode("showing")}
-      onFullscreenExit={() => setTrackMode("hidden")}
+      onFullscreenEnter={() => setMode("showing")}
+      onFullscreenExit={() => setMode("hidden")}
       style={style}
     />
   );

@@ -1,0 +1,24 @@
+import { reloadAppAsync } from "expo";
+import { getCalendars } from "expo-localization";
+import { AppState } from "react-native";
+import { followTimeZone } from "./timeZone";
+
+jest.mock("expo", () => ({ reloadAppAsync: jest.fn() }));
+
+test("a new time zone reloads the app: on return to it, within a minute, or once a form is closed", () => {
+  jest.useFakeTimers();
+  const stop = followTimeZone();
+  const [, onAppState] = AppState.addEventListener.mock.lastCall;
+  onAppState("active");
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  getCalendars.mockReturnValue([{ timeZone: "America/New_York" }]);
+  onAppState("active");
+  jest.advanceTimersByTime(60_000);
+  stop();
+  jest.advanceTimersByTime(60_000);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(2);
+
+  followTimeZone()();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(3);
+});
