@@ -38,3 +38,26 @@ test("a blank query finds everything, and pattern characters are plain text", ()
   assert.equal(found("  ").length, 7);
   assert.deepEqual(found(".*"), []);
 });
+
+test("one typing error is forgiven, but not in a word that exists", () => {
+  for (const query of ["Sprudl", "Spurdel", "Sprudell", "Dprudel"])
+    assert.deepEqual(found(query), ["Sprudel"]);
+  assert.deepEqual(found("stiles wassr"), ["Stilles Wasser"]);
+  assert.deepEqual(found("water"), ["Sprudel"]);
+  assert.deepEqual(found("Spardol"), []);
+});
+
+test("matches in the body come after all matches in a title", () => {
+  const entries = [
+    { term: "Schlaf", body: "Spätes Koffein stört." },
+    { term: "Durst", body: "Ein Signal." },
+    { term: "Entkoffeiniert", body: "" },
+  ];
+  const inTexts = createSearch(
+    entries,
+    ({ term }) => term,
+    ({ body }) => body,
+  );
+  assert.deepEqual(inTexts("koffein"), [entries[2], entries[0]]);
+  assert.deepEqual(inTexts("schlaf koffein"), [entries[0]]);
+});

@@ -1,12 +1,14 @@
 import { wordsOf } from "../search.js";
 import { splitAmount } from "./search/amount.js";
 import { indexDrinks } from "./search/drinkIndex.js";
-import { byScore, candidatesFor, drinksNamedBy, honours } from "./search/matching.js";
-import { createQueryReader, isMinor } from "./search/query.js";
-import { isWithout } from "./search/terms.js";
-import { wouldWorsen } from "./search/wishes.js";
+import { createQueryReader } from "./search/query.js";
+import { byScore, candidatesFor, honours, strengthIn } from "./search/scoring.js";
+import { isMinor, isWithout } from "./search/terms.js";
+import { withVariants } from "./search/variants.js";
+import { hasRefusedTrace, wouldWorsen } from "./search/wishes.js";
 
 const LONGEST_QUERY = 100;
+const MOST_MATCHES = 100;
 const MOST_NEAREST = 6;
 // Less than any word of a name costs, so "Cola" stays cola for someone who logs the sugar-free one.
 const OWN_BONUS = 0.4;
@@ -19,12 +21,105 @@ const nearestHonouring = ({ drink }, wishes, entries) => {
   return swaps.find(isAlike) ?? swaps[0] ?? fitting.find(isAlike) ?? fitting[0];
 };
 
+/** The drink that a wanted thing names by itself, if any: rum in "Kakao mit Rum". */
+const drinkNamedBy = (want, candidates) =>
+  want.role === "colour" || isMinor(want.role)
+    ? undefined
+    : candidates.find(({ phrase, untyped }) => untyped === 0 && strengthIn(phrase.terms, want) === 1)?.entry
+        .drink;
+
+/** The unmet things that would change the class. */
+const lackingIn = ({ entry, unmet }, named) =>
+  unmet.filter(
+    (want) =>
+      !want.isGuess && (want.honours || (named.get(want) && wouldWorsen(entry.drink, named.get(want)))),
+  );
+
+/** Whether all that was typed is understood. After a brand, unknown words are the name of a flavour. */
+const explainsAll = ({ phrase, untyped, unmet }, wanted, named) =>
+  wanted.every((want) => {
+    if (!unmet.includes(want)) return !want.isGuess;
+    if (phrase.isBrand && untyped === 0) return want.role !== "kind";
+    return !want.isGuess && (isMinor(want.role) || named.get(want));
+  });
+
+const aliasOf = ({ entry, phrase }, wanted) => {
+  const has = ({ terms }, { accepts }) => terms.some((term) => accepts.has(term));
+  const saysMore = (want) => want.role !== "filler" && has(phrase, want) && !has(entry.phrases[0], want);
+  return !phrase.isBrand && phrase !== entry.phrases[0] && wanted.some(saysMore) ? phrase.text : null;
+};
+
+const wordsFor = (wants) => [...new Set(wants.map(({ typed }) => typed))];
+
+const plainMatch = (drink, amountMl) => ({
+  drink,
+  amountMl,
+  brand: null,
+  alias: null,
+  isCorrected: false,
+  lacks: [],
+});
+
+const ranked = (candidates, wanted, own) => {
+  for (const candidate of candidates) {
+    if (candidate.entry.drink.isCustom || own.has(candidate.entry.drink.id)) candidate.score += OWN_BONUS;
+  }
+  return candidates
+    .filter(({ entry }) => !wanted.some((want) => hasRefusedTrace(entry.drink, want)))
+    .sort(byScore);
+};
+
+const find = (query, own, { index, read }) => {
+  const { name, text, amountOf } = splitAmount(query.slice(0, LONGEST_QUERY), index.isPartOfName);
+  const wanted = read(text);
+  const direct = candidatesFor(wanted, wordsOf(text).join(" "), index);
+  if (direct.length === 0) {
+    const saysNothing = ({ role, isCorrected }) => isMinor(role) && role !== "number" && !isCorrected;
+    const isSure = wanted.length > 0 ? wanted.every(saysNothing) : name === "";
+    const matches = isSure ? index.entries.map(({ drink }) => plainMatch(drink, amountOf(drink))) : [];
+    return { matches, isSure, name, missingVariant: null };
+  }
+
+  const named = new Map(wanted.map((want) => [want, drinkNamedBy(want, direct)]));
+  const candidates = ranked(wanted.length > 1 ? withVariants(direct, wanted, index) : direct, wanted, own);
+  const matchOf = (candidate) => ({
+    drink: candidate.entry.drink,
+    amountMl: amountOf(candidate.entry.drink),
+    brand: candidate.phrase.isBrand ? candidate.phrase.text : null,
+    alias: aliasOf(candidate, wanted),
+    isCorrected: wanted.some((want) => want.isCorrected && !candidate.unmet.includes(want)),
+    lacks: candidate.unmet.length > 0 ? wordsFor(lackingIn(candidate, named)) : [],
+  });
+
+  const [first = direct[0]] = candidates;
+  const missing = lackingIn(first, named);
+  if (candidates.length > 0 && missing.length === 0 && explainsAll(first, wanted, named)) {
+    const fitsAsWell = ({ unmet }) => unmet.every((want) => isMinor(want.role) || first.unmet.includes(want));
+    return {
+      matches: candidates.filter(fitsAsWell).slice(0, MOST_MATCHES).map(matchOf),
+      isSure: true,
+      name,
+      missingVariant: null,
+    };
+  }
+
+  let matches = candidates.slice(0, MOST_NEAREST).map(matchOf);
+  const refusals = wanted.filter(({ term, others }) => isWithout(term) && others.length === 0);
+  if (refusals.some((want) => missing.includes(want))) {
+    const drink = nearestHonouring(first.entry, refusals, index.entries)?.drink;
+    if (drink)
+      matches = [plainMatch(drink, amountOf(drink)), ...matches.filter((match) => match.drink !== drink)];
+  }
+  return { matches, isSure: false, name, missingVariant: wordsFor(missing).join(" ") || null };
+};
+
 /**
- * Indexes drinks once and returns `search(query, { ownIds })`, which reads a drink as people say it.
+ * Returns `search(query, { ownIds })`, which reads a drink as people say it. The index is built
+ * once, for the first query that is not blank.
  * `ownIds` (an array or a set) are the drinks that the user logs; they and custom drinks lead among equals.
  *
  * It returns { matches, isSure, name, missingVariant }:
- * - `matches`, best first: [{ drink, amountMl, brand, alias, isCorrected, lacks }]. A query that names no drink
+ * - `matches`, the best 100: [{ drink, amountMl, brand, alias, isCorrected, lacks }]. A query that names no drink
  *   gives all drinks. `amountMl` is null unless typed, and is not checked against the limits of an entry.
  *   `brand` or `alias` is the text that matched, where the name did not. `lacks` has the typed words that would
  *   change the class and that this drink does not honour.
@@ -33,89 +128,18 @@ const nearestHonouring = ({ drink }, wishes, entries) => {
  * - `missingVariant` is the typed words, such as "alkoholfrei", for which the named drink has no variant; or null.
  */
 export const createDrinkSearch = (drinks) => {
-  const index = indexDrinks(drinks);
-  const read = createQueryReader(index.vocabulary);
-
+  let index, read;
   return (query, { ownIds = [] } = {}) => {
-    const { name, text, amountOf } = splitAmount(query.slice(0, LONGEST_QUERY), index.isPartOfName);
-    const plainMatch = (drink) => ({
-      drink,
-      amountMl: amountOf(drink),
-      brand: null,
-      alias: null,
-      isCorrected: false,
-      lacks: [],
-    });
-    const wanted = read(text);
-    const candidates = wanted.length > 0 ? candidatesFor(wanted, wordsOf(text).join(" "), index) : [];
-    if (candidates.length === 0) {
-      const saysNothing = ({ role, isCorrected }) => isMinor(role) && role !== "number" && !isCorrected;
-      const namesNothing = wanted.length > 0 ? wanted.every(saysNothing) : name === "";
+    if (query.trim() === "") {
       return {
-        matches: namesNothing ? drinks.map(plainMatch) : [],
-        isSure: namesNothing,
-        name,
-        missingVariant: null,
-      };
-    }
-
-    const own = new Set(ownIds);
-    for (const candidate of candidates) {
-      if (candidate.entry.drink.isCustom || own.has(candidate.entry.drink.id)) candidate.score += OWN_BONUS;
-    }
-    const [first] = candidates.sort(byScore);
-
-    const named = drinksNamedBy(wanted, candidates);
-    const lacking = ({ entry, unmet }) =>
-      unmet.filter((want) => {
-        if (want.isGuess || isMinor(want.role)) return false;
-        return want.honours || (named.get(want) && wouldWorsen(entry.drink, named.get(want)));
-      });
-    // After a brand, unknown words are the name of a flavour.
-    const unexplained = ({ phrase, untyped, unmet }) =>
-      phrase.isBrand && untyped === 0
-        ? unmet.filter(({ role }) => role === "kind")
-        : unmet.filter((want) => !isMinor(want.role) && (want.isGuess || !named.get(want)));
-    const wordsFor = (wants) => [...new Set(wants.map(({ typed }) => typed))];
-
-    const matchOf = (candidate) => {
-      const { entry, phrase, unmet } = candidate;
-      const nameTerms = entry.phrases[0].terms;
-      const saysMore = wanted.some(
-        ({ accepts, role }) =>
-          role !== "filler" &&
-          phrase.terms.some((term) => accepts.has(term)) &&
-          !nameTerms.some((term) => accepts.has(term)),
-      );
-      return {
-        drink: entry.drink,
-        amountMl: amountOf(entry.drink),
-        brand: phrase.isBrand ? phrase.text : null,
-        alias: saysMore && !phrase.isBrand ? phrase.text : null,
-        isCorrected: wanted.some((want) => want.isCorrected && !unmet.includes(want)),
-        lacks: unmet.length > 0 ? wordsFor(lacking(candidate)) : [],
-      };
-    };
-
-    const missing = lacking(first);
-    const isGuess = wanted.some((want) => want.isGuess && !first.unmet.includes(want));
-    if (missing.length === 0 && unexplained(first).length === 0 && !isGuess) {
-      const fitsAsWell = ({ unmet }) =>
-        unmet.every((want) => isMinor(want.role) || first.unmet.includes(want));
-      return {
-        matches: candidates.filter(fitsAsWell).map(matchOf),
+        matches: drinks.map((drink) => plainMatch(drink, null)),
         isSure: true,
-        name,
+        name: "",
         missingVariant: null,
       };
     }
-
-    let matches = candidates.slice(0, MOST_NEAREST).map(matchOf);
-    if (missing.some(({ term }) => isWithout(term))) {
-      const refusals = wanted.filter(({ term }) => isWithout(term));
-      const drink = nearestHonouring(first.entry, refusals, index.entries)?.drink;
-      if (drink) matches = [plainMatch(drink), ...matches.filter((match) => match.drink !== drink)];
-    }
-    return { matches, isSure: false, name, missingVariant: wordsFor(missing).join(" ") || null };
+    index ??= indexDrinks(drinks);
+    read ??= createQueryReader(index.vocabulary);
+    return find(query, new Set(ownIds), { index, read });
   };
 };

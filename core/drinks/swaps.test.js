@@ -4,8 +4,9 @@ import { fileURLToPath } from "node:url";
 import fc from "fast-check";
 import { compileCatalogue } from "../../server/content/compileCatalogue.js";
 import { biggestLever } from "../log/lever.js";
+import { portionOf } from "./intake.js";
 import { qualityOf } from "./quality.js";
-import { savingOf, swapsFor } from "./swaps.js";
+import { savingOf, swapOffers, swapsFor } from "./swaps.js";
 import { anyDrink, drinkWith, entryOf, holds } from "../testing/drinks.js";
 
 const cola = drinkWith({ id: "cola", category: "soft", sugarG100: 10, caffeineMg100: 10 });
@@ -34,7 +35,7 @@ const assertSound = (drink, swaps) => {
   }
 };
 
-test("swaps fill the same need, without more caffeine or sugar", () => {
+test("without named swaps, plain drinks of the same need stand in", () => {
   assert.deepEqual(ids(swapsFor(cola, CATALOGUE)), ["light-spritzer", "still-water"]);
   assert.deepEqual(ids(swapsFor(coffee, CATALOGUE)), ["decaf-coffee", "herbal-tea"]);
   assert.deepEqual(ids(swapsFor({ ...coffee, id: "custom-1", category: undefined }, CATALOGUE)), [
@@ -44,17 +45,45 @@ test("swaps fill the same need, without more caffeine or sugar", () => {
   assert.deepEqual(savingOf(cola, CATALOGUE[2], 400), { freeSugarG: 30, caffeineMg: 40, alcoholG: 0 });
 });
 
-test("a swap always rates better, and is never an energy drink", () =>
+test("a swap is never red, and never an energy drink", () =>
   holds(anyDrink, fc.array(anyDrink, { minLength: 40, maxLength: 60 }), (drink, catalogue) =>
     assertSound(drink, swapsFor(drink, catalogue)),
   ));
 
-test("every yellow or red drink of the shipped catalogue has a swap", () => {
+test("the editor's swaps are offered in order, if they exist and are lighter than what was logged", () => {
+  const named = { ...cola, id: "named", swapIds: ["gone", "mate-soda", "cola-zero", "light-spritzer"] };
+  const catalogue = [...CATALOGUE, named];
+  assert.deepEqual(ids(swapsFor(named, catalogue)), ["cola-zero", "light-spritzer"]);
+  assert.deepEqual(ids(swapsFor(drinkWith({ id: "named", sugarG100: 10 }), catalogue)), ["light-spritzer"]);
+});
+
+const blackTea = drinkWith({ id: "black-tea", category: "tea", servingMl: 200, caffeineMg100: 23 });
+const greenTea = drinkWith({ id: "green-tea", category: "tea", servingMl: 200, caffeineMg100: 10 });
+const espresso = {
+  ...coffee,
+  id: "espresso",
+  servingMl: 25,
+  caffeineMg100: 160,
+  swapIds: ids([blackTea, greenTea]),
+};
+
+test("a small drink is swapped by servings, and never for more caffeine than it had", () => {
+  assert.deepEqual(swapOffers(espresso, 50, [espresso, blackTea, greenTea]), [
+    { swap: greenTea, amountMl: 400, saving: { freeSugarG: 0, caffeineMg: 40, alcoholG: 0 } },
+  ]);
+});
+
+test("every yellow or red drink of the shipped catalogue names swaps that hold for its serving", () => {
   const drinks = compileCatalogue(fileURLToPath(new URL("../../content", import.meta.url))).catalogue.en;
   for (const drink of drinks) {
-    const swaps = swapsFor(drink, drinks);
+    const offers = swapOffers(drink, drink.servingMl, drinks);
+    const swaps = offers.map(({ swap }) => swap);
     assertSound(drink, swaps);
-    assert.equal(swaps.length > 0, qualityOf(drink) !== "green", drink.id);
+    assert.deepEqual(ids(swaps), qualityOf(drink) === "green" ? [] : drink.swapIds, drink.id);
+    for (const { swap, amountMl, saving } of offers) {
+      const logged = portionOf(swap, amountMl).caffeineMg;
+      assert.equal(saving.caffeineMg, portionOf(drink, drink.servingMl).caffeineMg - logged);
+    }
   }
 });
 
@@ -62,7 +91,7 @@ const leverOf = (entries) =>
   biggestLever({
     entries,
     lastDay: "2027-01-14",
-    catalogue: CATALOGUE,
+    catalogue: [...CATALOGUE, espresso, blackTea, greenTea],
     references: {
       freeSugarDayG: { value: 50 },
       caffeineDayMg: { value: 400 },
@@ -81,4 +110,12 @@ test("the biggest lever is the largest saving, as a weekly figure", () => {
 test("one day is not extrapolated to a week, and water has no lever", () => {
   assert.equal(leverOf([entryOf(cola, 500, "2027-01-14 12:00")]).weeklyMl, 500);
   assert.equal(leverOf([entryOf(CATALOGUE[0], 500)]), null);
+});
+
+test("the lever counts the amount of the swap that would be logged", () => {
+  const lever = leverOf([
+    entryOf(espresso, 25, "2027-01-13 08:00"),
+    entryOf(espresso, 25, "2027-01-14 08:00"),
+  ]);
+  assert.deepEqual([lever.swap.id, lever.weeklyMl, lever.saving.caffeineMg], ["green-tea", 50, 40]);
 });

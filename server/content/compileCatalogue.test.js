@@ -89,3 +89,35 @@ for (const [name, csv, line, expected] of [
 test("takes as many drinks as the limit allows", (t) => {
   assert.equal(compile(t, manyDrinks(10_000)).catalogue.de.length, 10_000);
 });
+
+const withOptional = (cells) =>
+  `${DRINKS_HEADER},brands,swaps,vessel,colour,varies\n${LATTE},${cells}\nwater,Wasser,Water,,water,250,0,0,0,0,no,Label,,,,,\n`;
+
+test("reads the optional columns, and lists brands among the aliases for older apps", (t) => {
+  const { catalogue, problems } = compile(t, withOptional("Bohne | Bohne Gold,water,Tall,latte,ja"));
+  assert.deepEqual(problems, []);
+  const [{ brands, swapIds, vessel, colour, varies, aliases }, water] = catalogue.de;
+  assert.deepEqual(
+    [brands, swapIds, vessel, colour, varies],
+    [["Bohne", "Bohne Gold"], ["water"], "tall", "latte", true],
+  );
+  assert.ok(aliases.includes("Bohne Gold"));
+  assert.ok(!("brands" in water) && !("varies" in water));
+});
+
+for (const [name, cells, severity, expected] of [
+  ["a swap that does not exist", ",wasser,,,", "error", /"wasser", but no drink has that id/],
+  ["a swap that is no lighter", ",latte,,,", "warning", /no lighter/],
+  ["an unknown vessel", ",,Eimer,,", "error", /"Eimer".*glass, tall/],
+  ["an unknown colour", ",,,blau,", "error", /"blau".*water, lemon/],
+  ["an unclear varies", ",,,,oft", "error", /neither yes nor no/],
+]) {
+  test(`reports ${name}`, (t) => {
+    const { problems } = compile(t, withOptional(cells));
+    assert.deepEqual(
+      problems.map((problem) => [problem.line, problem.severity]),
+      [[2, severity]],
+    );
+    assert.match(`${problems[0].cause} ${problems[0].remedy}`, expected);
+  });
+}

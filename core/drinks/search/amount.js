@@ -1,3 +1,4 @@
+import { AMOUNT_ML } from "../../limits.js";
 import { readMillilitres } from "../../numbers.js";
 import { fold } from "../../search.js";
 
@@ -152,9 +153,11 @@ export const splitAmount = (query, isPartOfName) => {
       .replace(/\s+/g, " ")
       .replace(/^[ ,]+|[ ,]+$/g, ""),
     text,
-    amountOf: (drink) =>
-      isTyped
-        ? Math.round(count * (ml ?? sized(vessel?.(drink) ?? drink.servingMl, size ?? 1, drink)))
-        : null,
+    amountOf: ({ category, servingMl }) => {
+      if (!isTyped) return null;
+      // A custom drink need not have a serving.
+      const drink = { category, servingMl: servingMl ?? AMOUNT_ML.default };
+      return Math.round(count * (ml ?? sized(vessel?.(drink) ?? drink.servingMl, size ?? 1, drink)));
+    },
   };
 };

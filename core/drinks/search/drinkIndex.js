@@ -1,6 +1,6 @@
 import { wordsOf } from "../../search.js";
 import { MEASURE_WORDS } from "./amount.js";
-import { joinNegations, roleOf, termsOfWord } from "./terms.js";
+import { joinNegations, mayNegate, roleOf, termsOfWord } from "./terms.js";
 import { COLOUR_WORDS, FILLERS, FLAVOURS, FRUITS, INCIDENTAL, KINDS, SYNONYMS } from "./words.js";
 
 const GENERAL_WORDS = [
@@ -22,53 +22,66 @@ const COST_UNTYPED = { kind: 1.5, number: 0.6, filler: 0 };
 const USUAL_COST = 1;
 
 /**
- * An entry is { drink, phrases, terms, rank }. Its phrases are its name, aliases and brands, in that order;
- * `terms` are those of name, aliases and category; `rank` is its place in its category, where the editor
- * puts everyday drinks first.
+ * An entry is { drink, phrases, terms, numbers, rank, position }. Its phrases are its name, then its aliases and
+ * brands. `terms` are those of name, aliases and category, and `numbers` their places in a `tableOf`. `rank` is
+ * its place in its category, where the editor puts everyday drinks first.
  */
 export const indexDrinks = (drinks) => {
   const vocabulary = new Map();
   const learn = (word) => vocabulary.get(word) ?? vocabulary.set(word, termsOfWord(word)).get(word);
   wordsOf(GENERAL_WORDS).forEach(learn);
 
-  const phraseOf = (text, isBrand) => {
-    const words = wordsOf(text);
-    const parts = [];
-    for (const word of words) for (const term of learn(word)) parts.push({ term });
-    const terms = joinNegations(parts).map(({ term }) => term);
-    const costs = terms.map((term) => COST_UNTYPED[roleOf(term)] ?? USUAL_COST);
-    return { text, isBrand, folded: words.join(" "), terms, costs };
+  const byTerm = new Map();
+  const costs = [];
+  const recordOf = (term) => {
+    if (!byTerm.has(term)) {
+      byTerm.set(term, { number: costs.length, entries: [] });
+      costs.push(COST_UNTYPED[roleOf(term)] ?? USUAL_COST);
+    }
+    return byTerm.get(term);
   };
 
-  const byTerm = new Map();
+  const phraseOf = (text, isBrand, entry) => {
+    const words = wordsOf(text);
+    let terms = words.length === 1 ? learn(words[0]) : [].concat(...words.map(learn));
+    if (terms.some(mayNegate)) {
+      const parts = words.flatMap((word) => learn(word).map((term, at) => ({ term, continuesWord: at > 0 })));
+      terms = joinNegations(parts).map(({ term }) => term);
+    }
+    const numbers = terms.map((term) => {
+      const { number, entries } = recordOf(term);
+      if (entries[entries.length - 1] !== entry) entries.push(entry);
+      if (!isBrand) entry.terms.add(term);
+      return number;
+    });
+    return { text, isBrand, folded: words.join(" "), terms, numbers };
+  };
+
   const counts = new Map();
   const entries = drinks.map((drink, position) => {
-    const { name, aliases = [], brands = [] } = drink;
-    const texts = [...new Set([name, ...aliases, ...brands])];
-    const phrases = texts.map((text) => phraseOf(text, text !== name && brands.includes(text)));
-    const rank = counts.get(drink.category) ?? 0;
-    counts.set(drink.category, rank + 1);
-    const entry = {
-      drink,
-      phrases,
-      terms: new Set(drink.category ? learn(drink.category) : []),
-      rank,
-      position,
-    };
-    for (const { terms, isBrand } of phrases) {
-      for (const term of terms) {
-        if (!isBrand) entry.terms.add(term);
-        if (!byTerm.has(term)) byTerm.set(term, []);
-        if (byTerm.get(term).at(-1) !== entry) byTerm.get(term).push(entry);
-      }
-    }
+    const { name, aliases = [], brands = [], category } = drink;
+    const rank = counts.get(category) ?? 0;
+    counts.set(category, rank + 1);
+    const entry = { drink, rank, position, terms: new Set(category ? learn(category) : []) };
+    entry.phrases = [...new Set([name, ...aliases, ...brands])].map((text) =>
+      phraseOf(text, text !== name && brands.includes(text), entry),
+    );
+    entry.numbers = [...entry.terms].map((term) => recordOf(term).number);
     return entry;
   });
 
+  /** [term, value] pairs as an array by the terms' numbers; 0 for all other terms. */
+  const tableOf = (pairs) => {
+    const table = new Float32Array(costs.length);
+    for (const [term, value] of pairs) if (byTerm.has(term)) table[byTerm.get(term).number] = value;
+    return table;
+  };
+
   const entriesWith = (terms) => {
-    const found = new Set();
-    for (const term of terms) for (const entry of byTerm.get(term) ?? []) found.add(entry);
-    return [...found];
+    const isFound = new Uint8Array(entries.length);
+    for (const term of terms)
+      for (const { position } of byTerm.get(term)?.entries ?? []) isFound[position] = 1;
+    return entries.filter((_, position) => isFound[position]);
   };
 
   /** Whether a drink's name or brand has these two words in a row. The second may be half typed. */
@@ -81,5 +94,5 @@ export const indexDrinks = (drinks) => {
       ),
     );
 
-  return { entries, vocabulary, entriesWith, isPartOfName };
+  return { entries, vocabulary, costs, tableOf, entriesWith, isPartOfName };
 };

@@ -1,8 +1,10 @@
 import { correctionsOf, wordsOf } from "../../search.js";
-import { joinNegations, roleOf, termOf, termsOfWord } from "./terms.js";
+import { groupBy } from "../intake.js";
+import { isMinor, joinNegations, roleOf, termOf, termsOfWord } from "./terms.js";
 import { wishOf } from "./wishes.js";
 
 const MOST_WORDS = 10;
+const LONGEST_WORD = 32;
 const SHORTEST_PART = 3;
 // Too many short words are one letter apart for a correction to be certain.
 const SURE_CORRECTION_FROM = 5;
@@ -11,17 +13,16 @@ const LEAST_LIKENESS = 0.55;
 const WEIGHTS = { kind: 4, fruit: 2.5, flavour: 2.5, colour: 2.5, incidental: 0.6, filler: 0.05 };
 const USUAL_WEIGHT = 3;
 const ADDITION_SHARE = 0.7;
-const STRENGTH = { whole: 1, anyFruit: 0.5, partOfWord: 0.3 };
+const STRENGTH = { whole: 1, rarerReading: 0.92, anyFruit: 0.5, partOfWord: 0.3 };
 
 const [WITH, FRUIT] = ["mit", "frucht"].map(termOf);
 
-export const isMinor = (role) => role === "incidental" || role === "filler" || role === "number";
-
-/** Parts for a word that may be any of several: the terms that they all start with, then one of the next. */
+/** Parts for a word that may be any of several: the terms that they all start with, then one of the next, the commonest first. */
 const anyOf = (readings, marks) => {
   const parts = [];
   for (let at = 0; readings.length > 0 && readings.every((terms) => at < terms.length); at++) {
-    const [term, ...others] = new Set(readings.map((terms) => terms[at]));
+    const groups = [...groupBy(readings, (terms) => terms[at])].sort((a, b) => b[1].length - a[1].length);
+    const [term, ...others] = groups.map(([first]) => first);
     parts.push({ term, others, ...marks });
     if (others.length > 0) break;
   }
@@ -77,6 +78,7 @@ export const createQueryReader = (vocabulary) => {
     return parts?.map((part) => ({ ...part, isCorrected: true, isGuess: !isLikely(part) }));
   };
   const asRunTogether = (word) => {
+    if (word.length > LONGEST_WORD) return null;
     for (let cut = word.length - 2; cut >= SHORTEST_PART; cut--) {
       const [start, rest] = [word.slice(0, cut), word.slice(cut)];
       const first = asKnown(start);
@@ -141,7 +143,7 @@ export const createQueryReader = (vocabulary) => {
     const parts = partsOf(text);
     const additionsFrom = parts.findIndex(({ term }) => term === WITH);
     return parts.map((part, at) => {
-      const terms = [part.term, ...part.others];
+      const isCertain = part.others.length === 0;
       const role = roleAmong(parts, part);
       const accepts = new Map();
       let { ahead } = part;
@@ -153,12 +155,14 @@ export const createQueryReader = (vocabulary) => {
         }
       }
       if (role === "fruit") accepts.set(FRUIT, STRENGTH.anyFruit);
-      for (const term of terms) accepts.set(term, STRENGTH.whole);
-      if (accepts.size > 1)
+      for (const term of part.others) accepts.set(term, STRENGTH.rarerReading);
+      accepts.set(part.term, STRENGTH.whole);
+      if (accepts.size > 1) {
         for (const term of accepts.keys()) if (roleOf(term) === "filler") accepts.delete(term);
+      }
 
       const isAdded = additionsFrom > 0 && at > additionsFrom;
-      const weight = (terms.length === 1 && WEIGHTS[role]) || USUAL_WEIGHT;
+      const weight = (isCertain && WEIGHTS[role]) || USUAL_WEIGHT;
       return {
         ...part,
         role,
@@ -166,7 +170,7 @@ export const createQueryReader = (vocabulary) => {
         ahead,
         isAdded,
         weight: isAdded ? weight * ADDITION_SHARE : weight,
-        honours: terms.length === 1 ? wishOf(part.term) : undefined,
+        honours: isCertain ? wishOf(part.term) : undefined,
       };
     });
   };

@@ -4,8 +4,8 @@ import * as words from "./words.js";
 
 // Names and queries are both reduced to terms, so that "Apfelsäfte", "Apfel Saft" and "apple juice" are equal.
 
-// Cut like the others, these would become "Beere", "Port", "Spritz", "Hafer", "apple" and fruit waters.
-const UNCUT = /^(beer|porter|spritzer|haferl|appler|kirschwasser|obstwasser)s?$/;
+// Cut like the others, these would mean something else: "Beere", "Port", "Spritz", "Hafer" …
+const UNCUT = /^(beer|porter|spritzer|gespritzter|haferl|appler|kirschwasser|obstwasser)s?$/;
 
 /** A folded word without its ending, and without what is often misspelt: double letters, c or k. */
 const stemOf = (word) =>
@@ -60,8 +60,12 @@ const ROLES = new Map(
 export const roleOf = (term) =>
   ROLES.get(term) ?? (isWithout(term) ? "qualifier" : /^\d/.test(term) ? "number" : "name");
 
+export const isMinor = (role) => role === "incidental" || role === "filler" || role === "number";
+
 const [AND, WITHOUT, FREE, ZERO, ALCOHOL] = ["und", "ohne", "frei", "zero", "alkohol"].map(termOf);
 const CAN_BE_FREE_OF = ["zucker", "koffein", "alkohol", "laktose", "milch", "fett", "fat"].map(termOf);
+
+export const mayNegate = (term) => term === WITHOUT || term === FREE || term === ZERO;
 
 /**
  * Joins what is said in several words, "ohne Milch und Zucker", "sugar free" or "zero sugar", into terms with
