@@ -1,6 +1,6 @@
 import { correctionsOf, wordsOf } from "../../search.js";
 import { groupBy } from "../intake.js";
-import { isMinor, joinNegations, roleOf, termOf, termsOfWord } from "./terms.js";
+import { isMinor, joinNegations, roleOf, stemOf, termOf, termsOfWord } from "./terms.js";
 import { wishOf } from "./wishes.js";
 
 const MOST_WORDS = 10;
@@ -50,7 +50,7 @@ const mostAlike = (word, words) => {
  */
 export const createQueryReader = (vocabulary) => {
   const words = [...vocabulary.keys()];
-  const stems = words.map(termOf);
+  const stems = words.map(stemOf);
   const wordsWith = (found) => found.map((stem) => words[stems.indexOf(stem)]);
   const knownTerms = new Set([...vocabulary.values()].flat());
   const among = (found, marks) =>
@@ -72,7 +72,7 @@ export const createQueryReader = (vocabulary) => {
   const asMistyped = (word) => {
     const parts =
       among(correctionsOf(word, words)) ??
-      (word.length > SURE_CORRECTION_FROM ? among(wordsWith(correctionsOf(termOf(word), stems))) : null);
+      (word.length > SURE_CORRECTION_FROM ? among(wordsWith(correctionsOf(stemOf(word), stems))) : null);
     const isLikely = ({ term }) =>
       word.length >= SURE_CORRECTION_FROM || ["kind", "qualifier"].includes(roleOf(term));
     return parts?.map((part) => ({ ...part, isCorrected: true, isGuess: !isLikely(part) }));
@@ -96,7 +96,7 @@ export const createQueryReader = (vocabulary) => {
     const terms = termsOfWord(word);
     const alike =
       terms.length === 1 &&
-      among(wordsWith(mostAlike(termOf(word), stems)), { isCorrected: true, isGuess: true });
+      among(wordsWith(mostAlike(stemOf(word), stems)), { isCorrected: true, isGuess: true });
     return alike || anyOf([terms]);
   };
   const readWord = (word) =>
@@ -155,7 +155,9 @@ export const createQueryReader = (vocabulary) => {
         }
       }
       if (role === "fruit") accepts.set(FRUIT, STRENGTH.anyFruit);
-      for (const term of part.others) accepts.set(term, STRENGTH.rarerReading);
+      // A letter or two may become anything, so the order of the catalogue decides.
+      const otherStrength = part.word.length < SHORTEST_PART ? STRENGTH.whole : STRENGTH.rarerReading;
+      for (const term of part.others) accepts.set(term, otherStrength);
       accepts.set(part.term, STRENGTH.whole);
       if (accepts.size > 1) {
         for (const term of accepts.keys()) if (roleOf(term) === "filler") accepts.delete(term);

@@ -8,7 +8,7 @@ import * as words from "./words.js";
 const UNCUT = /^(beer|porter|spritzer|gespritzter|haferl|appler|kirschwasser|obstwasser)s?$/;
 
 /** A folded word without its ending, and without what is often misspelt: double letters, c or k. */
-const stemOf = (word) =>
+export const stemOf = (word) =>
   UNCUT.exec(word)?.[1] ??
   word
     .replace(".", ",")
