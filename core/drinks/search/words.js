@@ -94,12 +94,13 @@ export const SYNONYMS = {
   koffein: "caffeine teein koffeinhaltig",
   alkohol: "alcoholic alcohol",
   laktose: "lactose",
-  zero: "max cero null nullnull 0 00 0,0 0,00",
+  zero: "max superzero cero null nullnull 0 00 0,0 0,00",
   light: "leicht lite diet diät zuckerarm kalorienarm zuckerreduziert dünn",
   "-zucker": "ungesüßt ungezuckert unsweetened sugarless zuckerlos kalorienfrei",
   "-koffein": "entkoffeiniert decaf decaffeinated decaffeinato",
   "-alkohol": "bleifrei alkfrei virgin entalkoholisiert nonalcoholic",
   "orange saft": "osaft",
+  "selbst gemacht": "selbstgemacht hausgemacht homemade",
   "orange limo": "orangeade",
 };
 
@@ -123,7 +124,7 @@ export const PLANT_MILKS = list(`hafer soja mandel kokos`);
 /** They tell drinks apart where a name has them ("Iced Latte"), and spoil no other match. */
 export const INCIDENTAL = list(`
   heiß warm lauwarm kalt eiskalt kühl gekühlt chilled eis iced eiswürfel eiswürfeln rocks doppelt single shot
-  frisch fresh freshly gepresst frischgepresst squeezed selbst gemacht selbstgemacht hausgemacht homemade bio
+  frisch fresh freshly gepresst frischgepresst squeezed selbst gemacht bio
   organic natur naturtrüb trüb cloudy direkt pur pure neat plain normal regular classic klassisch original
   premium extra stark strong schwach weak mild herb trocken dry skinny vegan laktose fett fat zimt cinnamon
   scheibe slice geschmack blüte fass gezapft draft draught beutel fruchtfleisch pulp viel nitro
