@@ -3,5 +3,5 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from "exp
 // A phone without a haptic engine must not fail a save.
 const ignore = () => {};
 
-export const feelSuccess = () => notificationAsync(NotificationFeedbackType.Success).catch(ignore);
-export const feelSelection = () => selectionAsync().catch(ignore);
+export const hapticSuccess = () => notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+export const hapticSelection = () => selectionAsync().catch(ignore);

@@ -1,2 +1,2 @@
-export const feelSuccess = () => navigator.vibrate?.(15);
-export const feelSelection = () => navigator.vibrate?.(5);
+export const hapticSuccess = () => navigator.vibrate?.(15);
+export const hapticSelection = () => navigator.vibrate?.(5);

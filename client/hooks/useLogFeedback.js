@@ -1,7 +1,7 @@
 import { dayOf } from "@drinking-habit/core/days";
 import { showToast } from "../components";
 import { afterNextFrame } from "../device/frames";
-import { feelSuccess } from "../device/haptics";
+import { hapticSuccess } from "../device/haptics";
 import { useLocale } from "../state/locale";
 import { useLogActions } from "../state/log";
 
@@ -12,7 +12,7 @@ const useLogFeedback = () => {
 
   const reportFailure = () => showToast(t.common.saveFailed, { isError: true });
   const confirm = (text, entry, undo) => {
-    feelSuccess();
+    hapticSuccess();
     const day = entry.day === dayOf(new Date()) ? "" : ` (${format.shortDay(entry.day)})`;
     const message = text(entry.name, format.ml(entry.amountMl)) + day;
     const action = { label: t.common.undo, onPress: () => undo().catch(reportFailure), testID: "undo" };

@@ -5,7 +5,7 @@ export default {
   Background: () => require("../state/Background").default,
 
   Chat: () => require("../screens/Chat/ChatScreen").default,
-  Expert: () => require("../screens/Expert/ExpertScreen").default,
+  Expert: () => require("../screens/Chat/ExpertScreen").default,
   Workshops: () => require("../screens/Workshops/WorkshopsScreen").default,
   Feedback: () => require("../screens/Feedback/FeedbackScreen").default,
   Sponsor: () => require("../screens/Sponsor/SponsorScreen").default,
@@ -19,7 +19,7 @@ export default {
   Settings: () => require("../screens/Settings/SettingsScreen").default,
   Privacy: () => require("../screens/Settings/PrivacyScreen").default,
   Credits: () => require("../screens/Settings/CreditsScreen").default,
-  ExportButton: () => require("../screens/Settings/components/ExportButton").default,
+  ExportButton: () => require("../components/controls/ExportButton").default,
   DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen").default,
   CustomDrink: () => require("../screens/CustomDrink/CustomDrinkScreen").default,
   Mix: () => require("../screens/CustomDrink/MixScreen").default,
@@ -33,7 +33,7 @@ export default {
   Knowledge: () => require("../screens/Knowledge/KnowledgeScreen").default,
   Keyword: () => require("../screens/Knowledge/KeywordScreen").default,
   Video: () => require("../screens/Knowledge/VideoScreen").default,
-  QuizLevel: () => require("../screens/Quiz/QuizLevelScreen").default,
-  DailyQuiz: () => require("../screens/Quiz/DailyQuizScreen").default,
-  DailyQuizCard: () => require("../screens/Quiz/DailyQuizCard").default,
+  QuizLevel: () => require("../screens/Knowledge/QuizLevelScreen").default,
+  DailyQuiz: () => require("../screens/Knowledge/DailyQuizScreen").default,
+  DailyQuizCard: () => require("../screens/Knowledge/DailyQuizCard").default,
 };

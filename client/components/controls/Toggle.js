@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
-import { feelSelection } from "../../device/haptics";
+import { hapticSelection } from "../../device/haptics";
 import useReducedMotion from "../../hooks/useReducedMotion";
 import AppText from "../text/AppText";
 import Touchable from "./Touchable";
@@ -24,7 +24,7 @@ const Toggle = ({ label, description, value, onChange, ...props }) => {
   }, [offset, value, duration]);
 
   const flip = () => {
-    feelSelection();
+    hapticSelection();
     onChange(!value);
   };
 

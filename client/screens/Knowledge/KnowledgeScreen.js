@@ -4,7 +4,7 @@ import { Choices, Screen } from "../../components";
 import ReviewNote from "../../components/status/ReviewNote";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
-import LevelList from "../Quiz/components/LevelList";
+import LevelList from "./components/LevelList";
 import Glossary from "./components/Glossary";
 import VideoList from "./components/VideoList";
 

@@ -8,7 +8,7 @@ import useLogFeedback from "../../hooks/useLogFeedback";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import { useLogActions } from "../../state/log";
-import DrinkPicker from "./components/DrinkPicker";
+import DrinkPicker from "../../components/drinks/DrinkPicker";
 import EntryForm from "./components/EntryForm";
 
 /** Params: `entry` to edit one; `day` to log for that day; `drink` to start with that drink, or null to go back to the list. */

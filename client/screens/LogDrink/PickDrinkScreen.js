@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { Sheet } from "../../components";
 import { useLocale } from "../../state/locale";
-import DrinkPicker from "./components/DrinkPicker";
+import DrinkPicker from "../../components/drinks/DrinkPicker";
 
 /** Hands the chosen drink to the screen `returnTo` as its `picked` param. */
 const PickDrinkScreen = ({ navigation, route }) => {

@@ -18,8 +18,8 @@ import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useProfile } from "../../state/profile";
-import PushToggle from "../Push/PushToggle";
-import FundedBy from "../Sponsor/FundedBy";
+import PushToggle from "../../components/controls/PushToggle";
+import FundedBy from "../../components/sponsor/FundedBy";
 import AccentTitle from "./components/AccentTitle";
 
 const readTarget = (text) =>

@@ -2,7 +2,7 @@ import { AppText, Button, Card, ListRow, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 import ConsentSection from "./components/ConsentSection";
 import DeleteSection from "./components/DeleteSection";
-import ExportButton from "./components/ExportButton";
+import ExportButton from "../../components/controls/ExportButton";
 import LanguageSection from "./components/LanguageSection";
 import RestoreButton from "./components/RestoreButton";
 import TargetSection from "./components/TargetSection";

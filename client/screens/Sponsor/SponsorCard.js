@@ -4,7 +4,7 @@ import { Card, Icon, ListRow, Touchable } from "../../components";
 import { space } from "../../constants/theme";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import FundedBy from "./FundedBy";
+import FundedBy from "../../components/sponsor/FundedBy";
 
 /** The way to the sponsor from Home. It is the same for everyone, whatever they log. */
 const SponsorCard = () => {

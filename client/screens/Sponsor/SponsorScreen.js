@@ -4,7 +4,7 @@ import Markdown from "../../components/text/Markdown";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import { brandOf } from "./brand";
+import { brandOf } from "../../components/sponsor/brand";
 import Contact from "./components/Contact";
 import LegalLinks from "./components/LegalLinks";
 import Masthead from "./components/Masthead";

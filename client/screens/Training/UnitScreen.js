@@ -6,7 +6,7 @@ import ReviewNote from "../../components/status/ReviewNote";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";
-import VideoRow from "../Knowledge/components/VideoRow";
+import VideoRow from "../../components/controls/VideoRow";
 import DoneControl from "./components/DoneControl";
 
 const UnitScreen = ({ route }) => {

@@ -4,7 +4,7 @@ import MissingContent from "../../../components/status/MissingContent";
 import { useIsOnline } from "../../../device/connection";
 import { useVideos } from "../../../state/knowledge";
 import { useLocale } from "../../../state/locale";
-import VideoRow from "./VideoRow";
+import VideoRow from "../../../components/controls/VideoRow";
 
 const Videos = ({ videos, isOnline }) => {
   const { t } = useLocale();

@@ -2,7 +2,7 @@ import { Card, Notice, Toggle } from "../../../components";
 import useTask from "../../../hooks/useTask";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";
-import PushSettings from "../../Push/PushSettings";
+import PushSettings from "./PushSettings";
 
 const ConsentSection = () => {
   const { t } = useLocale();

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { Button, useAsk } from "../../../components";
 import { pickCsv } from "../../../device/files";
-import { feelSuccess } from "../../../device/haptics";
+import { hapticSuccess } from "../../../device/haptics";
 import { useLocale } from "../../../state/locale";
 import { useRestore } from "../../../state/restore";
-import Outcome from "./Outcome";
+import Outcome from "../../../components/status/Outcome";
 import ProblemList from "./ProblemList";
-import Progress from "./Progress";
+import Progress from "../../../components/status/Progress";
 
 const questionFor = ({ newCount, existingCount, firstDay, lastDay }, fileName, { t, format }) => {
   const texts = t.backup.preview;
@@ -48,7 +48,7 @@ const RestoreButton = () => {
       if (checked.problems || !(await ask(questionFor(checked.preview, file.name, locale)))) return;
       possibleFailure = "restoreFailed";
       setStatus({ added: checked.preview.newCount && (await restore(checked.log, start("restoring"))) });
-      feelSuccess();
+      hapticSuccess();
     } catch {
       setStatus({ failure: possibleFailure });
     }

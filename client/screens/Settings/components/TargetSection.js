@@ -4,7 +4,7 @@ import { targetOn } from "@drinking-habit/core/log/targets";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { AppText, Button, Card, Notice, showToast, TargetField } from "../../../components";
-import { feelSuccess } from "../../../device/haptics";
+import { hapticSuccess } from "../../../device/haptics";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
 import useTask from "../../../hooks/useTask";
 import { useToday } from "../../../state/clock";
@@ -29,7 +29,7 @@ const TargetSection = () => {
     await changeTarget(target.value);
     setTyped(null);
     Keyboard.dismiss();
-    feelSuccess();
+    hapticSuccess();
     showToast(t.settings.targetSaved(format.ml(target.value)));
   });
 

@@ -7,7 +7,7 @@ import { useTextScale } from "../../../device/textScale";
 import useOpenLink from "../../../hooks/useOpenLink";
 import { useLocale } from "../../../state/locale";
 import { LINK_ICONS } from "./LinkRow";
-import Logo from "./Logo";
+import Logo from "../../../components/sponsor/Logo";
 
 // Such as "Betriebskrankenkasse", which does not fit a small phone in the title's size.
 const LONG_WORD = /\S{18}/;

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { AppText, Button, Icon, Notice, Row } from "../../../components";
-import { feelSuccess } from "../../../device/haptics";
+import { hapticSuccess } from "../../../device/haptics";
 import useTask from "../../../hooks/useTask";
 import { useLocale } from "../../../state/locale";
 import { setUnitDone } from "../../../state/training";
@@ -11,7 +11,7 @@ const DoneControl = ({ unit: { key, isDone } }) => {
   const { run, isBusy, error } = useTask(async () => {
     await setUnitDone(key, !isDone);
     if (isDone) return;
-    feelSuccess();
+    hapticSuccess();
     AccessibilityInfo.announceForAccessibility(t.training.done);
   });
 

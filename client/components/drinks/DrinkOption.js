@@ -1,9 +1,9 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, QualityBadge, Touchable } from "../../../components";
-import { colors, space } from "../../../constants/theme";
-import { useLocale } from "../../../state/locale";
+import { AppText, QualityBadge, Touchable } from "..";
+import { colors, space } from "../../constants/theme";
+import { useLocale } from "../../state/locale";
 
 const DrinkOption = ({ drink, onPick }) => {
   const { t } = useLocale();

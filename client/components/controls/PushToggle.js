@@ -1,4 +1,4 @@
-import { Button, Notice, Toggle } from "../../components";
+import { Button, Notice, Toggle } from "..";
 import { NEEDS_OPEN_PAGE, openNotificationSettings } from "../../device/notifications";
 import { useLocale } from "../../state/locale";
 import { askPushPermission, usePushStatus } from "../../state/push";

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Notice, Row, Touchable } from "../../../components";
 import { colors, qualityWash, radius, space } from "../../../constants/theme";
-import { feelSelection, feelSuccess } from "../../../device/haptics";
+import { hapticSelection, hapticSuccess } from "../../../device/haptics";
 import useTask from "../../../hooks/useTask";
 import { useLocale } from "../../../state/locale";
 
@@ -37,7 +37,7 @@ const Question = ({ question, chosenIndex, onAnswer }) => {
   const { run, error } = useTask(async (index) => {
     await onAnswer(index);
     const isCorrect = index === question.correctIndex;
-    (isCorrect ? feelSuccess : feelSelection)();
+    (isCorrect ? hapticSuccess : hapticSelection)();
     AccessibilityInfo.announceForAccessibility(t.quiz.verdict(isCorrect));
   });
   const isAnswered = chosenIndex !== null;

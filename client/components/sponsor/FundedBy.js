@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, Row } from "../../components";
+import { AppText, Row } from "..";
 import { useTextScale } from "../../device/textScale";
 import { useLocale } from "../../state/locale";
-import Logo from "./components/Logo";
+import Logo from "./Logo";
 
 const NAME_WIDTH_MIN = 104;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Icon, ListRow } from "../../../components";
-import { colors, radius, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
-import { useLocale } from "../../../state/locale";
+import { Icon, ListRow } from "..";
+import { colors, radius, space } from "../../constants/theme";
+import { useTextScale } from "../../device/textScale";
+import { useLocale } from "../../state/locale";
 
 /**
  * Opens a video. Only a list of all videos sets `hasPicture`, as fetching a single one would tell the server which

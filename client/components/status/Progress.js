@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, ProgressBar } from "../../../components";
-import { space } from "../../../constants/theme";
+import { AppText, ProgressBar } from "..";
+import { space } from "../../constants/theme";
 
 const Progress = ({ label, share, testID }) => (
   <View style={styles.progress} testID={testID}>

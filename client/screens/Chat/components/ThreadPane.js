@@ -1,7 +1,7 @@
 import { AppText } from "../../../components";
 import { useLocale } from "../../../state/locale";
-import MessageInput from "../../Chat/components/MessageInput";
-import MessageList from "../../Chat/components/MessageList";
+import MessageInput from "./MessageInput";
+import MessageList from "./MessageList";
 
 const ThreadPane = ({ desk, notice }) => {
   const { t } = useLocale();

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { Button } from "../../../components";
-import { shareCsv } from "../../../device/files";
-import useTask from "../../../hooks/useTask";
-import { buildExport } from "../../../state/exportFile";
-import { useLocale } from "../../../state/locale";
-import Outcome from "./Outcome";
-import Progress from "./Progress";
+import { Button } from "..";
+import { shareCsv } from "../../device/files";
+import useTask from "../../hooks/useTask";
+import { buildExport } from "../../state/exportFile";
+import { useLocale } from "../../state/locale";
+import Outcome from "../status/Outcome";
+import Progress from "../status/Progress";
 
 /** It needs no state but the texts, because the crash page shows it too. */
 const ExportButton = () => {

@@ -1,12 +1,12 @@
 import { isTime } from "@drinking-habit/core/days";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { DateTimeField, Notice } from "../../components";
-import { space } from "../../constants/theme";
-import { useLocale } from "../../state/locale";
-import { useProfile } from "../../state/profile";
-import { usePushStatus } from "../../state/push";
-import PushToggle from "./PushToggle";
+import { DateTimeField, Notice } from "../../../components";
+import { space } from "../../../constants/theme";
+import { useLocale } from "../../../state/locale";
+import { useProfile } from "../../../state/profile";
+import { usePushStatus } from "../../../state/push";
+import PushToggle from "../../../components/controls/PushToggle";
 
 /** The daily push's consent and time, for a card in Settings. Each change is saved at once. */
 const PushSettings = () => {

@@ -2,9 +2,9 @@ import { initialsOf, isEmbeddedLogo } from "@drinking-habit/core/services/sponso
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { colors, fonts, radius, space } from "../../../constants/theme";
-import { useLocale } from "../../../state/locale";
-import { brandOf } from "../brand";
+import { colors, fonts, radius, space } from "../../constants/theme";
+import { useLocale } from "../../state/locale";
+import { brandOf } from "./brand";
 
 const PLATES = {
   large: { height: 88, maxWidth: 232, padding: space.md, borderRadius: radius.card },

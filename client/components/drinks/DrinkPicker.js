@@ -1,13 +1,13 @@
 import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, EmptyState, SearchField } from "../../../components";
-import ChipBar from "../../../components/controls/ChipBar";
-import List from "../../../components/layout/List";
-import { space } from "../../../constants/theme";
-import { useDrinkSearch, useDrinks } from "../../../state/drinks";
-import { useLocale } from "../../../state/locale";
-import { useRecentDrinks } from "../../../state/usualDrinks";
+import { AppText, EmptyState, SearchField } from "..";
+import ChipBar from "../controls/ChipBar";
+import List from "../layout/List";
+import { space } from "../../constants/theme";
+import { useDrinkSearch, useDrinks } from "../../state/drinks";
+import { useLocale } from "../../state/locale";
+import { useRecentDrinks } from "../../state/usualDrinks";
 import DrinkOption from "./DrinkOption";
 
 // Rows are drinks, and plain strings for the headings between them.

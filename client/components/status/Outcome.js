@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { Notice } from "../../../components";
+import { Notice } from "..";
 
 /** How an export or a restore ended. It stays on the screen, and screen readers say it. */
 const Outcome = ({ message, isError, icon = isError ? undefined : "check-circle", details, testID }) => {
