@@ -1,55 +1,61 @@
+import { QueryClientProvider, useMutation } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DialogProvider } from "./components";
 import { hideSplash } from "./device/splash";
-import { later } from "./navigation/later";
 import RootNavigator from "./navigation/RootNavigator";
 import ErrorBoundary from "./screens/Fault/ErrorBoundary";
 import StorageFaultScreen from "./screens/Fault/StorageFaultScreen";
-import Providers from "./state/Providers";
-import { Restart } from "./state/restart";
-import { loadStartup } from "./state/startup";
+import { ClockProvider } from "./state/clock";
+import { DraftProvider } from "./state/draft";
+import { LocaleProvider } from "./state/locale";
+import { queryClient } from "./state/queries";
+import { loadStartup, Restart } from "./state/startup";
 
-const Toasts = later("Toasts", { isSilent: true });
+/** One run of the app. It starts in an effect, when the screens of the previous run and their work are gone. */
+const Run = ({ whileStopped }) => {
+  const { data, error, mutate } = useMutation({
+    mutationFn: async () => {
+      await whileStopped?.();
+      return loadStartup();
+    },
+    onSettled: () => hideSplash(),
+  });
+  useEffect(() => mutate(), [mutate]);
 
-const App = ({ firstStartup }) => {
-  const [{ startup, error, stop }, setOutcome] = useState({});
+  if (error) return <StorageFaultScreen error={error} />;
+  if (!data) return null;
+  return (
+    <ErrorBoundary>
+      <ClockProvider>
+        <LocaleProvider initialChoice={data.chosenLanguage}>
+          <DraftProvider>
+            <DialogProvider>
+              <RootNavigator />
+            </DialogProvider>
+          </DraftProvider>
+        </LocaleProvider>
+      </ClockProvider>
+    </ErrorBoundary>
+  );
+};
 
-  const showWhenLoaded = useCallback((loading) => {
-    loading
-      .then(
-        (loaded) => setOutcome({ startup: loaded }),
-        (failure) => setOutcome({ error: failure }),
-      )
-      .finally(hideSplash);
-  }, []);
-
-  useEffect(() => showWhenLoaded(firstStartup ?? loadStartup()), [showWhenLoaded, firstStartup]);
-
-  // As an effect, the task starts only once the screens and their background work are gone.
-  useEffect(() => {
-    if (stop) showWhenLoaded(Promise.resolve().then(stop.whileStopped).then(loadStartup));
-  }, [showWhenLoaded, stop]);
-
-  const restart = useCallback((whileStopped) => setOutcome({ stop: { whileStopped } }), []);
+const App = () => {
+  const [run, setRun] = useState({ number: 0 });
+  const restart = useCallback(
+    (whileStopped) => setRun(({ number }) => ({ number: number + 1, whileStopped })),
+    [],
+  );
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <Restart value={restart}>
-        {error && <StorageFaultScreen error={error} />}
-        {startup && (
-          <ErrorBoundary>
-            <Providers startup={startup}>
-              <DialogProvider>
-                <RootNavigator />
-              </DialogProvider>
-              <Toasts />
-            </Providers>
-          </ErrorBoundary>
-        )}
-      </Restart>
+      <QueryClientProvider client={queryClient}>
+        <Restart value={restart}>
+          <Run key={run.number} whileStopped={run.whileStopped} />
+        </Restart>
+      </QueryClientProvider>
     </SafeAreaProvider>
   );
 };

@@ -1,9 +1,11 @@
-import "expo";
+import { registerRootComponent } from "expo";
+import App from "./App";
 import { holdSplash } from "./device/splash";
-import { register } from "./register";
-import { loadStartup } from "./state/startup";
+import { withDatabase } from "./storage/database";
 
 holdSplash();
 
-// The database opens while the rest of the app is evaluated.
-register(loadStartup());
+// The database opens while the app is evaluated. Should that fail, the app's first read reports it.
+withDatabase(() => {}).catch(() => {});
+
+registerRootComponent(App);

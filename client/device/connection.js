@@ -4,9 +4,13 @@ import { useEffect, useState } from "react";
 // By default NetInfo polls a Google address on iOS.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** False only when the device knows that it has no network. A request can still fail when it is true. */
+/** Tells `listener` false only when the device knows that it has no network. Returns the way to stop. */
+export const onConnectionChange = (listener) =>
+  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+
+/** A request can still fail when this is true. */
 export const useIsOnline = () => {
   const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => NetInfo.addEventListener(({ isConnected }) => setIsOnline(isConnected !== false)), []);
+  useEffect(() => onConnectionChange(setIsOnline), []);
   return isOnline;
 };

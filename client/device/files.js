@@ -15,17 +15,17 @@ const removeFolder = (name) => {
 };
 
 /** Opens the share sheet. The file stays until the next export, as the receiving app may read it later. */
-export const shareCsv = async (name, text) => {
+export const shareFile = async (name, text, mimeType) => {
   removeFolder(EXPORT_FOLDER);
   const file = new File(Paths.cache, EXPORT_FOLDER, name);
   file.create({ intermediates: true });
   // As bytes, so that no native string conversion can drop the byte order mark.
   file.write(new TextEncoder().encode(text));
-  await shareAsync(file.uri, { mimeType: "text/csv" });
+  await shareAsync(file.uri, { mimeType });
 };
 
 /** Resolves with { name, size, readBytes(), release() }, or with null when the user picks nothing. */
-export const pickCsv = async () => {
+export const pickFile = async () => {
   // iOS always hands over a copy, so on both systems `release` never touches the user's own file.
   const copyToCacheDirectory = Platform.OS === "android";
   const { canceled, assets } = await getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory });

@@ -8,13 +8,13 @@ export const clearFiles = async () => {
   downloadUrl = null;
 };
 
-export const shareCsv = async (name, text) => {
+export const shareFile = async (name, text, mimeType) => {
   await clearFiles();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: "text/csv;charset=utf-8" }));
+  downloadUrl = URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));
   Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
 };
 
-export const pickCsv = async () => {
+export const pickFile = async () => {
   // With base64, the picker would read the whole file before its size is known.
   const { canceled, assets } = await getDocumentAsync({ type: [".csv", ".tsv", ".txt"], base64: false });
   if (canceled || assets.length === 0) return null;

@@ -3,12 +3,11 @@ import { showToast } from "../components";
 import { afterNextFrame } from "../device/frames";
 import { hapticSuccess } from "../device/haptics";
 import { useLocale } from "../state/locale";
-import { useLogActions } from "../state/log";
+import { changeEntry, removeEntry, saveEntry } from "../state/log";
 
 /** Confirms committed changes to the log, each with its Undo. */
 const useLogFeedback = () => {
   const { t, format } = useLocale();
-  const { removeEntry, saveEntry } = useLogActions();
 
   const reportFailure = () => showToast(t.common.saveFailed, { isError: true });
   const confirm = (text, entry, undo) => {
@@ -22,8 +21,9 @@ const useLogFeedback = () => {
 
   return {
     reportFailure,
-    confirmAdded: (entry) => confirm(t.log.added, entry, () => removeEntry(entry)),
-    confirmChanged: (entry, previous) => confirm(t.log.changed, entry, () => saveEntry(previous, entry)),
+    confirmAdded: (entry) => confirm(t.log.added, entry, () => removeEntry(entry.id)),
+    confirmChanged: ({ entry, previous }) =>
+      confirm(t.log.changed, entry, () => changeEntry(entry.id, previous)),
     confirmRemoved: (entry) => confirm(t.log.removed, entry, () => saveEntry(entry)),
   };
 };

@@ -1,56 +1,84 @@
-import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  useNavigationState,
+} from "@react-navigation/native";
+import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
 import { useEffect, useRef } from "react";
-import { hideToast } from "../components";
+import { Platform, StyleSheet, View } from "react-native";
+import { Deferred, hideToast } from "../components";
 import { colors } from "../constants/theme";
 import { followBackButton } from "../device/backButton";
 import useReducedMotion from "../hooks/useReducedMotion";
 import { useLocale } from "../state/locale";
 import { useProfile } from "../state/profile";
-import { later } from "./later";
-import { navigationRef } from "./navigationRef";
-import { SHEET_OPTIONS, Stack } from "./navigators";
-import TabNavigator from "./TabNavigator";
+import Background from "./Background";
+import { AFTER_JOINING, ALWAYS, BEFORE_JOINING, SHEETS, TABS } from "./routes";
+import TabBar from "./TabBar";
 
-const screens = (...names) =>
-  names.map((name) => <Stack.Screen key={name} name={name} component={later(name)} />);
-
-const BEFORE_JOINING = screens("Onboarding", "Consent");
-const AFTER_JOINING = screens(
-  "CustomDrink",
-  "DrinkDetail",
-  "LabelReader",
-  "Mix",
-  "PerServing",
-
-  "Sponsor",
-
-  "Settings",
-  "Credits",
-
-  "Unit",
-  "Keyword",
-  "Video",
-  "QuizLevel",
-  "DailyQuiz",
-
-  "Chat",
-  "Workshops",
-  "Feedback",
-);
-const ALWAYS = screens("Privacy", "Expert");
-const SHEETS = screens("LogDrink", "PickDrink");
-const Background = later("Background", { isSilent: true });
-
-const WarmUp = later("WarmUp", { isSilent: true });
+const Stack = createStackNavigator();
+const Tabs = createBottomTabNavigator();
 
 const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.night, primary: colors.accent },
 };
 
+const PAGE_OPTIONS = {
+  headerShown: false,
+  // Without it, a page that opens over a sheet becomes a modal on iOS.
+  presentation: "card",
+  // A detached screen has no height, at which a list mounts every row.
+  detachPreviousScreen: false,
+  cardStyle: { flex: 1 },
+};
+
+const SHEET_OPTIONS = {
+  ...TransitionPresets.ModalSlideFromBottomIOS,
+  presentation: "transparentModal",
+  cardOverlayEnabled: true,
+  cardOverlay: () => <View style={styles.scrim} />,
+  gestureEnabled: Platform.OS !== "web",
+  gestureResponseDistance: 140,
+};
+
+/** Keeps a keyboard's focus out of covered screens, and spares a browser their layout. */
+const Layer = ({ route, children }) => {
+  const place = useNavigationState(({ routes, index }) => {
+    if (routes[index].key === route.key) return "front";
+    return routes[index].name in SHEETS ? "behindSheet" : "covered";
+  });
+  return (
+    <View inert={place !== "front"} style={[styles.layer, place === "covered" && styles.covered]}>
+      {children}
+    </View>
+  );
+};
+
+const screenLayout = ({ route, children }) => <Layer route={route}>{children}</Layer>;
+
+const screensOf = (routes, { Screen } = Stack) =>
+  Object.entries(routes).map(([name, load]) => (
+    <Screen key={name} name={name} getComponent={() => load().default} />
+  ));
+
+const TabNavigator = () => (
+  <Tabs.Navigator
+    tabBar={(props) => <TabBar {...props} />}
+    detachInactiveScreens={false}
+    screenLayout={screenLayout}
+    screenOptions={{ headerShown: false }}
+  >
+    {screensOf(TABS, Tabs)}
+  </Tabs.Navigator>
+);
+
 const RootNavigator = () => {
   const { t } = useLocale();
-  const hasJoined = useProfile().profile !== null;
+  const hasJoined = useProfile() !== null;
+  const navigationRef = useNavigationContainerRef();
   const isStill = useReducedMotion();
 
   // A toast belongs to the screen that it appeared on. Only going back keeps it, as a closing sheet brings one.
@@ -61,7 +89,7 @@ const RootNavigator = () => {
     place.current = next;
   };
 
-  useEffect(() => followBackButton(navigationRef), []);
+  useEffect(() => followBackButton(navigationRef), [navigationRef]);
 
   return (
     <NavigationContainer
@@ -70,22 +98,30 @@ const RootNavigator = () => {
       onStateChange={hideToastOnLeaving}
       documentTitle={{ formatter: () => t.common.appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, ...(isStill && { animation: "none" }) }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ ...PAGE_OPTIONS, ...(isStill && { animation: "none" }) }}
+      >
         {hasJoined ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            {AFTER_JOINING}
-            <Stack.Group screenOptions={SHEET_OPTIONS}>{SHEETS}</Stack.Group>
+            {screensOf(AFTER_JOINING)}
+            <Stack.Group screenOptions={SHEET_OPTIONS}>{screensOf(SHEETS)}</Stack.Group>
           </>
         ) : (
-          BEFORE_JOINING
+          screensOf(BEFORE_JOINING)
         )}
-        {ALWAYS}
+        {screensOf(ALWAYS)}
       </Stack.Navigator>
-      <Background />
-      <WarmUp />
+      <Deferred>{() => <Background />}</Deferred>
     </NavigationContainer>
   );
 };
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, ...Platform.select({ web: { contain: "strict" } }) },
+  covered: { ...Platform.select({ web: { contentVisibility: "hidden" } }) },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+});
 
 export default RootNavigator;

@@ -2,12 +2,14 @@ import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gradient, Icon, Touchable } from "../components";
 import { colors, fonts, radius, size } from "../constants/theme";
+import { useOpenLogSheet } from "../state/draft";
 import { useLocale } from "../state/locale";
 
 const ICONS = { Home: "home", Training: "flag", Logbook: "bar-chart-2", Knowledge: "book-open" };
 
 const TabBar = ({ state, navigation }) => {
   const { t } = useLocale();
+  const openLogSheet = useOpenLogSheet();
   const insets = useSafeAreaInsets();
 
   const tabs = state.routes.map(({ key, name }, index) => {
@@ -37,7 +39,7 @@ const TabBar = ({ state, navigation }) => {
         <View style={styles.half}>{tabs.slice(0, 2)}</View>
         <Touchable
           label={t.log.addDrink}
-          onPress={() => navigation.navigate("LogDrink")}
+          onPress={() => openLogSheet()}
           style={styles.halo}
           testID="add-drink"
         >

@@ -31,7 +31,7 @@ const deliverQueued = async (profileId) => {
 
 /** { items, isStuck (the server could not be reached), queueFeedback (resolves with its id once it is safe on the phone) } */
 export const useFeedback = () => {
-  const profileId = useProfile().profile.id;
+  const profileId = useProfile().id;
   const { items, isStuck } = store.useStore();
 
   const queueFeedback = async ({ rating, text }) => {
@@ -46,7 +46,7 @@ export const useFeedback = () => {
 
 /** Sends queued feedback at start and when the connection returns. */
 const FeedbackDelivery = () => {
-  const { id } = useProfile().profile;
+  const { id } = useProfile();
   const isOnline = useIsOnline();
 
   useEffect(() => {

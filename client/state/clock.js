@@ -1,35 +1,32 @@
-import { addDays, dateAt, dayOf } from "@drinking-habit/core/days";
-import { useEffect, useReducer } from "react";
-import { AppState } from "react-native";
-import { createTopic } from "./topic";
+import { dayOf } from "@drinking-habit/core/days";
+import { focusManager } from "@tanstack/react-query";
+import { createContext, useContext, useEffect, useReducer } from "react";
 
-// Timers pause while a computer sleeps, and the zone can change under us, so never wait longer than this.
-const LONGEST_WAIT_MS = 60_000;
+const MINUTE_MS = 60_000;
 
-const [Clock, useToday] = createTopic();
+const Now = createContext(null);
+const Today = createContext(null);
 
-const currentDay = () => dayOf(new Date());
+const readClock = () => new Date();
 
 export const ClockProvider = ({ children }) => {
-  const [today, refresh] = useReducer(currentDay, null, currentDay);
+  const [now, tick] = useReducer(readClock, null, readClock);
 
   useEffect(() => {
-    let timer;
-    const tick = () => {
-      refresh();
-      clearTimeout(timer);
-      const untilMidnight = dateAt(addDays(currentDay(), 1), "00:00") - new Date();
-      timer = setTimeout(tick, Math.min(untilMidnight, LONGEST_WAIT_MS));
-    };
-    tick();
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && tick());
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, []);
+    const timer = setTimeout(tick, MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
 
-  return <Clock value={today}>{children}</Clock>;
+  useEffect(() => focusManager.subscribe(tick), []);
+
+  return (
+    <Today value={dayOf(now)}>
+      <Now value={now}>{children}</Now>
+    </Today>
+  );
 };
 
-export { useToday };
+/** A Date, refreshed on each full minute and when the app returns to the foreground. */
+export const useNow = () => useContext(Now);
+
+export const useToday = () => useContext(Today);

@@ -1,39 +1,67 @@
-import { useMemo, useReducer, useRef } from "react";
+import { SECTION_SHAPES } from "@drinking-habit/core/contentShape";
+import { useQuery } from "@tanstack/react-query";
 import { fetchContent } from "../api/content";
-import { replaceContentCache } from "../storage/content";
-import { withTransaction } from "../storage/database";
-import { cacheOf, contentOf } from "./contentCache";
-import { createTopic } from "./topic";
+import { readContentCache, replaceContentCache } from "../storage/content";
+import { useToday } from "./clock";
+import { useLocale } from "./locale";
+import { useProfile } from "./profile";
+import { commit, queryClient, storedQuery, syncQuery } from "./queries";
 
-/**
- * { content, loadContent }. `content` has the content file's sections; `programme`, `sponsor` and `references`
- * are null while the cache is missing or damaged.
- */
-const [Content, useContent] = createTopic();
+const SHAPES = { ...SECTION_SHAPES, etag: (etag) => typeof etag === "string" };
+const SECTIONS = Object.keys(SHAPES);
+const NO_ITEMS = [];
 
-export const ContentProvider = ({ initialCache, children }) => {
-  const [content, replaceCache] = useReducer((_, cache) => contentOf(cache), initialCache, contentOf);
-  const latestLoad = useRef(0);
-
-  const value = useMemo(
-    () => ({
-      content,
-      /** Fetches and caches a programme's content. A failure rejects and leaves the cache alone. */
-      loadContent: async (code, language) => {
-        const load = ++latestLoad.current;
-        // With its ETag, a damaged cache would be confirmed as current and never mended.
-        const etag = content.isWhole() ? content.etag : null;
-        const fresh = await fetchContent({ code, language, etag });
-        if (!fresh || load !== latestLoad.current) return;
-        const cache = cacheOf(fresh);
-        await withTransaction((db) => replaceContentCache(db, cache));
-        replaceCache(cache);
-      },
-    }),
-    [content],
-  );
-
-  return <Content value={value}>{children}</Content>;
+/** Undefined for a section that is missing or damaged. */
+const parseSection = (section, json) => {
+  try {
+    const value = JSON.parse(json);
+    return SHAPES[section](value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
 };
 
-export { useContent };
+/** The cache's sections, each parsed on first use. One that is not there is an empty list, or null. */
+const contentOf = (cache) => {
+  const parsed = new Map();
+  const read = (section) => {
+    if (!parsed.has(section)) parsed.set(section, parseSection(section, cache[section]));
+    return parsed.get(section);
+  };
+  const content = { isWhole: () => SECTIONS.every((section) => read(section) !== undefined) };
+  for (const section of SECTIONS) {
+    const get = () => read(section) ?? (SHAPES[section](NO_ITEMS) ? NO_ITEMS : null);
+    Object.defineProperty(content, section, { get });
+  }
+  return content;
+};
+
+export const contentQuery = {
+  ...storedQuery(["content"], async (db) => contentOf(await readContentCache(db))),
+  structuralSharing: false,
+};
+
+/** @returns {import("@drinking-habit/core/shapes").Content} */
+export const useContent = () => useQuery(contentQuery).data;
+
+/** Fetches and caches a programme's content. A failure rejects and leaves the cache alone. */
+export const loadContent = async (code, language, signal) => {
+  const cached = await queryClient.ensureQueryData(contentQuery);
+  // With its ETag, a damaged cache would be confirmed as current and never mended.
+  const fresh = await fetchContent({ code, language, etag: cached.isWhole() ? cached.etag : null });
+  if (!fresh || signal?.aborted) return;
+  const cache = SECTIONS.map((section) => [section, JSON.stringify(fresh[section] ?? null)]);
+  await commit(["content"], (db) => replaceContentCache(db, Object.fromEntries(cache)));
+};
+
+/** Refreshes the cache behind the screens: at start, each new day, and when language or connection change. */
+export const useContentRefresh = () => {
+  const { programmeCode } = useProfile();
+  const { language } = useLocale();
+  const key = ["contentRefresh", programmeCode, language, useToday()];
+  return useQuery({
+    ...syncQuery(key, (signal) => loadContent(programmeCode, language, signal)),
+    retry: false,
+    refetchOnReconnect: "always",
+  });
+};

@@ -1,13 +1,15 @@
-import { retireSession } from "../api/erasure";
+import { useQuery } from "@tanstack/react-query";
+import { eraseRetiredSessions, retireSession } from "../api/erasure";
 import { withRequestsStopped } from "../api/http";
 import { clearFiles } from "../device/files";
 import { cancelDailyNotifications } from "../device/notifications";
 import { clearSettings, readSetting, saveSetting } from "../device/settings";
 import { wipeDatabase } from "../storage/database";
+import { useProfile } from "./profile";
+import { syncQuery } from "./queries";
+import { useRestart } from "./startup";
 
 const UNFINISHED = "deletionUnfinished";
-
-export const isDeletionUnfinished = async () => (await readSetting(UNFINISHED)) !== null;
 
 /**
  * Deletes all that the device holds of the user. Run it through restart(), while the app is unmounted. Every step
@@ -23,3 +25,16 @@ export const deleteAll = () =>
     await retireSession();
     await clearSettings();
   });
+
+/** What is left of an earlier user: a deletion that was cut short, notifications, and sessions on the server. */
+export const useDeletionFollowUp = () => {
+  const restart = useRestart();
+  const profileId = useProfile()?.id ?? null;
+  useQuery(
+    syncQuery(["deletionFollowUp", profileId], async () => {
+      if ((await readSetting(UNFINISHED)) !== null) return restart(deleteAll);
+      // A transfer from an old Android phone brings its scheduled notifications along, but not its consent.
+      await Promise.all([profileId === null && cancelDailyNotifications(), eraseRetiredSessions()]);
+    }),
+  );
+};

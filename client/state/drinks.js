@@ -1,77 +1,61 @@
 import { mergeCatalogues } from "@drinking-habit/core/drinks/catalogue";
 import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
+import { drinkOfEntry } from "@drinking-habit/core/log/entries";
 import { createSearch } from "@drinking-habit/core/search";
+import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useMemo, useReducer } from "react";
-import bundled from "../assets/catalogue.json";
+import memoizeOne from "memoize-one";
 import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
-import { withDatabase, withTransaction } from "../storage/database";
+import { withDatabase } from "../storage/database";
 import { correctEntriesOf, countEntriesOf } from "../storage/entries";
 import { useContent } from "./content";
 import { useLocale } from "./locale";
-import { useLogActions } from "./log";
-import { createTopic, merge } from "./topic";
+import { commit, storedQuery } from "./queries";
 
-/** { catalogue, customDrinks, findDrink, saveCustomDrink, countEntries, reloadCustomDrinks } */
-const [Drinks, useDrinks] = createTopic();
+export const customDrinksQuery = storedQuery(["customDrinks"], readCustomDrinks);
 
-export const DrinksProvider = ({ initialCustomDrinks, children }) => {
-  const [{ stored }, update] = useReducer(merge, { stored: initialCustomDrinks });
-  const { content } = useContent();
-  const { language } = useLocale();
-  const { reloadLog } = useLogActions();
+const findIn = (drinks, id) => drinks.find((drink) => drink.id === id);
 
-  const value = useMemo(() => {
-    const isSameLanguage = content.language === language;
-    let merged;
-    const catalogue = () => (merged ??= mergeCatalogues(bundled[language], content.drinks, isSameLanguage));
-    const customDrinks = stored
-      .filter(({ archived }) => !archived)
-      .map((drink) => ({ ...drink, isCustom: true }));
-    // The cache nearly always has the drink, so Home starts without evaluating the bundled catalogue.
-    const findIn = (drinks, id) => drinks.find((drink) => drink.id === id);
-    const findDrink = (id) =>
-      id.startsWith(CUSTOM_ID_PREFIX)
-        ? findIn(customDrinks, id)
-        : (isSameLanguage && findIn(content.drinks, id)) || findIn(catalogue(), id);
-    const reloadCustomDrinks = async () => update({ stored: await withDatabase(readCustomDrinks) });
+const drinksOf = memoizeOne((content, language, stored) => {
+  const isSameLanguage = content.language === language;
+  const catalogue = memoizeOne(() =>
+    mergeCatalogues(require("../assets/catalogue.json")[language], content.drinks, isSameLanguage),
+  );
+  const own = stored.map((drink) => ({ ...drink, isCustom: true }));
+  // The cache nearly always has the drink, so Home starts without evaluating the bundled catalogue.
+  const findAny = (id) =>
+    id.startsWith(CUSTOM_ID_PREFIX)
+      ? findIn(own, id)
+      : (isSameLanguage && findIn(content.drinks, id)) || findIn(catalogue(), id);
 
-    return {
-      get catalogue() {
-        return catalogue();
-      },
-      customDrinks,
-      reloadCustomDrinks,
-      findDrink,
-      countEntries: (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId)),
-      saveCustomDrink: async (fields, { correctPast = false } = {}) => {
-        const drink = { archived: false, ...fields, id: fields.id ?? CUSTOM_ID_PREFIX + randomUUID() };
-        await withTransaction(async (db) => {
-          await saveCustomDrinks(db, [drink]);
-          if (correctPast) await correctEntriesOf(db, drink);
-        });
-        await reloadCustomDrinks();
-        if (correctPast) await reloadLog();
-        return drink;
-      },
-    };
-  }, [content, language, stored, reloadLog]);
+  return {
+    get catalogue() {
+      return catalogue();
+    },
+    customDrinks: own.filter(({ archived }) => !archived),
+    archivedDrinks: own.filter(({ archived }) => archived),
+    findDrink: (id) => [findAny(id)].find((drink) => !drink?.archived),
+    drinkOf: (entry) => drinkOfEntry(entry, findAny(entry.drinkId)),
+  };
+});
 
-  return <Drinks value={value}>{children}</Drinks>;
-};
+/** { catalogue, customDrinks, archivedDrinks, findDrink(id) (nothing if gone or archived), drinkOf(entry) } */
+export const useDrinks = () => drinksOf(useContent(), useLocale().language, useQuery(customDrinksQuery).data);
 
-const searches = new WeakMap();
+const searchOf = memoizeOne(({ customDrinks, catalogue }) =>
+  createSearch([...customDrinks, ...catalogue], ({ name }) => name),
+);
 
-/** `search(query)` over custom and catalogue drinks. Its index is built once, and not before it is needed. */
-export const useDrinkSearch = () => {
-  const drinks = useDrinks();
-  if (!searches.has(drinks)) {
-    searches.set(
-      drinks,
-      createSearch([...drinks.customDrinks, ...drinks.catalogue], ({ name }) => name),
-    );
-  }
-  return searches.get(drinks);
-};
+/** `search(query)` over custom and catalogue drinks. */
+export const useDrinkSearch = () => searchOf(useDrinks());
 
-export { useDrinks };
+export const countEntries = (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId));
+
+/** Resolves with the drink as saved. */
+export const saveCustomDrink = (fields, { correctPast = false } = {}) =>
+  commit(["customDrinks", "entries"], async (db) => {
+    const drink = { archived: false, ...fields, id: fields.id ?? CUSTOM_ID_PREFIX + randomUUID() };
+    await saveCustomDrinks(db, [drink]);
+    if (correctPast) await correctEntriesOf(db, drink);
+    return drink;
+  });

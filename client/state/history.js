@@ -1,10 +1,9 @@
 import { weeksToCompare } from "@drinking-habit/core/log/statistics";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { withDatabase } from "../storage/database";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { readEntries, readFirstDay } from "../storage/entries";
 import { useToday } from "./clock";
-import { useLog } from "./log";
+import { logQuery } from "./log";
 import { useProfile } from "./profile";
 
 const readHistory = async (db, period, weeks) => {
@@ -18,21 +17,16 @@ const readHistory = async (db, period, weeks) => {
 };
 
 /**
- * { period, entries, firstDay (of the whole log), comparison } for a memoised period, or { error }. It keeps the
- * previous period until the next is read, and does no work while its screen is covered.
+ * { period, entries, firstDay (of the whole log), comparison }. It keeps the previous period until the next is
+ * read, and does no work while its screen is covered.
  */
 export const useHistory = (period) => {
-  const [history, setHistory] = useState(null);
-  const { revision } = useLog();
-  const { startDate } = useProfile().profile;
+  const { startDate } = useProfile();
   const today = useToday();
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const weeks = period.length > 1 && period.lastDay === today ? weeksToCompare(startDate, today) : null;
-    withDatabase((db) => readHistory(db, period, weeks)).then(setHistory, (error) => setHistory({ error }));
-  }, [period, revision, startDate, today, isFocused]);
-
-  return history;
+  const weeks = period.length > 1 && period.lastDay === today ? weeksToCompare(startDate, today) : null;
+  return useQuery({
+    ...logQuery({}, ["history", period, weeks], (db) => readHistory(db, period, weeks)),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  }).data;
 };

@@ -19,7 +19,7 @@ const searchOf = (glossary) => {
 
 /** { keywords, letters, search }. The index is built after the list is drawn and before anyone types. */
 export const useGlossary = () => {
-  const { glossary } = useContent().content;
+  const { glossary } = useContent();
 
   useEffect(() => {
     const timer = setTimeout(searchOf, INDEXING_DELAY_MS, glossary);
@@ -38,7 +38,7 @@ export const useGlossary = () => {
 
 /** The videos, with their full addresses on our server. */
 export const useVideos = () => {
-  const { videos } = useContent().content;
+  const { videos } = useContent();
   return useMemo(
     () =>
       videos.map((video) => ({

@@ -1,14 +1,12 @@
-import { useEffect, useMemo, useReducer } from "react";
+import { createContext, useContext, useEffect, useMemo, useReducer } from "react";
 import { announceLanguage, deviceLanguage } from "../device/language";
 import { saveSetting } from "../device/settings";
 import { localeOf } from "../locales";
-import { createTopic, merge } from "./topic";
 
-/** { language, t (texts), format, chosenLanguage (null follows the device), chooseLanguage } */
-const [Locale, useLocale] = createTopic();
+const Locale = createContext(null);
 
 export const LocaleProvider = ({ initialChoice, children }) => {
-  const [{ chosenLanguage }, update] = useReducer(merge, { chosenLanguage: initialChoice });
+  const [chosenLanguage, choose] = useReducer((_, language) => language, initialChoice);
 
   const value = useMemo(
     () => ({
@@ -16,7 +14,7 @@ export const LocaleProvider = ({ initialChoice, children }) => {
       chosenLanguage,
       chooseLanguage: async (language) => {
         await saveSetting("language", language);
-        update({ chosenLanguage: language });
+        choose(language);
       },
     }),
     [chosenLanguage],
@@ -27,4 +25,5 @@ export const LocaleProvider = ({ initialChoice, children }) => {
   return <Locale value={value}>{children}</Locale>;
 };
 
-export { useLocale };
+/** { language, t (texts), format, chosenLanguage (null follows the device), chooseLanguage } */
+export const useLocale = () => useContext(Locale);

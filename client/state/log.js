@@ -1,102 +1,102 @@
-import { dayOf } from "@drinking-habit/core/days";
-import { newEntry, newestFirst } from "@drinking-habit/core/log/entries";
-import { streakToYesterday } from "@drinking-habit/core/log/streak";
+import { addDays } from "@drinking-habit/core/days";
+import { changedFields, newEntry } from "@drinking-habit/core/log/entries";
+import { streakOf, streakToYesterday } from "@drinking-habit/core/log/streak";
+import { isMet } from "@drinking-habit/core/log/targets";
+import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useMemo, useReducer } from "react";
 import { withDatabase } from "../storage/database";
-import { deleteEntry, readDayTotals, readEntries, readLastAmount, saveEntries } from "../storage/entries";
+import {
+  deleteEntry,
+  readDayTotals,
+  readEntries,
+  readEntry,
+  readUses,
+  saveEntries,
+} from "../storage/entries";
 import { useToday } from "./clock";
-import { useProfile } from "./profile";
-import { createTopic } from "./topic";
+import { useTargets } from "./profile";
+import { queryClient, storedQuery } from "./queries";
 
 const FIRST_STREAK_PAGE = 64;
+const UNUSED_KEPT_MS = 60_000;
+const NONE = [];
 
-/** { day, entries (that day's, newest first), toYesterday (the streak; null while loading), revision } */
-const [Log, useLog] = createTopic();
-const [LogActions, useLogActions] = createTopic();
+/**
+ * The options for any query on the log. It is read again when an entry changes from `firstDay` to `lastDay`;
+ * leave either out for an open end. `details` tell it from other queries on the same days.
+ */
+export const logQuery = ({ firstDay, lastDay }, details, read) => ({
+  ...storedQuery(["entries", { firstDay, lastDay }, details], read),
+  gcTime: UNUSED_KEPT_MS,
+});
 
-const reducer = (state, action) => {
-  switch (action.type) {
-    case "written": {
-      const { id, saved, touchedDays } = action;
-      const others = state.entries.filter((entry) => entry.id !== id);
-      return {
-        ...state,
-        entries: saved?.day === state.day ? [saved, ...others].sort(newestFirst) : others,
-        revision: state.revision + 1,
-        pastRevision: state.pastRevision + (touchedDays.some((day) => day !== state.day) ? 1 : 0),
-      };
+/** The entries from `firstDay` to `lastDay`, newest first. */
+export const entriesQuery = (period) => logQuery(period, "list", (db) => readEntries(db, period));
+
+export const dayQuery = (day) => entriesQuery({ firstDay: day, lastDay: day });
+
+export const useTodayEntries = () => useQuery(dayQuery(useToday())).data ?? NONE;
+
+export const usesQuery = logQuery({}, "uses", readUses);
+
+/** What the user has logged lately, as core/log/usualDrinks.js takes it. */
+export const useUses = () => useQuery(usesQuery).data ?? NONE;
+
+/** The streak up to yesterday. It reads only as far back as that reaches. */
+const streakQuery = (today, targets) =>
+  logQuery({ lastDay: addDays(today, -1) }, ["streak", targets], async (db) => {
+    for (let limit = FIRST_STREAK_PAGE; ; limit *= 64) {
+      const streak = streakToYesterday(await readDayTotals(db, today, limit), targets);
+      if (streak < limit) return streak;
     }
-    case "reloaded":
-      return { ...state, ...action.log, revision: state.revision + 1, pastRevision: state.pastRevision + 1 };
-    case "streakRead":
-      return { ...state, toYesterday: action.toYesterday };
-  }
-};
-
-/** Reads only as far back as the streak reaches. */
-const readStreak = async (db, today, targets) => {
-  for (let limit = FIRST_STREAK_PAGE; ; limit *= 64) {
-    const streak = streakToYesterday(await readDayTotals(db, today, limit), targets);
-    if (streak < limit) return streak;
-  }
-};
-
-// Each action dispatches inside the database's queue, so the screen sees writes in their real order.
-const actionsFor = (dispatch) => {
-  const saveEntry = (entry, previous = entry) =>
-    withDatabase(async (db) => {
-      await saveEntries(db, [entry]);
-      dispatch({ type: "written", id: entry.id, saved: entry, touchedDays: [entry.day, previous.day] });
-      return entry;
-    });
-
-  return {
-    saveEntry,
-    addEntry: (fields) => saveEntry(newEntry({ ...fields, id: randomUUID(), now: new Date() })),
-    removeEntry: (entry) =>
-      withDatabase(async (db) => {
-        await deleteEntry(db, entry.id);
-        dispatch({ type: "written", id: entry.id, touchedDays: [entry.day] });
-      }),
-    reloadLog: () =>
-      withDatabase(async (db) => {
-        const day = dayOf(new Date());
-        const entries = await readEntries(db, { firstDay: day, lastDay: day });
-        dispatch({ type: "reloaded", log: { day, entries } });
-      }),
-    lastAmountOf: (drinkId) => withDatabase((db) => readLastAmount(db, drinkId)),
-  };
-};
-
-export const LogProvider = ({ initialLog, children }) => {
-  const [log, dispatch] = useReducer(reducer, {
-    ...initialLog,
-    toYesterday: null,
-    revision: 0,
-    pastRevision: 0,
   });
-  const actions = useMemo(() => actionsFor(dispatch), []);
+
+/** Null while it loads. */
+export const useStreak = () => {
   const today = useToday();
-  const { targets } = useProfile();
-  const { day, pastRevision } = log;
-
-  useEffect(() => {
-    if (day !== today) actions.reloadLog();
-  }, [day, today, actions]);
-
-  useEffect(() => {
-    if (targets.length === 0) return;
-    withDatabase((db) => readStreak(db, day, targets)).then((toYesterday) =>
-      dispatch({ type: "streakRead", toYesterday }),
-    );
-  }, [day, targets, pastRevision]);
-
-  return (
-    <LogActions value={actions}>
-      <Log value={log}>{children}</Log>
-    </LogActions>
-  );
+  const targets = useTargets();
+  const totalMl = useTodayEntries().reduce((sum, { amountMl }) => sum + amountMl, 0);
+  const { data } = useQuery(streakQuery(today, targets));
+  return data === undefined ? null : streakOf(data, isMet(targets, today, totalMl));
 };
 
-export { useLog, useLogActions };
+const refreshDays = (...days) =>
+  queryClient.invalidateQueries({
+    queryKey: ["entries"],
+    predicate: ({ queryKey: [, { firstDay, lastDay }] }) =>
+      days.some((day) => day >= (firstDay ?? day) && day <= (lastDay ?? day)),
+  });
+
+// Each of these writes is one statement, and so needs no transaction.
+
+export const saveEntry = async (entry) => {
+  await withDatabase((db) => saveEntries(db, [entry]));
+  await refreshDays(entry.day);
+  return entry;
+};
+
+/** `fields` is { drink, amountMl }, with a `stamp` unless it is for now. The same `id` twice makes one entry. */
+export const addEntry = (fields) => saveEntry(newEntry({ id: randomUUID(), now: new Date(), ...fields }));
+
+/** Resolves with { entry, previous }: the entry as it is now, and the values that the change replaced. */
+export const changeEntry = async (id, changes) => {
+  const stored = await withDatabase(async (db) => {
+    const entry = await readEntry(db, id);
+    await saveEntries(db, [{ ...entry, ...changes }]);
+    return entry;
+  });
+  const entry = { ...stored, ...changes };
+  await refreshDays(stored.day, entry.day);
+  return { entry, previous: changedFields(entry, stored) };
+};
+
+/** Resolves with the entry as it was stored. */
+export const removeEntry = async (id) => {
+  const stored = await withDatabase(async (db) => {
+    const entry = await readEntry(db, id);
+    await deleteEntry(db, id);
+    return entry;
+  });
+  await refreshDays(stored.day);
+  return stored;
+};

@@ -1,53 +1,41 @@
 import { dayOf } from "@drinking-habit/core/days";
-import { pseudonymFrom } from "@drinking-habit/core/services/pseudonym";
 import { withTarget } from "@drinking-habit/core/log/targets";
+import { pseudonymFrom } from "@drinking-habit/core/services/pseudonym";
+import { useQuery } from "@tanstack/react-query";
 import { getRandomValues, randomUUID } from "expo-crypto";
-import { useMemo, useReducer } from "react";
-import { forgetSession } from "../api/session";
-import { withDatabase, withTransaction } from "../storage/database";
+import { retireSession } from "../api/erasure";
 import { readProfile, saveProfile } from "../storage/profile";
 import { readTargets, replaceTargets } from "../storage/targets";
-import { createTopic, merge } from "./topic";
+import { commit, storedQuery } from "./queries";
 
 const DEFAULT_PUSH_TIME = "10:00";
 
-/** { profile (null before joining), targets, join, updateProfile, changeTarget, reloadTargets } */
-const [Profile, useProfile] = createTopic();
-
-const saveTargetFromToday = async (db, targetMl) => {
-  const targets = withTarget(await readTargets(db), dayOf(new Date()), targetMl);
-  await replaceTargets(db, targets);
-  return targets;
-};
-
-const actionsFor = (update) => ({
-  join: async ({ dailyTargetMl, ...choices }) => {
-    // The iOS keychain outlives an uninstall, and a new profile must not inherit the old identity.
-    await forgetSession();
-    const pseudonym = pseudonymFrom(getRandomValues(new Uint8Array(4)));
-    const profile = { id: randomUUID(), pseudonym, pushTime: DEFAULT_PUSH_TIME, ...choices };
-    const targets = await withTransaction(async (db) => {
-      await saveProfile(db, profile);
-      return saveTargetFromToday(db, dailyTargetMl);
-    });
-    update({ profile, targets });
-  },
-  updateProfile: (changes) =>
-    withDatabase(async (db) => {
-      const profile = { ...(await readProfile(db)), ...changes };
-      await saveProfile(db, profile);
-      update({ profile });
-    }),
-  changeTarget: async (targetMl) =>
-    update({ targets: await withTransaction((db) => saveTargetFromToday(db, targetMl)) }),
-  reloadTargets: async () => update({ targets: await withDatabase(readTargets) }),
+// One query, so that no screen ever sees a profile without a target.
+export const profileQuery = storedQuery(["profile"], async (db) => {
+  const [profile, targets] = await Promise.all([readProfile(db), readTargets(db)]);
+  return { profile, targets };
 });
 
-export const ProfileProvider = ({ profile, targets, children }) => {
-  const [state, update] = useReducer(merge, { profile, targets });
-  const actions = useMemo(() => actionsFor(update), []);
-  const value = useMemo(() => ({ ...state, ...actions }), [state, actions]);
-  return <Profile value={value}>{children}</Profile>;
+/** @returns {import("@drinking-habit/core/shapes").Profile | null} null before joining */
+export const useProfile = () => useQuery(profileQuery).data.profile;
+
+/** [{ fromDay, targetMl }], oldest first. */
+export const useTargets = () => useQuery(profileQuery).data.targets;
+
+const saveTargetFromToday = async (db, targetMl) =>
+  replaceTargets(db, withTarget(await readTargets(db), dayOf(new Date()), targetMl));
+
+export const joinProgramme = async ({ dailyTargetMl, ...choices }) => {
+  // The iOS keychain outlives an uninstall, and a new profile must not inherit the old identity.
+  await retireSession();
+  const pseudonym = pseudonymFrom(getRandomValues(new Uint8Array(4)));
+  await commit(["profile"], async (db) => {
+    await saveProfile(db, { id: randomUUID(), pseudonym, pushTime: DEFAULT_PUSH_TIME, ...choices });
+    await saveTargetFromToday(db, dailyTargetMl);
+  });
 };
 
-export { useProfile };
+export const updateProfile = (changes) =>
+  commit(["profile"], async (db) => saveProfile(db, { ...(await readProfile(db)), ...changes }));
+
+export const changeTarget = (targetMl) => commit(["profile"], (db) => saveTargetFromToday(db, targetMl));

@@ -1,44 +1,41 @@
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { PushGateway } from "../api/pushGateway";
 import { askNotificationPermission, readNotificationPermission } from "../device/notifications";
+import { useToday } from "./clock";
+import { useLocale } from "./locale";
+import { useProfile } from "./profile";
+import { invalidate, syncQuery } from "./queries";
 
-const UNKNOWN = { permission: null, isAsking: false, hasFailed: false };
+/** "granted", "denied" or "unsupported"; undefined until known. Follows changes made in the system settings. */
+export const useNotificationPermission = () =>
+  useQuery({
+    queryKey: ["notificationPermission"],
+    queryFn: () => readNotificationPermission().catch(() => "denied"),
+    refetchOnWindowFocus: "always",
+  }).data;
 
-// Shared by the toggle and the background work, without a provider that the start would have to load.
-let status = UNKNOWN;
-const listeners = new Set();
+/** The mutation that puts the system's question. It takes the channel's name. */
+export const usePermissionRequest = () =>
+  useMutation({
+    mutationFn: (channelName) => askNotificationPermission(channelName),
+    onSettled: () => invalidate("notificationPermission"),
+  });
 
-const subscribe = (listener) => {
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-    // Nobody follows the permission now, so the next reader must not act on an old answer.
-    if (listeners.size === 0) status = UNKNOWN;
-  };
+/** Keeps the daily push in line with consent and permission, and tops it up at each start and each new day. */
+export const usePushSync = () => {
+  const { pushConsent, pushTime: time, pseudonym } = useProfile();
+  const permission = useNotificationPermission();
+  const { t, language } = useLocale();
+  const choice = pushConsent &&
+    permission === "granted" && { pseudonym, language, title: t.push.title, time };
+  return useQuery({
+    ...syncQuery(["pushSync", choice, useToday()], (signal) =>
+      choice ? PushGateway.register({ ...choice, signal }) : PushGateway.unregister({ signal }),
+    ),
+    enabled: permission !== undefined,
+  });
 };
 
-const update = (changes) => {
-  status = { ...status, ...changes };
-  for (const listener of listeners) listener();
-};
-
-const settle = async (permission) => update({ permission: await permission.catch(() => "denied") });
-
-export const askPushPermission = async (channelName) => {
-  update({ isAsking: true });
-  await settle(askNotificationPermission(channelName));
-  update({ isAsking: false });
-};
-
-export const reportPushFailure = (hasFailed) => update({ hasFailed });
-
-/** { permission (null until known), isAsking, hasFailed }. Follows changes made in the system settings. */
-export const usePushStatus = () => {
-  useEffect(() => {
-    const refresh = () => settle(readNotificationPermission());
-    refresh();
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && refresh());
-    return () => subscription.remove();
-  }, []);
-  return useSyncExternalStore(subscribe, () => status);
-};
+/** Calls the memoised `handler` when a notification is tapped. */
+export const useNotificationTaps = (handler) => useEffect(() => PushGateway.onOpen(handler), [handler]);

@@ -1,5 +1,6 @@
 import { highestUnlocked, levelsOf, pickDailyQuestion } from "@drinking-habit/core/learning/quiz";
 import { tipFor } from "@drinking-habit/core/learning/tips";
+import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo } from "react";
 import { readDailyQuestions, saveDailyQuestion } from "../storage/dailyQuestions";
@@ -7,13 +8,15 @@ import { readQuizAnswers, saveQuizAnswer } from "../storage/quizAnswers";
 import { keepLevel, readKeptLevel } from "../storage/unlockedLevels";
 import { useToday } from "./clock";
 import { useContent } from "./content";
-import { createStoredTopic } from "./storedTopic";
+import { commit, storedQuery } from "./queries";
 
-const { useStored, reload, change } = createStoredTopic(async (db) => ({
+const quizQuery = storedQuery(["quiz"], async (db) => ({
   answers: await readQuizAnswers(db),
   keptLevel: await readKeptLevel(db),
   dailyQuestions: await readDailyQuestions(db),
 }));
+
+const change = (write) => commit(["quiz"], write);
 
 // What is only remembered can be worked out again, so a failed write needs no message.
 const remember = (write) => void change(write).catch(() => {});
@@ -30,10 +33,10 @@ const saveAnswer = (db, question, chosenIndex) =>
 export const answerQuestion = (question, chosenIndex) =>
   change((db) => saveAnswer(db, question, chosenIndex));
 
-/** { quiz: { questions, answers, levels, dailyQuestions } (null until the answers are read), hasFailed, reload } */
+/** { questions, answers, levels, dailyQuestions }; undefined until the answers are read. */
 export const useQuiz = () => {
-  const { stored, hasFailed } = useStored();
-  const questions = useContent().content.quizQuestions;
+  const stored = useQuery(quizQuery).data;
+  const questions = useContent().quizQuestions;
   const quiz = useMemo(
     () => stored && { ...stored, questions, levels: levelsOf(questions, stored.answers, stored.keptLevel) },
     [stored, questions],
@@ -45,15 +48,15 @@ export const useQuiz = () => {
     if (isNewLevel) remember((db) => keepLevel(db, highest));
   }, [isNewLevel, highest]);
 
-  return { quiz, hasFailed, reload };
+  return quiz;
 };
 
-/** Like useQuiz, with `daily`: { day, tip, question (null without content), chosenIndex, isFixed, answer }. */
+/** { day, tip, question (null without content), chosenIndex, isFixed, answer }. */
 export const useDailyQuiz = () => {
-  const { quiz, hasFailed } = useQuiz();
+  const quiz = useQuiz();
   const day = useToday();
 
-  const daily = useMemo(() => {
+  return useMemo(() => {
     if (!quiz) return null;
     const { questions, answers, levels, dailyQuestions } = quiz;
     const kept = dailyQuestions.find((row) => row.day === day);
@@ -74,8 +77,6 @@ export const useDailyQuiz = () => {
         }),
     };
   }, [quiz, day]);
-
-  return { daily, hasFailed, reload };
 };
 
 /** Fixes the question for its day once it has been shown. */

@@ -6,8 +6,7 @@ import { withDatabase, withLargeTransaction } from "../storage/database";
 import { readTargets, replaceTargets } from "../storage/targets";
 import { forEachEntryPage, saveEntriesInPages } from "../storage/wholeLog";
 import { useDrinks } from "./drinks";
-import { useLogActions } from "./log";
-import { useProfile } from "./profile";
+import { invalidate } from "./queries";
 
 // Of the progress bar: the rest is for comparing with the log, and for the commit.
 const READING_SHARE = 0.7;
@@ -37,13 +36,11 @@ const planFor = async (db, log, drinks, onProgress) => {
 };
 
 /**
- * `check(file, onProgress)` takes a file from pickCsv and resolves with { problems } or { log, preview }.
+ * `check(file, onProgress)` takes a file from pickFile and resolves with { problems } or { log, preview }.
  * `restore(log, onProgress)` adds all of it or nothing, and resolves with the number of new entries.
  */
 export const useRestore = () => {
-  const { catalogue, customDrinks, reloadCustomDrinks } = useDrinks();
-  const { reloadLog } = useLogActions();
-  const { reloadTargets } = useProfile();
+  const { catalogue, customDrinks } = useDrinks();
   const drinks = [...catalogue, ...customDrinks];
 
   return {
@@ -69,8 +66,7 @@ export const useRestore = () => {
         await replaceTargets(db, plan.targets);
         return plan.entries.length;
       });
-      // The entries are committed, so nothing that fails from here on may read as a failed restore.
-      await Promise.allSettled([reloadLog(), reloadTargets(), reloadCustomDrinks()]);
+      await invalidate("entries", "profile", "customDrinks");
       return added;
     },
   };

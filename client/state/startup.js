@@ -1,32 +1,26 @@
 import { dayOf } from "@drinking-habit/core/days";
+import { createContext, useContext } from "react";
 import { loadFonts } from "../device/fonts";
 import { readSetting } from "../device/settings";
-import { readContentCache } from "../storage/content";
-import { readCustomDrinks } from "../storage/customDrinks";
-import { withDatabase } from "../storage/database";
-import { readEntries, readUses } from "../storage/entries";
-import { readProfile } from "../storage/profile";
-import { readTargets } from "../storage/targets";
+import { contentQuery } from "./content";
+import { customDrinksQuery } from "./drinks";
+import { dayQuery, usesQuery } from "./log";
+import { profileQuery } from "./profile";
+import { queryClient } from "./queries";
 
-const readStored = async (db) => {
-  const day = dayOf(new Date());
-  const [profile, targets, contentCache, customDrinks, entries, uses] = await Promise.all([
-    readProfile(db),
-    readTargets(db),
-    readContentCache(db),
-    readCustomDrinks(db),
-    readEntries(db, { firstDay: day, lastDay: day }),
-    readUses(db),
-  ]);
-  return { profile, targets, contentCache, customDrinks, uses, log: { day, entries } };
-};
-
-/** Everything that the first screen needs. */
+/** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
-  const [stored, chosenLanguage] = await Promise.all([
-    withDatabase(readStored),
+  queryClient.getQueryCache().clear();
+  const queries = [profileQuery, contentQuery, customDrinksQuery, dayQuery(dayOf(new Date())), usesQuery];
+  const [chosenLanguage] = await Promise.all([
     readSetting("language"),
     loadFonts(),
+    ...queries.map((query) => queryClient.fetchQuery(query)),
   ]);
-  return { ...stored, chosenLanguage };
+  return { chosenLanguage };
 };
+
+export const Restart = createContext(null);
+
+/** `restart(whileStopped?)` unmounts the app, runs the optional async task, and starts again from what is stored. */
+export const useRestart = () => useContext(Restart);

@@ -1,27 +1,27 @@
 import { trainingOf } from "@drinking-habit/core/learning/training";
+import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { deleteUnitProgress, readDoneKeys, saveUnitProgress } from "../storage/unitProgress";
 import { useToday } from "./clock";
 import { useContent } from "./content";
 import { useProfile } from "./profile";
-import { createStoredTopic } from "./storedTopic";
+import { commit, storedQuery } from "./queries";
 
-const { useStored, reload, change } = createStoredTopic(readDoneKeys);
+const doneKeysQuery = storedQuery(["unitProgress"], readDoneKeys);
 
 export const setUnitDone = (unitKey, isDone) =>
-  change((db) =>
+  commit(["unitProgress"], (db) =>
     isDone ? saveUnitProgress(db, { unitKey, doneAt: Date.now() }) : deleteUnitProgress(db, unitKey),
   );
 
-/** { training (see trainingOf; null until the progress is read), hasFailed, reload } */
+/** See trainingOf. Undefined until the progress is read. */
 export const useTraining = () => {
-  const { stored: doneKeys, hasFailed } = useStored();
-  const { trainingUnits } = useContent().content;
-  const { startDate } = useProfile().profile;
+  const doneKeys = useQuery(doneKeysQuery).data;
+  const { trainingUnits } = useContent();
+  const { startDate } = useProfile();
   const today = useToday();
-  const training = useMemo(
+  return useMemo(
     () => doneKeys && trainingOf(trainingUnits, { startDate, today, doneKeys }),
     [trainingUnits, startDate, today, doneKeys],
   );
-  return { training, hasFailed, reload };
 };

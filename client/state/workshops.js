@@ -1,16 +1,16 @@
 import { useCallback, useEffect, useReducer, useRef } from "react";
 import { bookSeat, cancelSeat, fetchWorkshops } from "../api/workshops";
 import { useIsOnline } from "../device/connection";
-import useMinute from "../hooks/useMinute";
+import { useNow } from "./clock";
 import { readSeats, replaceSeats } from "../storage/seats";
 import { useLocale } from "./locale";
 import { withDataOf } from "./ownData";
 import { useProfile } from "./profile";
-import { merge } from "./topic";
 
 // The server lists a workshop only until it starts, so the phone keeps the link for those who join late.
 const LINK_KEPT_MS = 2 * 3_600_000;
 
+const merge = (state, changes) => ({ ...state, ...changes });
 const startOf = ({ startsAt }) => Date.parse(startsAt);
 const isJoinable = (seat, now) => now < startOf(seat) + LINK_KEPT_MS;
 
@@ -25,10 +25,10 @@ const combined = (seats, listed, now) => {
 
 /** `status` is "loading", "loaded", "offline" or "failed". Bookings are never queued: a failure rejects. */
 export const useWorkshops = () => {
-  const { id: profileId, pseudonym } = useProfile().profile;
+  const { id: profileId, pseudonym } = useProfile();
   const { language } = useLocale();
   const isOnline = useIsOnline();
-  const now = useMinute().getTime();
+  const now = useNow().getTime();
   const [{ seats, listed, status }, update] = useReducer(merge, {
     seats: [],
     listed: null,

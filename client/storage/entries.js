@@ -12,6 +12,8 @@ const table = defineTable("entries", {
 
 export const saveEntries = table.save;
 
+export const readEntry = async (db, id) => (await table.select(db, "WHERE id = ?", [id]))[0];
+
 export const deleteEntry = (db, id) => db.run("DELETE FROM entries WHERE id = ?", [id]);
 
 /** Newest first. */
@@ -47,11 +49,6 @@ export const readUses = (db) =>
      FROM (SELECT * FROM entries ORDER BY day DESC, takenAt DESC LIMIT ${HABIT_WINDOW})
      GROUP BY drinkId, amountMl`,
   );
-
-export const readLastAmount = async (db, drinkId) => {
-  const sql = "SELECT amountMl FROM entries WHERE drinkId = ? ORDER BY createdAt DESC LIMIT 1";
-  return (await db.all(sql, [drinkId]))[0]?.amountMl ?? null;
-};
 
 export const countEntriesOf = async (db, drinkId) =>
   (await db.all("SELECT count(*) AS count FROM entries WHERE drinkId = ?", [drinkId]))[0].count;

@@ -14,8 +14,20 @@ export const ingredientsOf = ({ sugarG100, milkSugarG100, caffeineMg100, alcohol
 /** An entry keeps its own copy of the drink, so later edits to the drink do not rewrite history. */
 export const copyOfDrink = (drink) => ({ drinkId: drink.id, name: drink.name, ...ingredientsOf(drink) });
 
-/** The drink as it was when the entry was logged. */
-export const drinkOfEntry = (entry) => ({ id: entry.drinkId, name: entry.name, ...ingredientsOf(entry) });
+/**
+ * The drink with the ingredients that it had when the entry was logged. `listed`, the drink of that id today, gives
+ * its picture and serving, and a catalogue drink's name in the current language.
+ */
+export const drinkOfEntry = (entry, listed) => ({
+  ...listed,
+  id: entry.drinkId,
+  name: listed && !listed.isCustom ? listed.name : entry.name,
+  ...ingredientsOf(entry),
+});
+
+/** The fields in which `to` differs from `from`, with the values of `to`. */
+export const changedFields = (from, to) =>
+  Object.fromEntries(Object.entries(to).filter(([field, value]) => value !== from[field]));
 
 export const newEntry = ({ id, drink, amountMl, stamp, now }) => ({
   id,

@@ -24,7 +24,9 @@ export const usualPairs = (uses, findDrink) => {
   return withDrinks([...varied, ...starters], findDrink).slice(0, STARTERS.length);
 };
 
-export const recentDrinks = (uses, findDrink, count) => {
-  const latest = [...uses].sort((a, b) => b.lastAt - a.lastAt);
-  return [...new Set(withDrinks(latest, findDrink).map(({ drink }) => drink))].slice(0, count);
-};
+const latestFirst = (uses) => [...uses].sort((a, b) => b.lastAt - a.lastAt);
+
+export const recentDrinks = (uses, findDrink, count) =>
+  [...new Set(withDrinks(latestFirst(uses), findDrink).map(({ drink }) => drink))].slice(0, count);
+
+export const lastAmountOf = (uses, id) => latestFirst(uses).find(({ drinkId }) => drinkId === id)?.amountMl;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Button } from "..";
-import { shareCsv } from "../../device/files";
-import useTask from "../../hooks/useTask";
+import { shareFile } from "../../device/files";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { buildExport } from "../../state/exportFile";
 import { useLocale } from "../../state/locale";
 import Outcome from "../status/Outcome";
@@ -14,14 +14,14 @@ const ExportButton = () => {
   const [count, setCount] = useState(null);
   const [hasSharingFailed, setHasSharingFailed] = useState(false);
 
-  const exporting = useTask(async () => {
+  const exporting = useGuardedMutation(async () => {
     setShare(0);
     setHasSharingFailed(false);
     const file = await buildExport(setShare);
     setCount(file.count);
     if (file.count === 0) return;
     // Not awaited: iOS never answers when someone picks an app in the share sheet and then cancels there.
-    shareCsv(t.backup.fileName(file.day), file.text).catch(() => setHasSharingFailed(true));
+    shareFile(t.backup.fileName(file.day), file.text, "text/csv").catch(() => setHasSharingFailed(true));
   });
 
   const outcome = () => {
@@ -36,11 +36,11 @@ const ExportButton = () => {
         kind="secondary"
         icon="share"
         label={t.backup.export}
-        busy={exporting.isBusy}
-        onPress={exporting.run}
+        busy={exporting.isPending}
+        onPress={exporting.mutate}
         testID="export-csv"
       />
-      {exporting.isBusy ? (
+      {exporting.isPending ? (
         <Progress label={t.backup.exporting} share={share} testID="export-progress" />
       ) : (
         outcome() && <Outcome {...outcome()} testID="export-result" />

@@ -1,13 +1,14 @@
 import { Button, Notice, Toggle } from "..";
 import { NEEDS_OPEN_PAGE, openNotificationSettings } from "../../device/notifications";
 import { useLocale } from "../../state/locale";
-import { askPushPermission, usePushStatus } from "../../state/push";
+import { useNotificationPermission, usePermissionRequest } from "../../state/push";
 
 /** The consent to the daily push. Switching it on asks for the system's permission. */
 const PushToggle = ({ value, onChange }) => {
   const { t } = useLocale();
-  const { permission, isAsking } = usePushStatus();
-  const ask = () => askPushPermission(t.push.title);
+  const permission = useNotificationPermission();
+  const asking = usePermissionRequest();
+  const ask = () => asking.mutate(t.push.title);
 
   const change = (isOn) => {
     // Browsers put the question only while the tap is being handled.
@@ -18,7 +19,7 @@ const PushToggle = ({ value, onChange }) => {
   const remedy = openNotificationSettings
     ? { hint: t.push.denied, label: t.push.openSettings, onPress: openNotificationSettings }
     : { hint: t.push.deniedInBrowser, label: t.push.checkAgain, onPress: ask };
-  const obstacle = value && !isAsking && permission;
+  const obstacle = value && !asking.isPending && permission;
 
   return (
     <>

@@ -1,7 +1,9 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, QualityBadge, Touchable } from "..";
+import Touchable from "../controls/Touchable";
+import AppText from "../text/AppText";
+import QualityBadge from "./QualityBadge";
 import { colors, space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 

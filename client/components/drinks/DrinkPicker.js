@@ -1,13 +1,16 @@
 import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
+import { recentDrinks } from "@drinking-habit/core/log/usualDrinks";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, EmptyState, SearchField } from "..";
+import SearchField from "../controls/SearchField";
+import EmptyState from "../status/EmptyState";
+import AppText from "../text/AppText";
 import ChipBar from "../controls/ChipBar";
 import List from "../layout/List";
 import { space } from "../../constants/theme";
 import { useDrinkSearch, useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
-import { useRecentDrinks } from "../../state/usualDrinks";
+import { useUses } from "../../state/log";
 import DrinkOption from "./DrinkOption";
 
 // Rows are drinks, and plain strings for the headings between them.
@@ -17,9 +20,10 @@ const section = (heading, drinks) => (drinks.length > 0 ? [heading, ...drinks] :
 /** Search, categories and the list of drinks, the recent ones first. */
 const DrinkPicker = ({ query, onQueryChange, onPick }) => {
   const { t } = useLocale();
-  const { catalogue, customDrinks } = useDrinks();
+  const { catalogue, customDrinks, findDrink } = useDrinks();
   const search = useDrinkSearch();
-  const recent = useRecentDrinks();
+  const uses = useUses();
+  const recent = useMemo(() => recentDrinks(uses, findDrink, 5), [uses, findDrink]);
   const [category, setCategory] = useState("all");
   const list = useRef(null);
   const wanted = query.trim();
@@ -34,7 +38,6 @@ const DrinkPicker = ({ query, onQueryChange, onPick }) => {
     const drinksIn = (name) =>
       name === "custom" ? customDrinks : catalogue.filter((drink) => drink.category === name);
     if (category !== "all") return drinksIn(category);
-    if (!recent) return [];
     const others = (name) => drinksIn(name).filter((drink) => !recent.includes(drink));
     return [
       ...section(t.log.recent, recent),

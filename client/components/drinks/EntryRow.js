@@ -1,10 +1,11 @@
 import { wallTimeOf } from "@drinking-habit/core/days";
-import { drinkOfEntry } from "@drinking-habit/core/log/entries";
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../constants/theme";
+import { useOpenLogSheet } from "../../state/draft";
+import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import AppText from "../text/AppText";
 import IconButton from "../controls/IconButton";
@@ -16,20 +17,22 @@ import Touchable from "../controls/Touchable";
 const EntryRow = ({ entry, testID }) => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
+  const openLogSheet = useOpenLogSheet();
+  const drink = useDrinks().drinkOf(entry);
   const quality = qualityOf(entry);
   const time = wallTimeOf(entry);
   const amount = format.ml(entry.amountMl);
   return (
     <Row gap="xs" style={styles.row}>
       <Touchable
-        label={t.log.editEntryOf(`${entry.name}, ${amount}, ${t.quality.name[quality]}, ${time}`)}
-        onPress={() => navigation.navigate("LogDrink", { entry })}
+        label={t.log.editEntryOf(`${drink.name}, ${amount}, ${t.quality.name[quality]}, ${time}`)}
+        onPress={() => openLogSheet({ entry, drink })}
         style={styles.entry}
         testID={testID}
       >
         <Row spread wrap gap="xs">
           <AppText variant="strong" style={styles.name}>
-            {entry.name}
+            {drink.name}
           </AppText>
           <AppText variant="strong">{amount}</AppText>
         </Row>
@@ -43,10 +46,8 @@ const EntryRow = ({ entry, testID }) => {
       <IconButton
         icon="info"
         tone="muted"
-        label={t.log.detailsOf(entry.name)}
-        onPress={() =>
-          navigation.navigate("DrinkDetail", { drink: drinkOfEntry(entry), amountMl: entry.amountMl })
-        }
+        label={t.log.detailsOf(drink.name)}
+        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: entry.amountMl })}
         style={styles.details}
       />
     </Row>

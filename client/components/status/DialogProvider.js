@@ -1,13 +1,14 @@
-import { useCallback, useState } from "react";
+import { createContext, useCallback, useContext, useState } from "react";
 import { useLocale } from "../../state/locale";
-import { createTopic } from "../../state/topic";
 import Dialog from "./Dialog";
+
+const Ask = createContext(null);
 
 /**
  * `ask({ title, message, actions })` resolves with the chosen action's value. A cancel button is added, which
  * resolves with undefined; `cancelLabel` renames it.
  */
-const [Ask, useAsk] = createTopic();
+export const useAsk = () => useContext(Ask);
 
 const DialogProvider = ({ children }) => {
   const { t } = useLocale();
@@ -37,5 +38,4 @@ const DialogProvider = ({ children }) => {
   );
 };
 
-export { useAsk };
 export default DialogProvider;

@@ -1,17 +1,13 @@
-import useTask from "../../hooks/useTask";
-import { useContent } from "../../state/content";
+import { useContentRefresh } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import { useProfile } from "../../state/profile";
 import Button from "../controls/Button";
 import EmptyState from "./EmptyState";
 import Notice from "./Notice";
 
 /** Stands in for content that the cache lacks, and offers to fetch it again. */
 const MissingContent = () => {
-  const { t, language } = useLocale();
-  const { programmeCode } = useProfile().profile;
-  const { loadContent } = useContent();
-  const { run, isBusy, error } = useTask(() => loadContent(programmeCode, language));
+  const { t } = useLocale();
+  const { refetch, isFetching, error } = useContentRefresh();
   return (
     <EmptyState
       icon="download-cloud"
@@ -20,7 +16,13 @@ const MissingContent = () => {
       testID="missing-content"
     >
       {error && <Notice isError>{t.common.noConnection}</Notice>}
-      <Button kind="secondary" label={t.common.retry} busy={isBusy} onPress={run} testID="reload-content" />
+      <Button
+        kind="secondary"
+        label={t.common.retry}
+        busy={isFetching}
+        onPress={refetch}
+        testID="reload-content"
+      />
     </EmptyState>
   );
 };

@@ -5,7 +5,7 @@ import AppText from "../text/AppText";
 /** Says whether an expert has reviewed the programme's content. */
 const ReviewNote = ({ style }) => {
   const { t, format } = useLocale();
-  const { programme } = useContent().content;
+  const { programme } = useContent();
   if (!programme) return null;
   const { review } = programme;
   return (

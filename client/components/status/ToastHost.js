@@ -7,7 +7,7 @@ import useReducedMotion from "../../hooks/useReducedMotion";
 import AppText from "../text/AppText";
 import Button from "../controls/Button";
 import Row from "../layout/Row";
-import { attachToastHost, hideToast } from "./toast";
+import { hideToast } from "./toast";
 
 const HEADER_CLEARANCE = 68;
 const PLUS_BUTTON_CLEARANCE = 28;
@@ -47,7 +47,6 @@ const ToastBody = ({ isVisible, text1, props }) => (
 const config = { plain: (props) => <ToastBody {...props} /> };
 
 const ToastHost = () => {
-  useEffect(() => attachToastHost(Toast), []);
   const insets = useSafeAreaInsets();
   // On a short screen the foot is where the one-tap chips are, and Undo must not land under the finger.
   const isShort = useWindowDimensions().height < 720;

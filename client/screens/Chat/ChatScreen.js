@@ -25,7 +25,7 @@ const Composer = ({ isOpen, onSend }) => {
 
 const ChatScreen = () => {
   const { t } = useLocale();
-  const { chatConsent } = useProfile().profile;
+  const { chatConsent } = useProfile();
   const { conversation, messages, isLost, hasLoadFailed } = useChat();
   const { isOpen, nextSlot } = useChatStatus();
   const isOnline = useIsOnline();

@@ -5,7 +5,8 @@ import { useState } from "react";
 import { Button, Card, Field, Note, Notice, QualityVerdict, Screen, Toggle } from "../../components";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useParamChange from "../../hooks/useParamChange";
-import useTask from "../../hooks/useTask";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
+import { useDraftDispatch } from "../../state/draft";
 import { useLocale } from "../../state/locale";
 import FigureField from "./components/FigureField";
 import Helpers from "./components/Helpers";
@@ -20,9 +21,9 @@ const FIGURE_IDS = {
   alcoholPct: "custom-alcohol",
 };
 
-/** Params: `name` for a new drink, or `drink` to edit (`isForOldEntry` when the sheet beneath edits an entry). */
+/** Params: `name` for a new drink, or `drink` to edit. */
 const CustomDrinkScreen = ({ navigation, route }) => {
-  const { name, drink: original, isForOldEntry, picked, filled } = route.params;
+  const { name, drink: original, picked, filled } = route.params;
   const { t, format } = useLocale();
   const [initialForm] = useState(() => ({
     name: original?.name ?? name,
@@ -31,6 +32,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   const [form, setForm] = useState(initialForm);
   const [wasTried, setWasTried] = useState(false);
   const actions = useCustomDrinkActions(original);
+  const dispatchDraft = useDraftDispatch();
   const release = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
 
   const change = (fields) => setForm((current) => ({ ...current, ...fields }));
@@ -44,27 +46,28 @@ const CustomDrinkScreen = ({ navigation, route }) => {
     .join(", ");
   const hasErrors = faultyFields !== "";
 
-  const returnToSheet = (params) => {
+  const leaveWith = (type, drink) => {
+    dispatchDraft({ type, drink });
     release();
-    navigation.popTo("LogDrink", params, { merge: true });
+    navigation.goBack();
   };
 
-  const saving = useTask(async () => {
+  const saving = useGuardedMutation(async () => {
     setWasTried(true);
     const saved = !hasErrors && (await actions.save({ name: read.name, ...read.ingredients }));
-    if (saved) returnToSheet({ drink: isForOldEntry && !saved.correctPast ? undefined : saved.drink });
+    if (saved) leaveWith(original ? "drinkEdited" : "picked", saved);
   });
 
-  const archiving = useTask(async () => {
+  const archiving = useGuardedMutation(async () => {
     await actions.archive();
-    returnToSheet({ drink: isForOldEntry ? undefined : null });
+    leaveWith("drinkArchived", original);
   });
 
   const footer = (
     <>
       {(saving.error || archiving.error) && <Notice isError>{t.common.saveFailed}</Notice>}
       {wasTried && hasErrors && <Notice isError>{t.custom.checkFields(faultyFields)}</Notice>}
-      <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-custom" />
+      <Button label={t.common.save} busy={saving.isPending} onPress={saving.mutate} testID="save-custom" />
     </>
   );
 
@@ -116,7 +119,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
             kind="danger"
             icon="archive"
             label={t.custom.archive}
-            onPress={archiving.run}
+            onPress={archiving.mutate}
             testID="archive-custom"
           />
           <Note centred>{t.custom.archiveHint}</Note>

@@ -1,14 +1,13 @@
 import { hasSameIngredients } from "@drinking-habit/core/log/entries";
 import { showToast, useAsk } from "../../components";
 import useLogFeedback from "../../hooks/useLogFeedback";
-import { useDrinks } from "../../state/drinks";
+import { countEntries, saveCustomDrink } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 
 /** Saving and archiving `original` (undefined for a new drink), with the questions that they need. */
 const useCustomDrinkActions = (original) => {
   const { t } = useLocale();
   const ask = useAsk();
-  const { saveCustomDrink, countEntries } = useDrinks();
   const { reportFailure } = useLogFeedback();
 
   const askAboutPast = async (fields) => {
@@ -26,11 +25,11 @@ const useCustomDrinkActions = (original) => {
   };
 
   return {
-    /** Resolves with { drink, correctPast }, or null if the user cancels. */
+    /** Resolves with the drink, or null if the user cancels. */
     save: async (fields) => {
       const correctPast = await askAboutPast(fields);
       if (correctPast === undefined) return null;
-      return { drink: await saveCustomDrink({ ...fields, id: original?.id }, { correctPast }), correctPast };
+      return saveCustomDrink({ ...fields, id: original?.id }, { correctPast });
     },
     archive: async () => {
       await saveCustomDrink({ ...original, archived: true });

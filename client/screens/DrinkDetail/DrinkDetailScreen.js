@@ -2,6 +2,7 @@ import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
 import { hasSameIngredients } from "@drinking-habit/core/log/entries";
 import { decidingIngredients, INGREDIENTS } from "@drinking-habit/core/drinks/quality";
 import { Card, Note, QualityVerdict, Screen } from "../../components";
+import { useOpenLogSheet } from "../../state/draft";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import IngredientScale from "./components/IngredientScale";
@@ -15,17 +16,14 @@ const sourceText = (t, drink, listed) => {
     : t.detail.figuresAsLogged;
 };
 
-/** Params: `drink`, `amountMl`, and `isFromSheet` when the log sheet lies beneath. */
-const DrinkDetailScreen = ({ navigation, route }) => {
-  const { drink, amountMl, isFromSheet } = route.params;
+/** Params: `drink` and `amountMl`. */
+const DrinkDetailScreen = ({ route }) => {
+  const { drink, amountMl } = route.params;
   const { t } = useLocale();
   const listed = useDrinks().findDrink(drink.id);
   const deciding = decidingIngredients(drink);
-
-  const logInstead = (swap) =>
-    isFromSheet
-      ? navigation.popTo("LogDrink", { drink: swap }, { merge: true })
-      : navigation.navigate("LogDrink", { drink: swap });
+  const openLogSheet = useOpenLogSheet();
+  const logInstead = (swap) => openLogSheet({ drink: swap });
 
   return (
     <Screen title={drink.name}>

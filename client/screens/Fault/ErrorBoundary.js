@@ -1,10 +1,8 @@
 import { Component } from "react";
 import { Button } from "../../components";
-import { later } from "../../navigation/later";
-import { Restart } from "../../state/restart";
+import ExportButton from "../../components/controls/ExportButton";
+import { Restart } from "../../state/startup";
 import FaultPage from "./FaultPage";
-
-const ExportButton = later("ExportButton", { isSilent: true });
 
 // React offers error boundaries to classes only.
 class ErrorBoundary extends Component {

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { Button } from "../../components";
 import { retryOpening, storageFaultOf } from "../../device/storage";
-import { useRestart } from "../../state/restart";
+import { useRestart } from "../../state/startup";
 import FaultPage from "./FaultPage";
 
 const StorageFaultScreen = ({ error }) => {

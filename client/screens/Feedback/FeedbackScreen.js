@@ -4,7 +4,7 @@ import { useState } from "react";
 import { AppText, Button, Card, EmptyState, Field, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
-import useTask from "../../hooks/useTask";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useFeedback } from "../../state/FeedbackDelivery";
 import { useLocale } from "../../state/locale";
 import EarlierFeedback from "./components/EarlierFeedback";
@@ -22,7 +22,7 @@ const FeedbackForm = ({ onSubmit }) => {
   const max = format.number(FEEDBACK_TEXT_MAX);
   useDiscardGuard(typed.trim() !== "");
 
-  const sending = useTask(async () => {
+  const sending = useGuardedMutation(async () => {
     setWasTried(true);
     if (rating !== null && !text.error) await onSubmit({ rating, text: text.value });
   });
@@ -52,7 +52,12 @@ const FeedbackForm = ({ onSubmit }) => {
         </Notice>
       )}
       {sending.error && <Notice isError>{t.common.saveFailed}</Notice>}
-      <Button label={t.feedback.send} busy={sending.isBusy} onPress={sending.run} testID="send-feedback" />
+      <Button
+        label={t.feedback.send}
+        busy={sending.isPending}
+        onPress={sending.mutate}
+        testID="send-feedback"
+      />
     </>
   );
 };

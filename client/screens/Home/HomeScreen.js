@@ -1,25 +1,29 @@
-import { Screen } from "../../components";
-import { later } from "../../navigation/later";
+import { Deferred, Screen } from "../../components";
+import DailyQuizCard from "../Knowledge/DailyQuizCard";
+import SponsorCard from "../Sponsor/SponsorCard";
+import DailyTaskCard from "../Training/DailyTaskCard";
 import MoreLinks from "./components/MoreLinks";
 import ProgrammeHeader from "./components/ProgrammeHeader";
 import QuickLog from "./components/QuickLog";
 import TodayCard from "./components/TodayCard";
 import TodayEntries from "./components/TodayEntries";
 
-const SponsorCard = later("SponsorCard", { isSilent: true });
-const DailyTaskCard = later("DailyTaskCard", { isSilent: true });
-const DailyQuizCard = later("DailyQuizCard", { isSilent: true });
-
 const HomeScreen = () => (
   <Screen isTab>
     <ProgrammeHeader />
     <TodayCard />
     <QuickLog />
-    <DailyTaskCard />
-    <TodayEntries />
-    <DailyQuizCard />
-    <MoreLinks />
-    <SponsorCard />
+    <Deferred>
+      {() => (
+        <>
+          <DailyTaskCard />
+          <TodayEntries />
+          <DailyQuizCard />
+          <MoreLinks />
+          <SponsorCard />
+        </>
+      )}
+    </Deferred>
   </Screen>
 );
 

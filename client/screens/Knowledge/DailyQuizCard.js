@@ -8,7 +8,7 @@ import { useDailyQuiz } from "../../state/quiz";
 const DailyQuizCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { daily } = useDailyQuiz();
+  const daily = useDailyQuiz();
   if (!daily?.question) return null;
   const isAnswered = daily.chosenIndex !== null;
 

@@ -1,6 +1,5 @@
 import { AppText, Card, Screen } from "../../components";
 import MissingContent from "../../components/status/MissingContent";
-import PendingProgress from "../../components/status/PendingProgress";
 import ReviewNote from "../../components/status/ReviewNote";
 import { useLocale } from "../../state/locale";
 import { useDailyQuiz, useFixedQuestion } from "../../state/quiz";
@@ -35,10 +34,9 @@ const TipAndQuestion = ({ daily }) => {
 
 const DailyQuizScreen = () => {
   const { t } = useLocale();
-  const { daily, ...reading } = useDailyQuiz();
+  const daily = useDailyQuiz();
   return (
     <Screen title={t.quiz.daily}>
-      {!daily && <PendingProgress {...reading} />}
       {daily && (daily.question ? <TipAndQuestion daily={daily} /> : <MissingContent />)}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useLocale } from "../../state/locale";
 
 const KeywordScreen = ({ navigation, route }) => {
   const { t } = useLocale();
-  const { glossary } = useContent().content;
+  const { glossary } = useContent();
   const find = (wantedId) => glossary.find(({ id }) => id === wantedId);
   const keyword = find(route.params.id);
   const related = keyword?.relatedIds.map(find).filter(Boolean) ?? [];

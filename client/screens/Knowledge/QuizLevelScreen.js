@@ -2,7 +2,6 @@ import { roundOf } from "@drinking-habit/core/learning/quiz";
 import { useState } from "react";
 import { AppText, Button, ProgressBar, Screen } from "../../components";
 import MissingContent from "../../components/status/MissingContent";
-import PendingProgress from "../../components/status/PendingProgress";
 import { useLocale } from "../../state/locale";
 import { answerQuestion, useQuiz } from "../../state/quiz";
 import Question from "./components/Question";
@@ -54,11 +53,11 @@ const Rounds = ({ quiz, standing, title }) => {
 };
 
 const QuizLevelScreen = ({ route }) => {
-  const { quiz, ...reading } = useQuiz();
+  const quiz = useQuiz();
   const title = useLocale().t.quiz.level(route.params.level);
   const standing = quiz?.levels.find(({ level }) => level === route.params.level);
   if (standing) return <Rounds key={standing.level} quiz={quiz} standing={standing} title={title} />;
-  return <Screen title={title}>{quiz ? <MissingContent /> : <PendingProgress {...reading} />}</Screen>;
+  return <Screen title={title}>{quiz && <MissingContent />}</Screen>;
 };
 
 export default QuizLevelScreen;

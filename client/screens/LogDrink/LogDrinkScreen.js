@@ -1,77 +1,58 @@
-import { copyOfDrink, drinkOfEntry } from "@drinking-habit/core/log/entries";
-import { AMOUNT_ML } from "@drinking-habit/core/limits";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { entryChanges, hasTypedChanges } from "@drinking-habit/core/log/draft";
+import { lastAmountOf } from "@drinking-habit/core/log/usualDrinks";
+import { useCallback } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { Button, Row, Sheet } from "../../components";
+import { Button, DrinkPicker, Sheet } from "../../components";
 import { space } from "../../constants/theme";
+import useDiscardGuard from "../../hooks/useDiscardGuard";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
 import useLogFeedback from "../../hooks/useLogFeedback";
-import { useDrinks } from "../../state/drinks";
+import { useDraft, useDraftDispatch } from "../../state/draft";
 import { useLocale } from "../../state/locale";
-import { useLogActions } from "../../state/log";
-import DrinkPicker from "../../components/drinks/DrinkPicker";
+import { addEntry, changeEntry, removeEntry, useUses } from "../../state/log";
 import EntryForm from "./components/EntryForm";
 
-/** Params: `entry` to edit one; `day` to log for that day; `drink` to start with that drink, or null to go back to the list. */
-const LogDrinkScreen = ({ navigation, route }) => {
-  const { params } = route;
-  const entry = params?.entry;
+/** Shows the draft: the list of drinks, or the form for the chosen one. Open it with useOpenLogSheet. */
+const LogDrinkScreen = ({ navigation }) => {
   const { t } = useLocale();
-  const { findDrink } = useDrinks();
-  const { addEntry, saveEntry, removeEntry, lastAmountOf } = useLogActions();
-  const { confirmAdded, confirmChanged, confirmRemoved, reportFailure } = useLogFeedback();
-  const [choice, setChoice] = useState(
-    entry ? { drink: drinkOfEntry(entry), offeredMl: entry.amountMl } : null,
-  );
-  const [query, setQuery] = useState("");
-  const [draft, setDraft] = useState({ day: params?.day });
-  const isFinished = useRef(false);
+  const draft = useDraft();
+  const dispatch = useDraftDispatch();
+  const uses = useUses();
+  const { confirmAdded, confirmChanged, confirmRemoved } = useLogFeedback();
+  const release = useDiscardGuard(hasTypedChanges(draft));
+  const { entry, drink, query } = draft;
 
+  const search = useCallback((text) => dispatch({ type: "searched", query: text }), [dispatch]);
   const pick = useCallback(
-    async (drink) => {
+    (picked, match) => {
       Keyboard.dismiss();
-      const lastMl = entry?.amountMl ?? (await lastAmountOf(drink.id).catch(() => null));
-      setChoice({ drink, offeredMl: lastMl ?? drink.servingMl ?? AMOUNT_ML.default });
+      dispatch({ type: "picked", ...match, drink: picked, lastMl: lastAmountOf(uses, picked.id) });
     },
-    [entry, lastAmountOf],
+    [dispatch, uses],
   );
 
-  useEffect(() => {
-    if (params?.drink) pick(params.drink);
-    else if (params?.drink === null) setChoice(null);
-  }, [params, pick]);
-
-  // The sheet stays tappable while it slides away, so the first write has to be its last.
-  const finishWith = async (write) => {
-    if (isFinished.current) return;
-    isFinished.current = true;
-    try {
-      await write();
-    } catch (error) {
-      isFinished.current = false;
-      throw error;
-    }
+  const finishing = useGuardedMutation(async (write) => {
+    await write();
+    release();
     if (navigation.isFocused()) navigation.goBack();
-  };
+  });
+  // The sheet stays tappable while it slides away, so its first write has to be its last.
+  const finishWith = (write) => finishing.isSuccess || finishing.mutate(write);
 
-  const save = ({ amountMl, stamp }) =>
-    finishWith(async () => {
-      if (!entry) return confirmAdded(await addEntry({ drink: choice.drink, amountMl, stamp }));
-      confirmChanged(
-        await saveEntry({ ...entry, ...copyOfDrink(choice.drink), amountMl, ...stamp }, entry),
-        entry,
-      );
-    });
+  const save = (value) =>
+    finishWith(() =>
+      entry
+        ? changeEntry(entry.id, entryChanges(value)).then(confirmChanged)
+        : addEntry(value).then(confirmAdded),
+    );
 
-  const remove = () =>
-    finishWith(async () => {
-      await removeEntry(entry);
-      confirmRemoved(entry);
-    }).catch(reportFailure);
-
-  if (!choice) {
+  if (draft.isPicking) {
     return (
-      <Sheet title={t.log.addDrink}>
-        <DrinkPicker query={query} onQueryChange={setQuery} onPick={pick} />
+      <Sheet
+        title={entry ? t.log.chooseDrink : t.log.addDrink}
+        onBack={entry && (() => dispatch({ type: "pickerClosed" }))}
+      >
+        <DrinkPicker query={query} onQueryChange={search} onPick={pick} />
         <Button
           kind="quiet"
           icon="plus"
@@ -84,59 +65,17 @@ const LogDrinkScreen = ({ navigation, route }) => {
     );
   }
 
-  const { drink } = choice;
-  const customDrink = findDrink(drink.id)?.isCustom ? findDrink(drink.id) : null;
   return (
-    <Sheet fitsContent title={drink.name} onBack={entry ? undefined : () => setChoice(null)}>
+    <Sheet fitsContent title={drink.name} onBack={!entry && (() => dispatch({ type: "pickerShown" }))}>
       <EntryForm
-        {...choice}
-        entry={entry}
-        draft={draft}
-        onDraftChange={setDraft}
+        saving={finishing}
         onSave={save}
-        onDetails={(amountMl) => navigation.navigate("DrinkDetail", { drink, amountMl, isFromSheet: true })}
-      >
-        {(entry || customDrink) && (
-          <Row wrap style={styles.actions}>
-            {entry && (
-              <Button
-                kind="quiet"
-                icon="repeat"
-                label={t.log.changeDrink}
-                onPress={() => setChoice(null)}
-                testID="change-drink"
-              />
-            )}
-            {customDrink && (
-              <Button
-                kind="quiet"
-                icon="edit-2"
-                label={t.log.editCustomDrink}
-                onPress={() =>
-                  navigation.navigate("CustomDrink", { drink: customDrink, isForOldEntry: Boolean(entry) })
-                }
-                testID="edit-custom-drink"
-              />
-            )}
-            {entry && (
-              <Button
-                kind="quiet"
-                icon="trash-2"
-                label={t.log.delete}
-                onPress={remove}
-                testID="delete-entry"
-              />
-            )}
-          </Row>
-        )}
-      </EntryForm>
+        onDelete={() => finishWith(() => removeEntry(entry.id).then(confirmRemoved))}
+      />
     </Sheet>
   );
 };
 
-const styles = StyleSheet.create({
-  create: { marginVertical: space.xs },
-  actions: { justifyContent: "center", rowGap: 0 },
-});
+const styles = StyleSheet.create({ create: { marginVertical: space.xs } });
 
 export default LogDrinkScreen;

@@ -1,7 +1,7 @@
 import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Choices, Notice, Screen } from "../../components";
+import { Choices, Screen } from "../../components";
 import List from "../../components/layout/List";
 import { space } from "../../constants/theme";
 import useParamChange from "../../hooks/useParamChange";
@@ -28,7 +28,7 @@ const LogbookScreen = ({ route }) => {
   const { t } = useLocale();
   const today = useToday();
   const { catalogue } = useDrinks();
-  const { references } = useContent().content;
+  const { references } = useContent();
   const list = useRef(null);
   // A null last day follows today across midnight.
   const [{ view, lastDay }, setChoice] = useState({ view: "day", lastDay: null });
@@ -39,7 +39,7 @@ const LogbookScreen = ({ route }) => {
   const history = useHistory(period);
   const onOpenDay = useCallback((day) => setChoice({ view: "day", lastDay: day }), []);
   const rows = useMemo(
-    () => (history?.entries ? rowsOf({ history, catalogue, references, onOpenDay }) : []),
+    () => (history ? rowsOf({ history, catalogue, references, onOpenDay }) : []),
     [history, catalogue, references, onOpenDay],
   );
 
@@ -54,7 +54,6 @@ const LogbookScreen = ({ route }) => {
         earliestDay={history?.firstDay}
         onChange={(day) => setChoice({ view, lastDay: day })}
       />
-      {history?.error && <Notice isError>{t.common.fault.storage}</Notice>}
     </View>
   );
 

@@ -13,11 +13,11 @@ import {
   TargetField,
   Toggle,
 } from "../../components";
-import useTask from "../../hooks/useTask";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import { useProfile } from "../../state/profile";
+import { joinProgramme } from "../../state/profile";
 import PushToggle from "../../components/controls/PushToggle";
 import FundedBy from "../../components/sponsor/FundedBy";
 import AccentTitle from "./components/AccentTitle";
@@ -27,8 +27,7 @@ const readTarget = (text) =>
 
 const ConsentScreen = () => {
   const { t, format } = useLocale();
-  const { content } = useContent();
-  const { join } = useProfile();
+  const content = useContent();
   const today = useToday();
   const [pushConsent, setPushConsent] = useState(false);
   const [chatConsent, setChatConsent] = useState(false);
@@ -41,10 +40,10 @@ const ConsentScreen = () => {
   const range = startDateRange(today);
   const isDateAllowed = isAllowedStartDate(startDate, today);
 
-  const joining = useTask(async () => {
+  const joining = useGuardedMutation(async () => {
     setWasTried(true);
     if (target.error || !isDateAllowed) return;
-    await join({
+    await joinProgramme({
       programmeCode: content.programme.code,
       startDate,
       dailyTargetMl: target.value,
@@ -99,8 +98,8 @@ const ConsentScreen = () => {
       {joining.error && <Notice isError>{t.common.saveFailed}</Notice>}
       <Button
         label={t.consent.continue}
-        busy={joining.isBusy}
-        onPress={joining.run}
+        busy={joining.isPending}
+        onPress={joining.mutate}
         testID="consent-continue"
       />
     </Screen>

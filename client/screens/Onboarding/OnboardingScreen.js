@@ -2,18 +2,17 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Field, Notice, Row, Screen } from "../../components";
 import { space } from "../../constants/theme";
-import useTask from "../../hooks/useTask";
-import { useContent } from "../../state/content";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
+import { loadContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import IntroCards from "./components/IntroCards";
 
 const OnboardingScreen = ({ navigation }) => {
   const { t, language } = useLocale();
-  const { loadContent } = useContent();
   const [code, setCode] = useState("");
   const [wasBlank, setWasBlank] = useState(false);
 
-  const joining = useTask(async () => {
+  const joining = useGuardedMutation(async () => {
     setWasBlank(code.trim() === "");
     if (code.trim() === "") return;
     await loadContent(code, language);
@@ -37,7 +36,7 @@ const OnboardingScreen = ({ navigation }) => {
           error={(wasBlank && t.onboarding.blankCode) || (isUnknown && t.onboarding.unknownCode) || failure}
           value={code}
           onChangeText={setCode}
-          onSubmitEditing={() => joining.run()}
+          onSubmitEditing={() => joining.mutate()}
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="go"
@@ -45,8 +44,8 @@ const OnboardingScreen = ({ navigation }) => {
         />
         <Button
           label={failure ? t.common.retry : t.onboarding.join}
-          busy={joining.isBusy}
-          onPress={joining.run}
+          busy={joining.isPending}
+          onPress={joining.mutate}
           testID="join"
         />
         <Notice icon="lock">{t.onboarding.privacy}</Notice>

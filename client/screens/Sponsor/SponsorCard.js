@@ -9,7 +9,7 @@ import FundedBy from "../../components/sponsor/FundedBy";
 /** The way to the sponsor from Home. It is the same for everyone, whatever they log. */
 const SponsorCard = () => {
   const { t } = useLocale();
-  const { sponsor } = useContent().content;
+  const { sponsor } = useContent();
   const navigation = useNavigation();
   const control = { onPress: () => navigation.navigate("Sponsor"), testID: "open-sponsor" };
   return (

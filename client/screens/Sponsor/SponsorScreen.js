@@ -35,7 +35,7 @@ const SponsorPage = ({ sponsor }) => {
 
 const SponsorScreen = () => {
   const { t } = useLocale();
-  const { sponsor } = useContent().content;
+  const { sponsor } = useContent();
   return (
     <Screen title={t.sponsor.title}>
       {sponsor ? <SponsorPage sponsor={sponsor} /> : <SponsorMissing />}

@@ -10,7 +10,7 @@ import { useTraining } from "../../state/training";
 const DailyTaskCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const unit = useTraining().training?.units.find(({ isToday }) => isToday);
+  const unit = useTraining()?.units.find(({ isToday }) => isToday);
   if (!unit) return null;
 
   return (

@@ -1,6 +1,5 @@
 import { Screen } from "../../components";
 import MissingContent from "../../components/status/MissingContent";
-import PendingProgress from "../../components/status/PendingProgress";
 import ReviewNote from "../../components/status/ReviewNote";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";
@@ -8,8 +7,8 @@ import TrainingSummary from "./components/TrainingSummary";
 import WeekCard from "./components/WeekCard";
 
 const Weeks = () => {
-  const { training, ...reading } = useTraining();
-  if (!training) return <PendingProgress {...reading} />;
+  const training = useTraining();
+  if (!training) return null;
   if (training.units.length === 0) return <MissingContent />;
   return (
     <>

@@ -1,7 +1,6 @@
 import { AppText, Card, Screen } from "../../components";
 import Markdown from "../../components/text/Markdown";
 import MissingContent from "../../components/status/MissingContent";
-import PendingProgress from "../../components/status/PendingProgress";
 import ReviewNote from "../../components/status/ReviewNote";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
@@ -11,16 +10,12 @@ import DoneControl from "./components/DoneControl";
 
 const UnitScreen = ({ route }) => {
   const { t } = useLocale();
-  const { training, ...reading } = useTraining();
+  const training = useTraining();
   const unit = training?.units.find(({ key }) => key === route.params.unitKey);
   const video = useVideos().find(({ id }) => id === unit?.videoId);
 
   if (!unit) {
-    return (
-      <Screen title={t.common.tabs.Training}>
-        {training ? <MissingContent /> : <PendingProgress {...reading} />}
-      </Screen>
-    );
+    return <Screen title={t.common.tabs.Training}>{training && <MissingContent />}</Screen>;
   }
 
   return (

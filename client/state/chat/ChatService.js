@@ -23,7 +23,7 @@ export const useChat = () => {
 
 /** Lives as long as the app, so that a withdrawal or a message gets through after its screen has closed. */
 const ChatService = () => {
-  const { id, pseudonym, chatConsent } = useProfile().profile;
+  const { id, pseudonym, chatConsent } = useProfile();
   const isOnline = useIsOnline();
 
   useEffect(() => {

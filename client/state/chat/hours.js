@@ -1,14 +1,14 @@
 import { chatStatus } from "@drinking-habit/core/services/chatHours";
 import { useMemo } from "react";
-import useMinute from "../../hooks/useMinute";
+import { useNow } from "../clock";
 import { useContent } from "../content";
 
 // Without the programme's hours the server's answer decides.
 const UNKNOWN = { isOpen: true, closesAt: null, nextSlot: null };
 
 export const useChatStatus = () => {
-  const { programme } = useContent().content;
-  const now = useMinute();
+  const { programme } = useContent();
+  const now = useNow();
   return useMemo(() => (programme ? chatStatus(programme, now) : UNKNOWN), [programme, now]);
 };
 

@@ -43,7 +43,9 @@ const lacksDrink = (entry) => isCustom(entry) && isDerivedId(entry.drinkId.slice
 /** A row without a drink id belongs to the known drink with the same name and ingredients, if there is one. */
 const linkDrinks = (entries, phoneEntries, drinks) => {
   if (!entries.some(lacksDrink)) return entries;
-  const logged = [...phoneEntries, ...entries].filter((entry) => !lacksDrink(entry)).map(drinkOfEntry);
+  const logged = [...phoneEntries, ...entries]
+    .filter((entry) => !lacksDrink(entry))
+    .map((entry) => drinkOfEntry(entry));
   const known = new Map([...logged, ...drinks].map((drink) => [drinkKeyOf(drink), drink]));
   return entries.map((entry) => {
     const drink = lacksDrink(entry) && known.get(drinkKeyOf(entry));
@@ -61,7 +63,7 @@ const missingDrinksOf = (entries, customDrinkIds) => {
     if (entry.createdAt >= (latest.get(entry.drinkId)?.createdAt ?? -Infinity))
       latest.set(entry.drinkId, entry);
   }
-  return [...latest.values()].map(drinkOfEntry);
+  return [...latest.values()].map((entry) => drinkOfEntry(entry));
 };
 
 const daysOf = (entries) => new Set(entries.map(({ day }) => day));

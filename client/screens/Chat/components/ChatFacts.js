@@ -21,8 +21,8 @@ const describeHours = ({ chatHours, timeZone }, { t, format }) => {
 const ChatFacts = () => {
   const locale = useLocale();
   const { t } = locale;
-  const { programme } = useContent().content;
-  const { pseudonym } = useProfile().profile;
+  const { programme } = useContent();
+  const { pseudonym } = useProfile();
   return (
     <Card>
       {programme?.chatHours.length > 0 && (

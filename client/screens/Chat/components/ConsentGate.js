@@ -1,12 +1,11 @@
 import { AppText, Button, Card, Notice } from "../../../components";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
+import { updateProfile } from "../../../state/profile";
 
 const ConsentGate = () => {
   const { t } = useLocale();
-  const { updateProfile } = useProfile();
-  const agreeing = useTask(() => updateProfile({ chatConsent: true }));
+  const agreeing = useGuardedMutation(() => updateProfile({ chatConsent: true }));
   return (
     <Card title={t.chat.consentTitle}>
       <AppText>{t.consent.chatDescription}</AppText>
@@ -14,7 +13,7 @@ const ConsentGate = () => {
         {t.chat.withdrawal}
       </AppText>
       {agreeing.error && <Notice isError>{t.common.saveFailed}</Notice>}
-      <Button label={t.chat.agree} busy={agreeing.isBusy} onPress={agreeing.run} testID="chat-agree" />
+      <Button label={t.chat.agree} busy={agreeing.isPending} onPress={agreeing.mutate} testID="chat-agree" />
     </Card>
   );
 };

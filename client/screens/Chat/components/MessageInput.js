@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput } from "react-native";
 import { IconButton, Row } from "../../../components";
 import FieldFrame, { inputStyles } from "../../../components/controls/FieldFrame";
 import { colors, radius, space } from "../../../constants/theme";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 
 const IS_WEB = Platform.OS === "web";
@@ -13,7 +13,7 @@ const IS_WEB = Platform.OS === "web";
 const MessageInput = ({ label, value, onChange, onSend, disabled }) => {
   const { t, format } = useLocale();
   const body = readChatBody(value);
-  const sending = useTask(async () => {
+  const sending = useGuardedMutation(async () => {
     // Emptied first, or what is typed during the save would be wiped with it.
     onChange("");
     try {
@@ -50,7 +50,7 @@ const MessageInput = ({ label, value, onChange, onSend, disabled }) => {
           tone="onAccent"
           label={t.chat.send}
           disabled={disabled || Boolean(body.error)}
-          onPress={sending.run}
+          onPress={sending.mutate}
           style={styles.send}
           testID="chat-send"
         />

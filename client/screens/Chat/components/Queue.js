@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText, EmptyState, ListRow } from "../../../components";
 import List from "../../../components/layout/List";
 import { colors, radius, space } from "../../../constants/theme";
-import useMinute from "../../../hooks/useMinute";
+import { useNow } from "../../../state/clock";
 import { hasUnsentText, waitingOf } from "../../../state/expert/desk";
 import { useLocale } from "../../../state/locale";
 
 const Queue = ({ threads, selectedId, onSelect, notice }) => {
   const { t } = useLocale();
-  const now = useMinute();
+  const now = useNow();
   const waiting = waitingOf(threads);
 
   const renderThread = ({ item: thread }) => {

@@ -1,6 +1,6 @@
 import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, Text, View } from "react-native";
-import { Circle, Svg } from "../../../components/svg";
+import { Circle, Svg } from "react-native-svg";
 import { colors, fonts } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 

@@ -13,7 +13,7 @@ const ProgrammeHeader = () => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
-  const position = programmeDayOf(useProfile().profile.startDate, today);
+  const position = programmeDayOf(useProfile().startDate, today);
   const isNarrow = useWindowDimensions().width < 380;
   const shareOf = (weekStart) => Math.max(0, Math.min(1, (position.dayNumber - weekStart) / 7));
 

@@ -1,18 +1,29 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
+import { usualPairs } from "@drinking-habit/core/log/usualDrinks";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
-import useLogFeedback from "../../../hooks/useLogFeedback";
+import useQuickLog from "../../../hooks/useQuickLog";
+import { useNow } from "../../../state/clock";
+import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
-import { useLogActions } from "../../../state/log";
-import { useUsualPairs } from "../../../state/usualDrinks";
+import { useUses } from "../../../state/log";
+
+const HELD_MS = 120_000;
 
 const QuickLog = () => {
   const { t, format } = useLocale();
-  const { addEntry } = useLogActions();
-  const { confirmAdded, reportFailure } = useLogFeedback();
-  const pairs = useUsualPairs();
+  const navigation = useNavigation();
+  const quickLog = useQuickLog();
+  const now = useNow();
+  const usual = usualPairs(useUses(), useDrinks().findDrink);
+  // After a tap the chips keep their places for a while, or until Home is left.
+  const [held, setHeld] = useState(null);
+  const pairs = held && now - held.since < HELD_MS ? held.pairs : usual;
+  useEffect(() => navigation.addListener("blur", () => setHeld(null)), [navigation]);
   const isLargeText = useTextScale() > 1.2;
 
   return (
@@ -25,7 +36,10 @@ const QuickLog = () => {
           <Touchable
             key={`${drink.id} ${amountMl}`}
             label={t.home.logOf(drink.name, format.ml(amountMl), t.quality.name[qualityOf(drink)])}
-            onPress={() => addEntry({ drink, amountMl }).then(confirmAdded, reportFailure)}
+            onPress={() => {
+              setHeld({ pairs, since: now });
+              quickLog({ drink, amountMl });
+            }}
             style={[styles.chip, isLargeText && styles.wideChip]}
             testID="quick-log"
           >

@@ -1,10 +1,13 @@
-import { QUALITIES } from "@drinking-habit/core/drinks/quality";
+import { QUALITIES, volumesOf } from "@drinking-habit/core/drinks/quality";
+import { targetOn } from "@drinking-habit/core/log/targets";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { colors, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
-import { useTodayFigures } from "../../../state/todayFigures";
+import { useStreak, useTodayEntries } from "../../../state/log";
+import { useToday } from "../../../state/clock";
+import { useTargets } from "../../../state/profile";
 import AmountRing from "./AmountRing";
 
 // The screen's and the card's margins, and the column of figures.
@@ -13,7 +16,12 @@ const LARGEST_RING = 200;
 
 const TodayCard = () => {
   const { t, format } = useLocale();
-  const { volumes, targetMl, met, streak, hasAlcohol } = useTodayFigures();
+  const entries = useTodayEntries();
+  const volumes = volumesOf(entries);
+  const targetMl = targetOn(useTargets(), useToday());
+  const streak = useStreak();
+  const met = volumes.total >= targetMl;
+  const hasAlcohol = entries.some(({ alcoholPct }) => alcoholPct > 0);
   const room = useWindowDimensions().width - BESIDE_RING;
   // With large text the figures move below the ring.
   const diameter = useTextScale() > 1.3 ? LARGEST_RING : Math.max(132, Math.min(LARGEST_RING, room));

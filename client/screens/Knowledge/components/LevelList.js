@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, ProgressBar } from "../../../components";
 import MissingContent from "../../../components/status/MissingContent";
-import PendingProgress from "../../../components/status/PendingProgress";
 import StepRow from "../../../components/controls/StepRow";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
@@ -18,8 +17,8 @@ const statusOf = ({ isUnlocked, solved, needed, total }) => {
 const LevelList = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { quiz, ...reading } = useQuiz();
-  if (!quiz) return <PendingProgress {...reading} />;
+  const quiz = useQuiz();
+  if (!quiz) return null;
   if (quiz.levels.length === 0) return <MissingContent />;
 
   return (

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Notice, Row, Touchable } from "../../../components";
 import { colors, qualityWash, radius, space } from "../../../constants/theme";
 import { hapticSelection, hapticSuccess } from "../../../device/haptics";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 
 const MarkedOption = ({ label, text, isCorrect }) => (
@@ -34,7 +34,7 @@ const Feedback = ({ question: { options, correctIndex, tip }, chosenIndex }) => 
 /** A question with its options or, once `chosenIndex` is set, with the feedback. `onAnswer` saves the choice. */
 const Question = ({ question, chosenIndex, onAnswer }) => {
   const { t } = useLocale();
-  const { run, error } = useTask(async (index) => {
+  const { mutate, error } = useGuardedMutation(async (index) => {
     await onAnswer(index);
     const isCorrect = index === question.correctIndex;
     (isCorrect ? hapticSuccess : hapticSelection)();
@@ -55,7 +55,7 @@ const Question = ({ question, chosenIndex, onAnswer }) => {
               <Touchable
                 key={index}
                 label={text}
-                onPress={() => run(index)}
+                onPress={() => mutate(index)}
                 style={styles.option}
                 testID="quiz-option"
               >

@@ -1,56 +1,47 @@
-import { addDays, dayOf, timeOf, wallTimeOf } from "@drinking-habit/core/days";
-import { AMOUNT_PRESETS_ML, earliestEntryDay, readTakenAt } from "@drinking-habit/core/log/entries";
+import { addDays } from "@drinking-habit/core/days";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
+import { fieldsOf, readDraft } from "@drinking-habit/core/log/draft";
+import { AMOUNT_PRESETS_ML, earliestEntryDay } from "@drinking-habit/core/log/entries";
 import { readMillilitres } from "@drinking-habit/core/numbers";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import {
-  AppText,
-  Button,
-  Choices,
-  DateTimeField,
-  Field,
-  Notice,
-  QualityVerdict,
-  Row,
-} from "../../../components";
+import { Button, Choices, DateTimeField, Field, Notice, QualityVerdict, Row } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
-import useTask from "../../../hooks/useTask";
 import { useToday } from "../../../state/clock";
+import { useDraft, useDraftDispatch } from "../../../state/draft";
+import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 
-const momentOf = (entry, now) =>
-  entry ? { day: entry.day, time: wallTimeOf(entry) } : { day: dayOf(now), time: timeOf(now) };
-
-/**
- * Amount and time for a drink. `onSave({ amountMl, stamp })` gets no stamp while the time is untouched: a new
- * entry then takes the moment of saving, and an old one keeps its own.
- */
-const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDetails, children }) => {
+/** Amount and time for the draft's drink. `saving` is the mutation that `onSave` and `onDelete` start. */
+const EntryForm = ({ saving, onSave, onDelete }) => {
   const { t, format } = useLocale();
+  const navigation = useNavigation();
   const today = useToday();
-  const [initialMoment] = useState(() => momentOf(entry, new Date()));
+  const draft = useDraft();
+  const dispatch = useDraftDispatch();
   const [errors, setErrors] = useState({});
   const fieldWidth = { flexGrow: 1, flexBasis: 120 * useTextScale() };
 
-  const { amountText = String(offeredMl), day = initialMoment.day, time = initialMoment.time } = draft;
-  const amount = readMillilitres(amountText, AMOUNT_ML);
+  const { drink, entry, offeredMl, stamp } = draft;
+  const { amountText, day, time } = fieldsOf(draft);
+  const amountMl = readMillilitres(amountText, AMOUNT_ML).value;
   const amounts = [...new Set([...AMOUNT_PRESETS_ML, offeredMl])].sort((a, b) => a - b);
+  const listed = useDrinks().findDrink(drink.id);
+  const [firstDay, , lastDay] = [earliestEntryDay(today), today, stamp.day].sort();
 
   const change = (fields) => {
     setErrors({});
-    onDraftChange({ ...draft, ...fields });
+    dispatch({ type: "typed", fields });
   };
 
-  const saving = useTask(async () => {
-    const isUntouched = day === initialMoment.day && time === initialMoment.time;
-    const takenAt = isUntouched ? {} : readTakenAt({ day, time }, new Date());
-    setErrors({ amount: amount.error, time: takenAt.error });
-    if (!amount.error && !takenAt.error) await onSave({ amountMl: amount.value, stamp: takenAt.value });
-  });
+  const save = () => {
+    const read = readDraft(draft, new Date());
+    if (read.errors) setErrors(read.errors);
+    else onSave(read.value);
+  };
 
-  const earliest = earliestEntryDay(today);
   return (
     <>
       <ScrollView
@@ -65,7 +56,7 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
             <Button
               kind="quiet"
               label={t.log.details}
-              onPress={() => onDetails(amount.value ?? offeredMl)}
+              onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: amountMl ?? offeredMl })}
               style={styles.details}
               testID="open-drink-detail"
             />
@@ -76,14 +67,14 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
           label={t.log.amount}
           value={amountText}
           onChangeText={(text) => change({ amountText: text })}
-          onSubmitEditing={() => saving.run()}
+          onSubmitEditing={save}
           error={errors.amount && t.common.millilitreError[errors.amount](format.range(AMOUNT_ML))}
           testID="amount"
         />
         <Choices
           label={t.log.usualAmounts}
           options={amounts.map((value) => ({ value, label: format.number(value), testID: "amount-preset" }))}
-          value={amount.value}
+          value={amountMl}
           onChange={(value) => change({ amountText: String(value) })}
         />
         <Row wrap>
@@ -91,8 +82,8 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
             mode="date"
             label={t.log.date}
             value={day}
-            min={initialMoment.day < earliest ? initialMoment.day : earliest}
-            max={initialMoment.day > today ? initialMoment.day : today}
+            min={firstDay}
+            max={lastDay}
             onChange={(value) => change({ day: value })}
             style={[fieldWidth, styles.date]}
             testID="taken-date"
@@ -106,14 +97,40 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
             testID="taken-time"
           />
         </Row>
-        {children}
+        {(entry || listed?.isCustom) && (
+          <Row wrap style={styles.actions}>
+            {entry && (
+              <Button
+                kind="quiet"
+                icon="repeat"
+                label={t.log.changeDrink}
+                onPress={() => dispatch({ type: "pickerShown" })}
+                testID="change-drink"
+              />
+            )}
+            {listed?.isCustom && (
+              <Button
+                kind="quiet"
+                icon="edit-2"
+                label={t.log.editCustomDrink}
+                onPress={() => navigation.navigate("CustomDrink", { drink: listed })}
+                testID="edit-custom-drink"
+              />
+            )}
+            {entry && (
+              <Button
+                kind="quiet"
+                icon="trash-2"
+                label={t.log.delete}
+                onPress={onDelete}
+                testID="delete-entry"
+              />
+            )}
+          </Row>
+        )}
       </ScrollView>
       <View style={styles.foot}>
-        {errors.time && (
-          <AppText variant="small" tone="danger" role="alert">
-            {t.log.timeError[errors.time]}
-          </AppText>
-        )}
+        {errors.time && <Notice isError>{t.log.timeError[errors.time]}</Notice>}
         {errors.time === "future" && day === today && (
           <Button
             kind="quiet"
@@ -122,8 +139,8 @@ const EntryForm = ({ drink, entry, offeredMl, draft, onDraftChange, onSave, onDe
             testID="meant-yesterday"
           />
         )}
-        {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
-        <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-entry" />
+        {saving.isError && <Notice isError>{t.common.saveFailed}</Notice>}
+        <Button label={t.common.save} busy={saving.isPending} onPress={save} testID="save-entry" />
       </View>
     </>
   );
@@ -134,6 +151,7 @@ const styles = StyleSheet.create({
   form: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
   details: { marginVertical: -space.md, marginRight: -space.sm },
   date: { flexGrow: 6 },
+  actions: { justifyContent: "center", rowGap: 0 },
   foot: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });
 

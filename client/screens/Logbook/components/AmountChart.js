@@ -3,10 +3,10 @@ import { dailyAmounts } from "@drinking-habit/core/log/statistics";
 import { useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Card, Note } from "../../../components";
-import { Path, Svg } from "../../../components/svg";
+import { Path, Svg } from "react-native-svg";
 import { colors, fonts, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
+import { useTargets } from "../../../state/profile";
 
 const HEIGHT = 140;
 const SLOT = 10;
@@ -31,7 +31,7 @@ const pathsOf = (days, topMl) => {
 /** Each day's amount by class against that day's target. Tapping a bar opens its day. */
 const AmountChart = ({ entries, period, firstLoggedDay, onOpenDay }) => {
   const { t, format } = useLocale();
-  const days = dailyAmounts(entries, period, useProfile().targets);
+  const days = dailyAmounts(entries, period, useTargets());
   const [width, setWidth] = useState(0);
   const paths = pathsOf(days, 1.08 * Math.max(...days.flatMap(({ total, targetMl }) => [total, targetMl])));
   const isWeek = days.length === 7;

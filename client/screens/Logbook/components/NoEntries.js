@@ -1,12 +1,12 @@
 import { earliestEntryDay } from "@drinking-habit/core/log/entries";
-import { useNavigation } from "@react-navigation/native";
 import { Button, EmptyState } from "../../../components";
 import { useToday } from "../../../state/clock";
+import { useOpenLogSheet } from "../../../state/draft";
 import { useLocale } from "../../../state/locale";
 
 const NoEntries = ({ isLogEmpty, period }) => {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const openLogSheet = useOpenLogSheet();
   const today = useToday();
   const canBackfill =
     period.length === 1 && period.lastDay < today && period.lastDay >= earliestEntryDay(today);
@@ -23,7 +23,7 @@ const NoEntries = ({ isLogEmpty, period }) => {
         testID="log-for-day"
         icon="plus"
         label={t.log.addDrink}
-        onPress={() => navigation.navigate("LogDrink", { day })}
+        onPress={() => openLogSheet({ day })}
       />
     </EmptyState>
   );

@@ -6,20 +6,20 @@ import { AppText, Card, Fact, Figure, Note, QualityBadge, Row, ScoreFigure } fro
 import { useTextScale } from "../../../device/textScale";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
-import { useTodayFigures } from "../../../state/todayFigures";
+import { useTargets } from "../../../state/profile";
+import { useStreak } from "../../../state/log";
 import ClassBar from "./ClassBar";
 
 const CurrentStreak = () => {
   const { t, format } = useLocale();
-  const { streak } = useTodayFigures();
+  const streak = useStreak();
   const value = streak === null ? "" : `${format.number(streak)} ${t.common.days(streak)}`;
   return <Fact variant="label" label={t.home.streak} value={value} testID="logbook-streak" />;
 };
 
 const SummaryCard = ({ entries, period }) => {
   const { t, format } = useLocale();
-  const targetMl = targetOn(useProfile().targets, period.lastDay);
+  const targetMl = targetOn(useTargets(), period.lastDay);
   const volumes = volumesOf(entries);
   const means = dailyMeans(entries);
   const shares = sharesOf(volumes);

@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect, Svg } from "../../../components/svg";
+import { Circle, G, Path, Rect, Svg } from "react-native-svg";
 import { colors } from "../../../constants/theme";
 
 const GLASS = "M0 0h44l-5 62a6 6 0 0 1-6 6H11a6 6 0 0 1-6-6z";

@@ -1,13 +1,13 @@
 import { Card, Notice, Toggle } from "../../../components";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
+import { updateProfile, useProfile } from "../../../state/profile";
 import PushSettings from "./PushSettings";
 
 const ConsentSection = () => {
   const { t } = useLocale();
-  const { profile, updateProfile } = useProfile();
-  const saving = useTask((chatConsent) => updateProfile({ chatConsent }));
+  const profile = useProfile();
+  const saving = useGuardedMutation((chatConsent) => updateProfile({ chatConsent }));
   return (
     <Card title={t.settings.consents}>
       <PushSettings />
@@ -15,7 +15,7 @@ const ConsentSection = () => {
         label={t.consent.chat}
         description={`${t.consent.chatDescription} ${t.settings.chatWithdrawal}`}
         value={profile.chatConsent}
-        onChange={saving.run}
+        onChange={saving.mutate}
         testID="consent-chat"
       />
       {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}

@@ -1,7 +1,7 @@
 import { AppText, Button, Card, useAsk } from "../../../components";
 import { deleteAll } from "../../../state/deleteAll";
 import { useLocale } from "../../../state/locale";
-import { useRestart } from "../../../state/restart";
+import { useRestart } from "../../../state/startup";
 
 const DeleteSection = () => {
   const texts = useLocale().t.settings.deletion;

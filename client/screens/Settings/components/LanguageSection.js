@@ -1,10 +1,10 @@
 import { Card, Choices, Notice } from "../../../components";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 
 const LanguageSection = () => {
   const { t, chosenLanguage, chooseLanguage } = useLocale();
-  const saving = useTask(chooseLanguage);
+  const saving = useGuardedMutation(chooseLanguage);
   return (
     <Card title={t.settings.language}>
       <Choices
@@ -15,7 +15,7 @@ const LanguageSection = () => {
           { value: "en", label: "English", testID: "language-en" },
         ]}
         value={chosenLanguage}
-        onChange={saving.run}
+        onChange={saving.mutate}
       />
       {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
     </Card>

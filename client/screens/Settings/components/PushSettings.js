@@ -4,15 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { DateTimeField, Notice } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
-import { usePushStatus } from "../../../state/push";
+import { updateProfile, useProfile } from "../../../state/profile";
+import { useNotificationPermission, usePushSync } from "../../../state/push";
 import PushToggle from "../../../components/controls/PushToggle";
 
 /** The daily push's consent and time, for a card in Settings. Each change is saved at once. */
 const PushSettings = () => {
   const { t } = useLocale();
-  const { profile, updateProfile } = useProfile();
-  const { permission, hasFailed } = usePushStatus();
+  const profile = useProfile();
+  const permission = useNotificationPermission();
+  const hasFailed = usePushSync().failureCount > 0;
   const [time, setTime] = useState(profile.pushTime);
   const [isUnsaved, setIsUnsaved] = useState(false);
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button, useAsk } from "../../../components";
-import { pickCsv } from "../../../device/files";
+import { pickFile } from "../../../device/files";
 import { hapticSuccess } from "../../../device/haptics";
 import { useLocale } from "../../../state/locale";
 import { useRestore } from "../../../state/restore";
@@ -41,7 +41,7 @@ const RestoreButton = () => {
       return (done) => setStatus({ step: name, share: done });
     };
     try {
-      const file = await pickCsv();
+      const file = await pickFile();
       if (!file) return;
       const checked = await check(file, start("checking"));
       setStatus({ problems: checked.problems });

@@ -6,14 +6,14 @@ import { Keyboard } from "react-native";
 import { AppText, Button, Card, Notice, showToast, TargetField } from "../../../components";
 import { hapticSuccess } from "../../../device/haptics";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
-import { useProfile } from "../../../state/profile";
+import { changeTarget, useTargets } from "../../../state/profile";
 
 const TargetSection = () => {
   const { t, format } = useLocale();
-  const { targets, changeTarget } = useProfile();
+  const targets = useTargets();
   const current = targetOn(targets, useToday());
   const [typed, setTyped] = useState(null);
   const [wasTried, setWasTried] = useState(false);
@@ -23,7 +23,7 @@ const TargetSection = () => {
   const hasChanged = Boolean(target.error) || target.value !== current;
   useDiscardGuard(hasChanged);
 
-  const saving = useTask(async () => {
+  const saving = useGuardedMutation(async () => {
     setWasTried(Boolean(target.error));
     if (target.error) return;
     await changeTarget(target.value);
@@ -41,12 +41,12 @@ const TargetSection = () => {
       <TargetField
         value={text}
         onChangeText={setTyped}
-        onSubmitEditing={() => saving.run()}
+        onSubmitEditing={() => saving.mutate()}
         error={wasTried && target.error}
       />
       {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
       {hasChanged && (
-        <Button label={t.common.save} busy={saving.isBusy} onPress={saving.run} testID="save-target" />
+        <Button label={t.common.save} busy={saving.isPending} onPress={saving.mutate} testID="save-target" />
       )}
     </Card>
   );

@@ -1,14 +1,14 @@
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { AppText, Button, Icon, Notice, Row } from "../../../components";
 import { hapticSuccess } from "../../../device/haptics";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 import { setUnitDone } from "../../../state/training";
 
 /** Marks a unit as done, and takes that back. */
 const DoneControl = ({ unit: { key, isDone } }) => {
   const { t } = useLocale();
-  const { run, isBusy, error } = useTask(async () => {
+  const { mutate, isPending, error } = useGuardedMutation(async () => {
     await setUnitDone(key, !isDone);
     if (isDone) return;
     hapticSuccess();
@@ -34,8 +34,8 @@ const DoneControl = ({ unit: { key, isDone } }) => {
           kind={isDone ? "quiet" : "primary"}
           icon={isDone ? "rotate-ccw" : "check"}
           label={isDone ? t.common.undo : t.training.markDone}
-          busy={isBusy}
-          onPress={run}
+          busy={isPending}
+          onPress={mutate}
           style={!isDone && styles.wide}
           testID={isDone ? "undo-unit" : "mark-done"}
         />

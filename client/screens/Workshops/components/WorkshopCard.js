@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Icon, Notice, Row, showToast, useAsk } from "../../../components";
 import useOpenLink from "../../../hooks/useOpenLink";
-import useTask from "../../../hooks/useTask";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 import NicknameForm from "./NicknameForm";
 
@@ -25,13 +25,13 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
   const start = new Date(workshop.startsAt);
   const when = t.workshops.when(format.shortDay(dayOf(start)), timeOf(start));
 
-  const booking = useTask(async (change, confirmation) => {
+  const booking = useGuardedMutation(async (change, confirmation) => {
     await change();
     setIsNaming(false);
     showToast(confirmation);
   });
 
-  const register = (name) => booking.run(() => onRegister(workshop, name), t.workshops.registered);
+  const register = (name) => booking.mutate(() => onRegister(workshop, name), t.workshops.registered);
 
   const cancel = async () => {
     const isSure = await ask({
@@ -40,7 +40,7 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
       actions: [{ label: t.workshops.cancel, value: true, kind: "danger", testID: "confirm-cancel" }],
       cancelLabel: t.workshops.keep,
     });
-    if (isSure) booking.run(() => onCancel(workshop), t.workshops.cancelled);
+    if (isSure) booking.mutate(() => onCancel(workshop), t.workshops.cancelled);
   };
 
   return (
@@ -72,7 +72,7 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
             <Button
               kind="secondary"
               label={t.workshops.cancel}
-              busy={booking.isBusy}
+              busy={booking.isPending}
               disabled={isOffline}
               onPress={cancel}
               testID="cancel-registration"
@@ -80,7 +80,7 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
           )}
         </>
       ) : isNaming && freeSeats > 0 ? (
-        <NicknameForm isBusy={booking.isBusy} onSubmit={register} onClose={() => setIsNaming(false)} />
+        <NicknameForm isBusy={booking.isPending} onSubmit={register} onClose={() => setIsNaming(false)} />
       ) : (
         <Button
           kind="secondary"

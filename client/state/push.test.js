@@ -1,11 +1,12 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import { PushGateway } from "../api/pushGateway";
-import { navigationRef } from "../navigation/navigationRef";
 import { createLocalPushGateway } from "../testing/localPushGateway";
 import { centre } from "../testing/notificationCentre";
 import { LocaleProvider } from "./locale";
-import { ProfileProvider } from "./profile";
-import PushSync from "./PushSync";
+import { ClockProvider } from "./clock";
+import { useNotificationTaps, usePushSync } from "./push";
+import { queryClient } from "./queries";
 
 jest.mock("../api/pushGateway", () => ({ PushGateway: {} }));
 
@@ -20,28 +21,40 @@ beforeEach(() => {
   Object.assign(PushGateway, gateway);
 });
 
+const onTap = jest.fn();
+
+const PushWork = () => {
+  usePushSync();
+  useNotificationTaps(onTap);
+};
+
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 const start = async ({ pushConsent = true, permission = "granted" } = {}) => {
   centre.status = permission;
+  queryClient.clear();
+  queryClient.setQueryData(["profile"], {
+    profile: { pushConsent, pushTime: "10:00", pseudonym: "Isar-4821" },
+  });
   const app = render(
-    <LocaleProvider initialChoice="en">
-      <ProfileProvider profile={{ pushConsent, pushTime: "10:00", pseudonym: "Ruhiger Otter 42" }}>
-        <PushSync />
-      </ProfileProvider>
-    </LocaleProvider>,
+    <QueryClientProvider client={queryClient}>
+      <ClockProvider>
+        <LocaleProvider initialChoice="en">
+          <PushWork />
+        </LocaleProvider>
+      </ClockProvider>
+    </QueryClientProvider>,
   );
   await wait(0);
   return app;
 };
 
-test("with consent and permission, one notification arrives a day, and a tap opens the daily quiz", async () => {
-  const navigate = jest.spyOn(navigationRef, "navigate").mockImplementation(() => {});
+test("with consent and permission, one notification arrives a day, and a tap is passed on", async () => {
   await start();
   gateway.advanceTo(IN_TWO_DAYS);
   expect(gateway.delivered).toEqual(["2027-01-07", "2027-01-08"]);
   gateway.tap();
-  expect(navigate.mock.calls).toEqual([["DailyQuiz"]]);
+  expect(onTap).toHaveBeenCalledTimes(1);
 });
 
 test("a failure is retried, ever more slowly, until it works", async () => {

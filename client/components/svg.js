@@ -1,1 +1,0 @@
-export { Circle, G, Path, Rect, Svg } from "react-native-svg";

@@ -1,4 +1,0 @@
-import { createNavigationContainerRef } from "@react-navigation/native";
-
-/** For navigation that starts outside a screen, such as a tapped notification. */
-export const navigationRef = createNavigationContainerRef();

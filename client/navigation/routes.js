@@ -1,0 +1,49 @@
+// Every screen, by its route's name. Each is evaluated when it is first opened.
+
+export const TABS = {
+  Home: () => require("../screens/Home/HomeScreen"),
+  Training: () => require("../screens/Training/TrainingScreen"),
+  Logbook: () => require("../screens/Logbook/LogbookScreen"),
+  Knowledge: () => require("../screens/Knowledge/KnowledgeScreen"),
+};
+
+export const BEFORE_JOINING = {
+  Onboarding: () => require("../screens/Onboarding/OnboardingScreen"),
+  Consent: () => require("../screens/Onboarding/ConsentScreen"),
+};
+
+export const AFTER_JOINING = {
+  CustomDrink: () => require("../screens/CustomDrink/CustomDrinkScreen"),
+  LabelReader: () => require("../screens/CustomDrink/LabelReaderScreen"),
+  Mix: () => require("../screens/CustomDrink/MixScreen"),
+  PerServing: () => require("../screens/CustomDrink/PerServingScreen"),
+
+  DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen"),
+
+  Unit: () => require("../screens/Training/UnitScreen"),
+
+  Keyword: () => require("../screens/Knowledge/KeywordScreen"),
+  Video: () => require("../screens/Knowledge/VideoScreen"),
+  QuizLevel: () => require("../screens/Knowledge/QuizLevelScreen"),
+  DailyQuiz: () => require("../screens/Knowledge/DailyQuizScreen"),
+
+  Chat: () => require("../screens/Chat/ChatScreen"),
+  Workshops: () => require("../screens/Workshops/WorkshopsScreen"),
+  Feedback: () => require("../screens/Feedback/FeedbackScreen"),
+
+  Sponsor: () => require("../screens/Sponsor/SponsorScreen"),
+
+  Settings: () => require("../screens/Settings/SettingsScreen"),
+  Credits: () => require("../screens/Settings/CreditsScreen"),
+};
+
+/** They slide up over the previous screen, after joining. */
+export const SHEETS = {
+  LogDrink: () => require("../screens/LogDrink/LogDrinkScreen"),
+  PickDrink: () => require("../screens/LogDrink/PickDrinkScreen"),
+};
+
+export const ALWAYS = {
+  Privacy: () => require("../screens/Settings/PrivacyScreen"),
+  Expert: () => require("../screens/Chat/ExpertScreen"),
+};

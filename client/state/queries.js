@@ -1,0 +1,52 @@
+import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { backoffMs } from "../api/backoff";
+import { onConnectionChange } from "../device/connection";
+import { withDatabase, withTransaction } from "../storage/database";
+
+onlineManager.setEventListener(onConnectionChange);
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => subscription.remove();
+});
+// The default timer would show each result a frame late.
+notifyManager.setScheduler(queueMicrotask);
+
+/** Nothing goes stale by itself or waits for a network, since most data is the phone's own. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: "always", staleTime: Infinity, retry: false, retryDelay: backoffMs },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+/** The options for reading from SQLite. `data` is undefined for a moment; a failure shows the fault page. */
+export const storedQuery = (queryKey, read) => ({
+  queryKey,
+  queryFn: () => withDatabase(read),
+  gcTime: Infinity,
+  throwOnError: true,
+});
+
+/**
+ * The options for work that has to reach the server. `sync(signal)` runs at once and again when its key changes or
+ * is invalidated. A failure is retried with backoff, while there is a network.
+ */
+export const syncQuery = (queryKey, sync) => ({
+  queryKey,
+  queryFn: async ({ signal }) => (await sync(signal)) ?? null,
+  networkMode: "offlineFirst",
+  retry: true,
+  gcTime: 0,
+});
+
+/** Reads the queries whose keys start with these names again. */
+export const invalidate = (...names) =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
+
+/** Runs `write(db)` in a transaction. Resolves once it is committed and the queries of these names show it. */
+export const commit = async (names, write) => {
+  const result = await withTransaction(write);
+  await invalidate(...names);
+  return result;
+};
