@@ -42,6 +42,18 @@ const BARRELS = ["@expo/vector-icons", "@expo-google-fonts/inter", "date-fns", "
 
 const forbidImports = (...patterns) => ({ "no-restricted-imports": ["error", { paths: BARRELS, patterns }] });
 
+const THROUGH_STATE = {
+  group: ["**/storage/**", "**/api/**", "expo-sqlite"],
+  message: "Screens reach storage and the network through state/.",
+};
+
+// Areas are the folders under screens/, whose names alone start with a capital.
+const areaPartsBut = (lent) => ({
+  regex: `(\\.\\.|screens)/[A-Z]\\w+/(?!(${lent})$)`,
+  caseSensitive: true,
+  message: "An area's folder is private. What two areas share belongs in components/.",
+});
+
 const NETWORK_GLOBALS = ["fetch", "WebSocket", "XMLHttpRequest"].map((name) => ({
   name,
   message: "Only client/api touches the network.",
@@ -53,11 +65,24 @@ export default [
   { rules: { eqeqeq: ["error", "always", { null: "ignore" }], "prefer-const": "error" } },
   { ignores: ["client/**", "core/**"], languageOptions: { globals: globals.node } },
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["e2e/**"],
+    ignores: ["e2e/support/steps.js"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: 'AwaitExpression > CallExpression[callee.property.name="click"]',
+          message: "Use tap or press, which keep clear of the double-tap guard.",
+        },
+      ],
+    },
+  },
   ...expo.map((config) => ({ ...config, basePath: "client" })),
   {
     files: ["client/**"],
     // Metro resolves the package exports and platform twins that these rules cannot.
-    rules: { "import/no-unresolved": "off", "import/namespace": "off" },
+    rules: { "import/no-unresolved": "off", "import/namespace": "off", "import/named": "error" },
   },
   {
     files: [...TESTS, "client/*.config.js", "client/plugins/**"],
@@ -91,11 +116,36 @@ export default [
     },
   },
   {
-    files: ["client/screens/**", "client/components/**", "client/navigation/**"],
+    files: ["client/screens/**", "client/navigation/**"],
+    ignores: TESTS,
+    rules: forbidImports(THROUGH_STATE, areaPartsBut("\\w+Screen")),
+  },
+  {
+    files: ["client/screens/Home/**"],
+    ignores: TESTS,
+    rules: forbidImports(THROUGH_STATE, areaPartsBut("\\w+Card|use\\w+Prompt")),
+  },
+  {
+    files: ["client/components/**", "client/hooks/**"],
+    ignores: TESTS,
+    rules: forbidImports(THROUGH_STATE, {
+      regex: "\\./(screens|navigation)/",
+      message: "Shared parts know no screen.",
+    }),
+  },
+  {
+    files: ["client/state/**"],
     ignores: TESTS,
     rules: forbidImports({
-      group: ["**/storage/**", "**/api/**", "expo-sqlite"],
-      message: "Screens reach storage and the network through state/.",
+      regex: "\\./(screens|navigation|components|hooks)(/|$)",
+      message: "state/ sits below the screens.",
+    }),
+  },
+  {
+    files: ["server/**"],
+    rules: forbidImports({
+      group: ["**/scripts/**", "**/client/**"],
+      message: "The server stands on core/ alone.",
     }),
   },
   {

@@ -5,7 +5,7 @@ import { runAdmin } from "../server/testing/processes.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import { openExpertView, say, signInExpert } from "./support/chat.js";
-import { byId, expectCount, expectShown, expectText, fill, tap } from "./support/steps.js";
+import { byId, expectCount, expectShown, expectText, fill, tap, press } from "./support/steps.js";
 
 const expectThread = (page, bodies) =>
   eventually(async () => assert.deepEqual(await byId(page, "message-body").allTextContents(), bodies));
@@ -106,7 +106,7 @@ test("an expert's draft stays with its thread, and signing out or a revoked code
     await participant.close();
   }
   const select = async (pseudonym) => {
-    await byId(page, "queue-row").filter({ hasText: pseudonym }).click();
+    await press(byId(page, "queue-row").filter({ hasText: pseudonym }));
     await expectThread(page, [`Question from ${pseudonym}`]);
     return byId(page, "chat-input").inputValue();
   };

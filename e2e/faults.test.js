@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
-import { byId, chooseDrink, expectShown, expectText, saveEntry, tap } from "./support/steps.js";
+import { byId, chooseDrink, expectShown, expectText, saveEntry, tap, press } from "./support/steps.js";
 
 const todayMl = async (page) =>
   Number((await byId(page, "today-amount").textContent()).split("/")[0].replace(/\D/g, ""));
@@ -30,7 +30,7 @@ test("a second tab gets a notice, and takes over once the first is closed", asyn
   await expectText(second, "fault", /Already open in another tab/);
   await expectAccessible(second);
   await page.close();
-  await second.getByRole("button", { name: "Try again" }).click();
+  await press(second.getByRole("button", { name: "Try again" }));
   await expectText(second, "today-amount", "250 / 1,500 ml");
 });
 
@@ -91,6 +91,6 @@ test("a render error offers the export and a restart", async (t) => {
     String(Buffer.concat(await (await download.createReadStream()).toArray())),
     /Still water,250,green/,
   );
-  await page.getByRole("button", { name: "Try again" }).click();
+  await press(page.getByRole("button", { name: "Try again" }));
   await expectText(page, "today-amount", "250 / 1,500 ml");
 });

@@ -4,7 +4,7 @@ import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import { SMALL_PHONE } from "./support/browser.js";
-import { byId, expectCount, expectShown, expectText, fill, logDrink, tap } from "./support/steps.js";
+import { byId, expectCount, expectShown, expectText, fill, logDrink, tap, press } from "./support/steps.js";
 
 const contentOf = async (server) => (await fetch(`${server.url}/content?code=DEMO&lang=en`)).json();
 
@@ -25,7 +25,7 @@ const answer = async (page, { quizQuestions }, isCorrect) => {
   const shown = await byId(page, "quiz-question").textContent();
   const question = quizQuestions.find(({ text }) => text === shown);
   const index = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
-  await byId(page, "quiz-option").nth(index).click();
+  await press(byId(page, "quiz-option").nth(index));
   await expectText(page, "quiz-feedback", `${isCorrect ? "That’s right!" : "Not quite"}${question.tip}`);
   return question;
 };
@@ -109,7 +109,7 @@ test("acceptance check 11: offline, Koffein opens, and every spelling of an umla
 
   // The list reuses its rows, so their order in the page is not their order on the screen.
   const row = (name) => byId(page, "glossary-row").and(page.getByRole("button", { name }));
-  await page.getByRole("radio", { name: "Z", exact: true }).click();
+  await press(page.getByRole("radio", { name: "Z", exact: true }));
   await row(/^Zucker$/).waitFor();
 
   for (const query of ["Kö", "koerper", "korper"]) {
@@ -178,7 +178,7 @@ test("a video plays with its captions, plays on without a network, and offers a 
   await page.context().setOffline(false);
 
   await server.stop();
-  await byId(page, "video-row").nth(1).click();
+  await press(byId(page, "video-row").nth(1));
   await byId(page, "retry-video").waitFor();
   await expectShown(page, second.captions.at(-1).text);
   await expectAccessible(page);

@@ -18,6 +18,7 @@ import {
   logDrink,
   saveEntry,
   tap,
+  press,
 } from "./support/steps.js";
 
 test("acceptance check 1: 500 ml of still water gives 500 of 1,500 and a score of 100", async (t) => {
@@ -76,7 +77,7 @@ test("one tap logs, sends nothing, and works and reloads with the server stopped
   const sentBefore = requests.length;
   const chips = await byId(page, "quick-log").allTextContents();
 
-  for (let taps = 0; taps < 3; taps++) await byId(page, "quick-log").last().click();
+  for (let taps = 0; taps < 3; taps++) await press(byId(page, "quick-log").last());
   await expectText(page, "today-amount", "450 / 1,500 ml");
   await tap(page, "undo");
   await expectText(page, "today-amount", "300 / 1,500 ml");

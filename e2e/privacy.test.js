@@ -2,7 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { openApp } from "./support/app.js";
 import { openExpertView, say } from "./support/chat.js";
-import { byId, expectCount, expectText, fill, join, logDrink, saveEntry, tap } from "./support/steps.js";
+import {
+  byId,
+  expectCount,
+  expectText,
+  fill,
+  join,
+  logDrink,
+  saveEntry,
+  tap,
+  press,
+} from "./support/steps.js";
 
 const DRINK = "Grandma’s rosehip brew";
 const START_DATE = "2026-12-29";
@@ -67,7 +77,7 @@ const logAndLearn = async (page, drink) => {
   await saveEntry(page, { amount: 675 });
   await logDrink(page, "cola", { amount: 330 });
   await tap(page, "tab-training");
-  await byId(page, "unit-row").filter({ hasNotText: "Done" }).first().click();
+  await press(byId(page, "unit-row").filter({ hasNotText: "Done" }).first());
   await tap(page, "mark-done");
   await byId(page, "unit-is-done").waitFor();
   await tap(page, "back");

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
-import { byId, expectCount, expectShown, expectText, fill, tap } from "./support/steps.js";
+import { byId, expectCount, expectShown, expectText, fill, tap, press } from "./support/steps.js";
 
 const listed = async (server) => (await server.request("GET", "/workshops?lang=en")).body;
 
@@ -17,7 +17,7 @@ test("acceptance check 10: with 10 of 10 seats taken the register button is disa
   await tap(page, "open-workshops");
   await card.getByText("1 of 10 seats free").waitFor();
   assert.equal((await server.dump()).sessions.length, 9, "looking opens no session");
-  await card.getByTestId("register").click();
+  await press(card.getByTestId("register"));
   await fill(page, "nickname", "Kim");
   await book();
   await tap(page, "confirm-registration");

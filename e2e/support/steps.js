@@ -1,10 +1,25 @@
 import assert from "node:assert/strict";
+import { setTimeout as delay } from "node:timers/promises";
 import { eventually } from "../../server/testing/eventually.js";
 
 /** The element with this test id on the screen in front; covered screens stay in the page. */
 export const byId = (page, id) => page.locator(`[data-testid="${id}"]:not([inert] *)`);
 
-export const tap = (page, id) => byId(page, id).first().click();
+const lastPresses = new WeakMap();
+
+/** Clicks as a person does who means a new tap: the app takes a quick second one at the same spot for a slip. */
+export const press = async (locator) => {
+  const page = locator.page();
+  await locator.click({ trial: true });
+  const box = await locator.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const last = lastPresses.get(page);
+  if (last && Math.hypot(x - last.x, y - last.y) < 80) await delay(last.at + 350 - performance.now());
+  await locator.click();
+  lastPresses.set(page, { x, y, at: performance.now() });
+};
+
+export const tap = (page, id) => press(byId(page, id).first());
 
 export const fill = (page, id, text) => byId(page, id).fill(String(text));
 

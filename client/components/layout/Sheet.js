@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, size, space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
+import { isStrayTap } from "../controls/lastTap";
 import AboveKeyboard from "./AboveKeyboard";
 import Header from "./Header";
 import IconButton from "../controls/IconButton";
@@ -17,7 +18,7 @@ const Sheet = ({ title, onBack, fitsContent, children }) => {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => navigation.goBack()}
+        onPress={(event) => isStrayTap(event, "backdrop") || navigation.goBack()}
         style={StyleSheet.absoluteFill}
       />
       <View

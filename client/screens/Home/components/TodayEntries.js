@@ -4,14 +4,14 @@ import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EntryRow } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
-import { useLog } from "../../../state/log";
+import { useTodayEntries } from "../../../state/log";
 
 const SHOWN = 3;
 
 const TodayEntries = () => {
   const { t } = useLocale();
   // After a tap the ring is drawn first, and this list a moment later.
-  const entries = useDeferredValue(useLog().entries);
+  const entries = useDeferredValue(useTodayEntries());
   const navigation = useNavigation();
   return (
     <Card flush title={t.home.entries}>
