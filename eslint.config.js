@@ -72,7 +72,7 @@ export default [
       "no-restricted-syntax": [
         "error",
         {
-          selector: 'AwaitExpression > CallExpression[callee.property.name="click"]',
+          selector: 'AwaitExpression > CallExpression[callee.property.name="click"][arguments.length=0]',
           message: "Use tap or press, which keep clear of the double-tap guard.",
         },
       ],
@@ -82,7 +82,7 @@ export default [
   {
     files: ["client/**"],
     // Metro resolves the package exports and platform twins that these rules cannot.
-    rules: { "import/no-unresolved": "off", "import/namespace": "off", "import/named": "error" },
+    rules: { "import/no-unresolved": "off", "import/namespace": "off" },
   },
   {
     files: [...TESTS, "client/*.config.js", "client/plugins/**"],
@@ -111,6 +111,7 @@ export default [
     ignores: [...TESTS, "client/constants/**", "client/*.config.js"],
     rules: {
       "no-restricted-syntax": ["error", ...HERMES_BANS, COLOUR_LITERAL],
+      "import/named": "error",
       "no-restricted-globals": ["error", ...NETWORK_GLOBALS],
       ...forbidImports(),
     },

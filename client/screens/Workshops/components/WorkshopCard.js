@@ -25,13 +25,14 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
   const start = new Date(workshop.startsAt);
   const when = t.workshops.when(format.shortDay(dayOf(start)), timeOf(start));
 
-  const booking = useGuardedMutation(async (change, confirmation) => {
+  const booking = useGuardedMutation(async ({ change, confirmation }) => {
     await change();
     setIsNaming(false);
     showToast(confirmation);
   });
 
-  const register = (name) => booking.mutate(() => onRegister(workshop, name), t.workshops.registered);
+  const register = (name) =>
+    booking.mutate({ change: () => onRegister(workshop, name), confirmation: t.workshops.registered });
 
   const cancel = async () => {
     const isSure = await ask({
@@ -40,7 +41,7 @@ const WorkshopCard = ({ workshop, isOffline, onRegister, onCancel }) => {
       actions: [{ label: t.workshops.cancel, value: true, kind: "danger", testID: "confirm-cancel" }],
       cancelLabel: t.workshops.keep,
     });
-    if (isSure) booking.mutate(() => onCancel(workshop), t.workshops.cancelled);
+    if (isSure) booking.mutate({ change: () => onCancel(workshop), confirmation: t.workshops.cancelled });
   };
 
   return (
