@@ -5,13 +5,21 @@ import { readSetting } from "../device/settings";
 import { contentQuery } from "./content";
 import { customDrinksQuery } from "./drinks";
 import { dayQuery, usesQuery } from "./log";
+import { planQuery } from "./plan";
 import { profileQuery } from "./profile";
 import { queryClient } from "./queries";
 
 /** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
   queryClient.getQueryCache().clear();
-  const queries = [profileQuery, contentQuery, customDrinksQuery, dayQuery(dayOf(new Date())), usesQuery];
+  const queries = [
+    profileQuery,
+    contentQuery,
+    customDrinksQuery,
+    dayQuery(dayOf(new Date())),
+    usesQuery,
+    planQuery,
+  ];
   const [chosenLanguage] = await Promise.all([
     readSetting("language"),
     loadFonts(),

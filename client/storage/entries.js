@@ -1,6 +1,13 @@
 import { defineTable } from "./table";
 
-const DRINK_COLUMNS = ["name", "sugarG100", "milkSugarG100", "caffeineMg100", "alcoholPct", "sweetener"];
+export const DRINK_COLUMNS = [
+  "name",
+  "sugarG100",
+  "milkSugarG100",
+  "caffeineMg100",
+  "alcoholPct",
+  "sweetener",
+];
 
 // Habits are read from the latest entries only, so the cost does not grow with the years.
 const HABIT_WINDOW = 300;

@@ -1,5 +1,6 @@
 import backup from "./backup";
 import chat from "./chat";
+import coach from "./coach";
 import common from "./common";
 import consent from "./consent";
 import credits from "./credits";
@@ -14,6 +15,7 @@ import knowledge from "./knowledge";
 import links from "./links";
 import log from "./log";
 import onboarding from "./onboarding";
+import plan from "./plan";
 import privacy from "./privacy";
 import push from "./push";
 import quality from "./quality";
@@ -26,6 +28,7 @@ import training from "./training";
 export default {
   backup,
   chat,
+  coach,
   common,
   consent,
   credits,
@@ -40,6 +43,7 @@ export default {
   links,
   log,
   onboarding,
+  plan,
   privacy,
   push,
   quality,

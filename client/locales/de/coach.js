@@ -1,0 +1,24 @@
+export default {
+  line: {
+    asleep: ({ wakeTime }) => `Jetzt ist Ruhezeit, dein Tag beginnt um ${wakeTime} Uhr.`,
+    caffeine: ({ caffeineMg, referenceMg }, { number }) =>
+      `Heute ${number(caffeineMg)} von ${number(referenceMg)}\u00a0mg Koffein, ab jetzt besser koffeinfrei.`,
+    lateCaffeine: ({ bedTime }) => `Für guten Schlaf um ${bedTime} Uhr ab jetzt besser koffeinfrei.`,
+    fluidLimit: () => "Für dich zählt die Menge, die ärztlich besprochen ist.",
+    waterBetween: () => "Ein Glas ohne Alkohol tut jetzt gut.",
+    alcohol: ({ soberMl }, { ml }) => `Ohne Alkohol gerechnet sind es heute ${ml(soberMl)}.`,
+    targetMet: () => "Tagesziel erreicht, trink jetzt einfach nach Durst.",
+    bedtime: () => "Bald ist Schlafenszeit, du musst nichts mehr nachholen.",
+    moment: ({ cue }) => `Zeit für dein Glas: ${cue}`,
+    firstGlass: () => "Ein erstes Glas ist ein guter Start.",
+    behind: ({ behindMl }, { ml }) => `Noch etwa ${ml(behindMl)}, dann bist du im Takt.`,
+    noHurry: ({ behindMl }, { ml }) => `Bis zum Takt fehlen etwa ${ml(behindMl)}, aber lass dir Zeit.`,
+    sugar: ({ freeSugarG }, { grams }) => `Heute ${grams(freeSugarG)} Zucker, das nächste Glas gern ohne.`,
+    next: ({ time, cue }) => `Dein nächstes Glas um ${time} Uhr: ${cue}`,
+    freshDay: () => "Ein neuer Tag, es geht in Ruhe los.",
+    onPace: () => "Du bist gut im Takt.",
+  },
+  welcomeBack: "Schön, dass du wieder da bist! Mach einfach heute weiter.",
+  todaysUnit: "Heutige Einheit",
+  fillIn: "Tage nachtragen",
+};
