@@ -1,4 +1,5 @@
 import { dateAt } from "@drinking-habit/core/days";
+import { roundIntake } from "@drinking-habit/core/drinks/intake";
 
 /** Numbers and dates for one locale. Formatters are costly to make, so each is made on first use. */
 export const formatFor = (tag) => {
@@ -20,8 +21,9 @@ export const formatFor = (tag) => {
     typed: (value) => number(value, 10, false),
     ml: (value) => `${number(value)}\u00a0ml`,
     grams: measure("g"),
-    /** An amount of "freeSugarG", "caffeineMg" or "alcoholG" with its unit. */
-    substance: (name, value) => measure(name === "caffeineMg" ? "mg" : "g")(value),
+    /** An amount of "freeSugarG", "caffeineMg" or "alcoholG" with its unit, never rounded onto one of `references`. */
+    substance: (name, value, references) =>
+      `${number(roundIntake(name, value, references), 1)}\u00a0${name === "caffeineMg" ? "mg" : "g"}`,
     score: (score) => String(score ?? "–"),
     range: ({ min = 0, max }) => ({ min: number(min), max: number(max) }),
     longDay: day({ weekday: "long", day: "numeric", month: "long" }),

@@ -39,6 +39,13 @@ export const readEntriesAfter = (db, entry, limit) =>
 
 export const countEntries = async (db) => (await db.all("SELECT count(*) AS count FROM entries"))[0].count;
 
+/** { earlierDay, laterDay }: the nearest logged days outside a period, each null if there is none. */
+export const readNearestDays = async (db, { firstDay, lastDay }) => {
+  const sql = `SELECT (SELECT max(day) FROM entries WHERE day < ?) AS earlierDay,
+                      (SELECT min(day) FROM entries WHERE day > ?) AS laterDay`;
+  return (await db.all(sql, [firstDay, lastDay]))[0];
+};
+
 export const readFirstDay = async (db) => (await db.all("SELECT min(day) AS day FROM entries"))[0].day;
 
 /** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */

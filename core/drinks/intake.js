@@ -41,7 +41,7 @@ export const roundIntake = (substance, amount, references) => {
   const tenths = [Math.round, Math.floor, Math.ceil].map((round) => round(amount * 10) / 10);
   const isFaithful = (shown) =>
     bounds.every((bound) => Math.sign(shown - bound) === Math.sign(amount - bound));
-  return [...(amount < 10 ? [] : [Math.round(amount)]), ...tenths].find(isFaithful) ?? amount;
+  return [...(Math.abs(amount) < 10 ? [] : [Math.round(amount)]), ...tenths].find(isFaithful) ?? amount;
 };
 
 /** The { value, source } that a day's amount is held against. Alcohol has none: no amount is free of risk. */

@@ -2,7 +2,7 @@ import { pictureOf } from "@drinking-habit/core/drinks/pictures";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Path, Svg } from "react-native-svg";
-import { glass, liquids } from "../../constants/liquids";
+import { glass, liquids } from "../../constants/theme";
 import { vesselPaths, VIEW_BOX } from "./vesselPaths";
 
 const USUAL_FILL = 0.85;
