@@ -1,22 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 import ToastHost from "../components/status/ToastHost";
 import { keepAvailableOffline } from "../device/offline";
+import useQuickLog from "../hooks/useQuickLog";
 import ChatService from "../state/chat/ChatService";
 import { useContentRefresh } from "../state/content";
 import { useDeletionFollowUp } from "../state/deleteAll";
+import { useOpenLogSheet } from "../state/draft";
 import FeedbackDelivery from "../state/FeedbackDelivery";
 import { useProfile } from "../state/profile";
-import { useNotificationTaps, usePushSync } from "../state/push";
+import { useNotificationPlanner, useNotificationTaps } from "../state/push";
+
+// A component of its own, since it follows the log and would otherwise draw its neighbours again at every entry.
+const Notifications = () => {
+  const navigation = useNavigation();
+  useNotificationPlanner();
+  useNotificationTaps({
+    onTip: () => navigation.navigate("DailyQuiz"),
+    onReminder: useOpenLogSheet(),
+    onDrankIt: useQuickLog(),
+  });
+  return null;
+};
 
 const ParticipantWork = () => {
-  const navigation = useNavigation();
   useEffect(keepAvailableOffline, []);
   useContentRefresh();
-  usePushSync();
-  useNotificationTaps(useCallback(() => navigation.navigate("DailyQuiz"), [navigation]));
   return (
     <>
+      <Notifications />
       <ChatService />
       <FeedbackDelivery />
     </>

@@ -21,6 +21,12 @@ export const AFTER_JOINING = {
   DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen"),
 
   Unit: () => require("../screens/Training/UnitScreen"),
+  MyDay: () => require("../screens/Training/plan/MyDayScreen"),
+  Moment: () => require("../screens/Training/plan/MomentScreen"),
+  ProposedPlan: () => require("../screens/Training/plan/ProposedPlanScreen"),
+  Reminders: () => require("../screens/Training/plan/RemindersScreen"),
+  MySwap: () => require("../screens/Training/plan/MySwapScreen"),
+  Glass: () => require("../screens/Training/plan/GlassScreen"),
 
   Keyword: () => require("../screens/Knowledge/KeywordScreen"),
   Video: () => require("../screens/Knowledge/VideoScreen"),

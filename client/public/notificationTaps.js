@@ -1,24 +1,24 @@
 // Part of the service worker: passes a tap on a notification to the page, and opens the page if need be.
 
-let isTapWaiting = false;
+let waitingTap = null;
 
-const passOnTap = async () => {
+const passOn = async (tap) => {
   const [page] = await self.clients.matchAll({ type: "window" });
   if (page) {
-    page.postMessage("tap");
+    page.postMessage({ tap });
     return page.focus();
   }
-  isTapWaiting = true;
+  waitingTap = tap;
   return self.clients.openWindow("/");
 };
 
 self.addEventListener("notificationclick", (event) => {
   event.notification.close();
-  event.waitUntil(passOnTap());
+  event.waitUntil(passOn({ ...event.notification.data, drankIt: event.action === "drankIt" }));
 });
 
 self.addEventListener("message", ({ data, source }) => {
-  if (data !== "listeningForTaps" || !isTapWaiting) return;
-  isTapWaiting = false;
-  source.postMessage("tap");
+  if (data !== "listeningForTaps" || !waitingTap) return;
+  source.postMessage({ tap: waitingTap });
+  waitingTap = null;
 });

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { eraseRetiredSessions, retireSession } from "../api/erasure";
 import { withRequestsStopped } from "../api/http";
 import { clearFiles } from "../device/files";
-import { cancelDailyNotifications } from "../device/notifications";
+import { cancelNotifications } from "../device/notifications";
 import { clearSettings, readSetting, saveSetting } from "../device/settings";
 import { wipeDatabase } from "../storage/database";
 import { useProfile } from "./profile";
@@ -20,7 +20,7 @@ export const deleteAll = () =>
     // A full disk must not prevent deleting.
     await saveSetting(UNFINISHED, "yes").catch(() => {});
     await clearFiles();
-    await cancelDailyNotifications();
+    await cancelNotifications();
     await wipeDatabase();
     await retireSession();
     await clearSettings();
@@ -34,7 +34,7 @@ export const useDeletionFollowUp = () => {
     syncQuery(["deletionFollowUp", profileId], async () => {
       if ((await readSetting(UNFINISHED)) !== null) return restart(deleteAll);
       // A transfer from an old Android phone brings its scheduled notifications along, but not its consent.
-      await Promise.all([profileId === null && cancelDailyNotifications(), eraseRetiredSessions()]);
+      await Promise.all([profileId === null && cancelNotifications(), eraseRetiredSessions()]);
     }),
   );
 };

@@ -21,8 +21,8 @@ export const useDraft = () => useContext(Draft);
 export const useDraftDispatch = () => useContext(DraftDispatch);
 
 /**
- * `openLogSheet(start?)` begins a new draft and shows the sheet. `start` may name a `drink`, an `amountMl` and a
- * `day`, or an `entry` to edit with its `drink`.
+ * `openLogSheet(start?)` begins a new draft and shows the sheet. `start` may name a `drink`, an `amountMl`, a
+ * `day` and a `time`, or an `entry` to edit with its `drink`.
  */
 export const useOpenLogSheet = () => {
   const dispatch = useDraftDispatch();

@@ -6,6 +6,7 @@ import { targetOn } from "@drinking-habit/core/log/targets";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
+import { readDayTotals } from "../storage/entries";
 import { deleteGlass, readGlasses, saveGlasses } from "../storage/glasses";
 import { endMoment, readMoments, saveMoments } from "../storage/moments";
 import { readMyDays, saveMyDay } from "../storage/myDays";
@@ -15,7 +16,7 @@ import { readProfile, saveProfile } from "../storage/profile";
 import { useNow, useToday } from "./clock";
 import { useContent } from "./content";
 import { useDrinks } from "./drinks";
-import { dayQuery, useTodayEntries, useUses } from "./log";
+import { dayQuery, logQuery, useTodayEntries, useUses } from "./log";
 import { useTargets } from "./profile";
 import { commit, storedQuery } from "./queries";
 
@@ -90,6 +91,13 @@ export const useLatestEntries = () => {
   const todays = useTodayEntries();
   const yesterdays = useQuery(dayQuery(addDays(useToday(), -1))).data;
   return useMemo(() => [...todays, ...(yesterdays ?? [])], [todays, yesterdays]);
+};
+
+/** The latest day before today that has an entry, if there is one. */
+export const useLastLoggedDay = () => {
+  const day = useToday();
+  const query = logQuery({ lastDay: addDays(day, -1) }, "lastLoggedDay", (db) => readDayTotals(db, day, 1));
+  return useQuery(query).data?.[0]?.day;
 };
 
 export const useUsualGreenDrink = () => usualGreenDrink(useUses(), useDrinks().findDrink);

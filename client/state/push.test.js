@@ -1,3 +1,5 @@
+import { dayOf } from "@drinking-habit/core/days";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import { PushGateway } from "../api/pushGateway";
@@ -5,8 +7,9 @@ import { createLocalPushGateway } from "../testing/localPushGateway";
 import { centre } from "../testing/notificationCentre";
 import { LocaleProvider } from "./locale";
 import { ClockProvider } from "./clock";
-import { useNotificationTaps, usePushSync } from "./push";
+import { useNotificationPlanner, useNotificationTips } from "./push";
 import { queryClient } from "./queries";
+import { loadStartup } from "./startup";
 
 jest.mock("../api/pushGateway", () => ({ PushGateway: {} }));
 
@@ -15,24 +18,26 @@ const IN_TWO_DAYS = new Date("2027-01-08T10:30:00+01:00");
 
 let gateway;
 
-beforeEach(() => {
+beforeEach(async () => {
+  centre.reset();
+  await AsyncStorage.clear();
   jest.useFakeTimers({ now: NOW });
-  gateway = createLocalPushGateway(NOW);
+  gateway = createLocalPushGateway();
   Object.assign(PushGateway, gateway);
 });
 
-const onTap = jest.fn();
+const onTip = jest.fn();
 
 const PushWork = () => {
-  usePushSync();
-  useNotificationTaps(onTap);
+  useNotificationPlanner();
+  useNotificationTips({ onTip });
 };
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 const start = async ({ pushConsent = true, permission = "granted" } = {}) => {
   centre.status = permission;
-  queryClient.clear();
+  await loadStartup();
   queryClient.setQueryData(["profile"], {
     profile: { pushConsent, pushTime: "10:00", pseudonym: "Isar-4821" },
   });
@@ -45,16 +50,17 @@ const start = async ({ pushConsent = true, permission = "granted" } = {}) => {
       </ClockProvider>
     </QueryClientProvider>,
   );
-  await wait(0);
+  await wait(100);
+  await wait(100);
   return app;
 };
 
 test("with consent and permission, one notification arrives a day, and a tap is passed on", async () => {
   await start();
-  gateway.advanceTo(IN_TWO_DAYS);
-  expect(gateway.delivered).toEqual(["2027-01-07", "2027-01-08"]);
+  jest.setSystemTime(IN_TWO_DAYS);
+  expect(centre.delivered().map(({ at }) => dayOf(at))).toEqual(["2027-01-07", "2027-01-08"]);
   gateway.tap();
-  expect(onTap).toHaveBeenCalledTimes(1);
+  expect(onTip).toHaveBeenCalledTimes(1);
 });
 
 test("a failure is retried, ever more slowly, until it works", async () => {
@@ -77,8 +83,8 @@ test.each([{ pushConsent: false }, { permission: "denied" }])(
   "nothing is registered with %j",
   async (lack) => {
     await start(lack);
-    gateway.advanceTo(IN_TWO_DAYS);
+    jest.setSystemTime(IN_TWO_DAYS);
     expect(gateway.calls).not.toContain("register");
-    expect(gateway.delivered).toEqual([]);
+    expect(centre.delivered()).toEqual([]);
   },
 );

@@ -1,40 +1,33 @@
-import { addDays, dateAt, dayOf } from "@drinking-habit/core/days";
+import { dayOf, daysFrom } from "@drinking-habit/core/days";
 
 /**
- * A PushGateway without server or phone: one notification a day, on a clock of its own that starts at `now`.
+ * A PushGateway without a server: it schedules one message a day from the test's fake clock on.
  * `calls` records each register and unregister, and `failures` is how many of the next ones are to fail.
  */
-export const createLocalPushGateway = (now) => {
+export const createLocalPushGateway = () => {
   const handlers = new Set();
-  let time = null;
 
-  const record = async (call, newTime) => {
+  const record = async (call, answer) => {
     gateway.calls.push(call);
-    if (gateway.failures > 0) {
-      gateway.failures -= 1;
-      throw new Error("unreachable");
-    }
-    time = newTime;
+    if (gateway.failures === 0) return answer;
+    gateway.failures -= 1;
+    throw new Error("unreachable");
   };
 
   const gateway = {
     calls: [],
     failures: 0,
-    delivered: [],
-    register: (choice) => record("register", choice.time),
-    unregister: () => record("unregister", null),
+    register: () =>
+      record(
+        "register",
+        daysFrom(dayOf(new Date()), 60).map((date) => ({ date, tip: `Tip of ${date}` })),
+      ),
+    unregister: () => record("unregister"),
     onOpen: (handler) => {
       handlers.add(handler);
       return () => handlers.delete(handler);
     },
-    tap: () => handlers.forEach((handler) => handler()),
-    advanceTo: (later) => {
-      for (let day = dayOf(now); time && day <= dayOf(later); day = addDays(day, 1)) {
-        const at = dateAt(day, time);
-        if (at > now && at <= later && !gateway.delivered.includes(day)) gateway.delivered.push(day);
-      }
-      now = later;
-    },
+    tap: () => handlers.forEach((handler) => handler({ id: dayOf(new Date()) })),
   };
   return gateway;
 };

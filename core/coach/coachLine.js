@@ -1,7 +1,7 @@
-import { addDays, dayOf, daysFrom, timeOf } from "../days.js";
+import { addDays, dayOf, daysBetween, daysFrom, timeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
 import { qualityOf, volumesOf } from "../drinks/quality.js";
-import { AMOUNT_ML } from "../limits.js";
+import { AMOUNT_ML, BACKFILL_DAYS } from "../limits.js";
 import { KEPT_WITHIN_MS, markKept, occasionsOn } from "./moments.js";
 import { drinkingMinutes, isAsleep, LATE_CAFFEINE_MIN, minutesBetween, paceAt } from "./myDay.js";
 
@@ -11,6 +11,7 @@ const MINUTE_MS = 60_000;
 const SMALLEST_OFFER_ML = 100;
 const SMALLEST_GLASS_ML = 200;
 const BEHIND_FROM_ML = 200;
+const AWAY_DAYS = 3;
 const NEAR_REFERENCE = 0.75;
 // Leaves out decaffeinated coffee and cocoa.
 const NOTABLE_CAFFEINE_MG = 20;
@@ -131,4 +132,10 @@ const RULES = [
 export const coachLine = (situation) => {
   const facts = factsOf(situation);
   return RULES.reduce((line, rule) => line || rule(facts), null);
+};
+
+/** After days away, the first missed day that can still be filled in whole; otherwise null. */
+export const firstMissedDay = (lastLoggedDay, today) => {
+  const daysAgo = daysBetween(lastLoggedDay, today);
+  return daysAgo >= AWAY_DAYS ? addDays(today, 1 - Math.min(daysAgo, BACKFILL_DAYS)) : null;
 };

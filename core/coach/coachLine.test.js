@@ -16,7 +16,7 @@ import {
   TEA,
   WATER,
 } from "../testing/plans.js";
-import { coachLine } from "./coachLine.js";
+import { coachLine, firstMissedDay, usualGreenDrink } from "./coachLine.js";
 import { isAsleep, NO_CONDITIONS, paceAt, referencesFor, SHIFTS } from "./myDay.js";
 
 const USUAL = {
@@ -118,4 +118,20 @@ test("whatever the day, the line keeps its limits, also when the clocks change",
   });
   fc.assert(property, { seed: 28, numRuns: 3000 });
   assert.equal(kinds.size, 16, `The runs reach every line, not only ${[...kinds]}`);
+});
+
+test("the drink on offer is the user's commonest green glass, or else water", () => {
+  const findDrink = (id) => ({ "still-water": { ...WATER, id }, water: WATER, cola: COLA })[id];
+  const use = (drinkId, amountMl, count) => ({ drinkId, amountMl, count, lastAt: 0 });
+  const unfit = [use("cola", 330, 9), use("gone", 250, 8), use("water", 20, 7)];
+  assert.equal(usualGreenDrink(unfit, findDrink).drink.id, "still-water");
+  assert.deepEqual(usualGreenDrink([...unfit, use("water", 320, 1)], findDrink), {
+    drink: WATER,
+    amountMl: 320,
+  });
+});
+
+test("three days away earn a welcome back, with the first day that can be filled in", () => {
+  const missed = ["2027-01-18", "2027-01-17", "2026-11-01"].map((day) => firstMissedDay(day, "2027-01-20"));
+  assert.deepEqual(missed, [null, "2027-01-18", "2027-01-14"]);
 });

@@ -14,13 +14,14 @@ import { copyOfDrink, readTakenAt } from "./entries.js";
  * @property {number} offeredMl the amount, unless one is typed
  * @property {{ takenAt: number, utcOffsetMin: number, day: string }} stamp the moment, unless one is typed
  * @property {string | undefined} day the past day that the sheet was opened for
+ * @property {string | undefined} time the past time that it was opened for
  * @property {{ amountText?: string, day?: string, time?: string }} typed
  */
 
 export const servingOf = (drink) => drink?.servingMl ?? AMOUNT_ML.default;
 
 /** @returns {Draft} */
-export const newDraft = ({ entry = null, drink = null, amountMl, day, now }) => ({
+export const newDraft = ({ entry = null, drink = null, amountMl, day, time, now }) => ({
   entry,
   drink,
   brand: null,
@@ -29,6 +30,7 @@ export const newDraft = ({ entry = null, drink = null, amountMl, day, now }) => 
   offeredMl: amountMl ?? entry?.amountMl ?? servingOf(drink),
   stamp: entry ? { takenAt: entry.takenAt, utcOffsetMin: entry.utcOffsetMin, day: entry.day } : stampOf(now),
   day,
+  time,
   typed: {},
 });
 
@@ -65,10 +67,10 @@ const ACTIONS = {
 /** Every action carries `now`. */
 export const draftReducer = (draft, action) => ACTIONS[action.type](draft, action);
 
-const offeredFields = ({ offeredMl, stamp, day = stamp.day }) => ({
+const offeredFields = ({ offeredMl, stamp, day = stamp.day, time = wallTimeOf(stamp) }) => ({
   amountText: String(offeredMl),
   day,
-  time: wallTimeOf(stamp),
+  time,
 });
 
 /** The form as it shows: { amountText, day, time }. */

@@ -3,34 +3,34 @@ import { NEEDS_OPEN_PAGE, openNotificationSettings } from "../../device/notifica
 import { useLocale } from "../../state/locale";
 import { useNotificationPermission, usePermissionRequest } from "../../state/push";
 
-/** The consent to the daily push. Switching it on asks for the system's permission. */
-const PushToggle = ({ value, onChange }) => {
+/** The switch for one `kind` of notification, "tip" or "reminder". Switching it on asks for the system's permission. */
+const PushToggle = ({ kind = "tip", value, onChange }) => {
   const { t } = useLocale();
   const permission = useNotificationPermission();
-  const asking = usePermissionRequest();
-  const ask = () => asking.mutate(t.push.title);
+  const asking = usePermissionRequest(kind);
+  const { description, ...toggle } = {
+    tip: { label: t.consent.push, description: t.consent.pushDescription, testID: "consent-push" },
+    reminder: { label: t.plan.reminders.toggle, description: t.plan.reminders.rule, testID: "reminders" },
+  }[kind];
 
   const change = (isOn) => {
     // Browsers put the question only while the tap is being handled.
-    if (isOn) ask();
+    if (isOn) asking.mutate();
     onChange(isOn);
   };
 
   const remedy = openNotificationSettings
     ? { hint: t.push.denied, label: t.push.openSettings, onPress: openNotificationSettings }
-    : { hint: t.push.deniedInBrowser, label: t.push.checkAgain, onPress: ask };
+    : { hint: t.push.deniedInBrowser, label: t.push.checkAgain, onPress: asking.mutate };
   const obstacle = value && !asking.isPending && permission;
 
   return (
     <>
       <Toggle
-        label={t.consent.push}
-        description={[t.consent.pushDescription, ...(NEEDS_OPEN_PAGE ? [t.push.needsOpenPage] : [])].join(
-          " ",
-        )}
+        {...toggle}
+        description={NEEDS_OPEN_PAGE ? `${description} ${t.push.needsOpenPage}` : description}
         value={value}
         onChange={change}
-        testID="consent-push"
       />
       {obstacle === "denied" && (
         <Notice
@@ -46,7 +46,7 @@ const PushToggle = ({ value, onChange }) => {
       )}
       {obstacle === "unsupported" && (
         <Notice icon="bell-off" testID="push-unsupported">
-          {t.push.unsupported}
+          {t.push.unsupported[kind]}
         </Notice>
       )}
     </>

@@ -1,7 +1,6 @@
 import { coachLine } from "@drinking-habit/core/coach/coachLine";
 import { StyleSheet, View } from "react-native";
-import { AppText, Icon, Row, Touchable } from "../../components";
-import DrinkPicture from "../../components/drinks/DrinkPicture";
+import { AppText, DrinkPicture, Icon, Row, Touchable } from "../../components";
 import { colors, radius, size, space } from "../../constants/theme";
 import { useTextScale } from "../../device/textScale";
 import useQuickLog from "../../hooks/useQuickLog";

@@ -1,9 +1,12 @@
+import { betterTipTime } from "@drinking-habit/core/coach/myDay";
 import { isTime } from "@drinking-habit/core/days";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { DateTimeField, Notice } from "../../../components";
+import { Button, DateTimeField, Notice } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
+import { useMyDay } from "../../../state/plan";
 import { updateProfile, useProfile } from "../../../state/profile";
 import { useNotificationPermission, usePushSync } from "../../../state/push";
 import PushToggle from "../../../components/controls/PushToggle";
@@ -15,13 +18,10 @@ const PushSettings = () => {
   const permission = useNotificationPermission();
   const hasFailed = usePushSync().failureCount > 0;
   const [time, setTime] = useState(profile.pushTime);
-  const [isUnsaved, setIsUnsaved] = useState(false);
-
-  const save = (changes) =>
-    updateProfile(changes).then(
-      () => setIsUnsaved(false),
-      () => setIsUnsaved(true),
-    );
+  const betterTime = betterTipTime(useMyDay(), profile.pushTime);
+  const { mutate: save, isError: isUnsaved } = useMutation({
+    mutationFn: (changes) => updateProfile(changes),
+  });
 
   const changeTime = (pushTime) => {
     setTime(pushTime);
@@ -41,6 +41,21 @@ const PushSettings = () => {
             error={!isTime(time) && t.push.timeIncomplete(profile.pushTime)}
             testID="push-time"
           />
+          {betterTime && (
+            <Notice
+              icon="moon"
+              action={
+                <Button
+                  kind="secondary"
+                  label={t.push.moveTo(betterTime)}
+                  onPress={() => changeTime(betterTime)}
+                  testID="move-tip"
+                />
+              }
+            >
+              {t.push.asleep(profile.pushTime)}
+            </Notice>
+          )}
           {hasFailed && (
             <Notice icon="wifi-off" testID="push-waiting">
               {t.push.waiting}

@@ -1,0 +1,204 @@
+import { checkMoment, currentMoments, EVERY_DAY } from "@drinking-habit/core/coach/moments";
+import { addMinutes, isAsleep } from "@drinking-habit/core/coach/myDay";
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
+import { AMOUNT_ML, PLAN_MAX } from "@drinking-habit/core/limits";
+import { AMOUNT_PRESETS_ML } from "@drinking-habit/core/log/entries";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Card,
+  Choices,
+  DateTimeField,
+  DrinkPicture,
+  EmptyState,
+  Field,
+  ListRow,
+  Notice,
+  QualityBadge,
+  Row,
+  Screen,
+  Toggle,
+  Touchable,
+} from "../../../components";
+import FieldFrame from "../../../components/controls/FieldFrame";
+import { colors, radius, space } from "../../../constants/theme";
+import useParamChange from "../../../hooks/useParamChange";
+import { useLocale } from "../../../state/locale";
+import {
+  planMoments,
+  removeMoment,
+  useGlasses,
+  useMoments,
+  useMyDay,
+  useUsualGreenDrink,
+} from "../../../state/plan";
+import PlanForm from "./PlanForm";
+
+const Weekdays = ({ value, onChange, error }) => {
+  const { t } = useLocale();
+  return (
+    <FieldFrame label={t.plan.moment.weekdays} error={error}>
+      <Row wrap gap="xs" role="group" aria-label={t.plan.moment.weekdays}>
+        {EVERY_DAY.map((weekday) => {
+          const name = t.plan.moment.weekdayNames[weekday - 1];
+          const isChosen = value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isChosen}
+              label={name}
+              onPress={() =>
+                onChange(EVERY_DAY.filter((day) => (day === weekday ? !isChosen : value.includes(day))))
+              }
+              style={[styles.weekday, isChosen && styles.chosen]}
+              testID="moment-weekday"
+            >
+              <AppText variant="label" tone={isChosen ? "onAccent" : "muted"}>
+                {name.slice(0, 2)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+};
+
+const Amount = ({ value, onChange, error }) => {
+  const { t, format } = useLocale();
+  const labels = new Map([
+    ...AMOUNT_PRESETS_ML.map((amountMl) => [amountMl, format.number(amountMl)]),
+    ...useGlasses().map(({ name, amountMl }) => [amountMl, `${name}, ${format.number(amountMl)}`]),
+  ]);
+  return (
+    <View style={styles.group}>
+      <Field
+        numeric
+        label={t.plan.amount}
+        value={value}
+        onChangeText={onChange}
+        error={error}
+        testID="moment-amount"
+      />
+      <Choices
+        label={t.log.usualAmounts}
+        options={[...labels].map(([amountMl, label]) => ({ value: String(amountMl), label }))}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+};
+
+const formOf = ({ cue, drink, amountMl, weekdays, time }, myDay) => ({
+  cue,
+  drink,
+  amount: String(amountMl),
+  weekdays,
+  hasTime: time !== null,
+  time: time ?? addMinutes(myDay.wakeTime, 180),
+});
+
+const MomentScreen = ({ navigation, route }) => {
+  const { t, format } = useLocale();
+  const { moment, picked } = route.params ?? {};
+  const myDay = useMyDay();
+  const usual = useUsualGreenDrink();
+  const [saved] = useState(formOf(moment ?? { cue: "", weekdays: EVERY_DAY, ...usual }, myDay));
+  const [form, setForm] = useState(saved);
+  const [isFull] = useState(currentMoments(useMoments()).length >= PLAN_MAX.moments && !moment);
+  const change = (fields) => setForm({ ...form, ...fields });
+  useParamChange(picked, () => change({ drink: picked }));
+  const { value, errors = {} } = checkMoment({ ...form, time: form.hasTime ? form.time : null });
+
+  if (isFull) {
+    return (
+      <Screen title={t.plan.moment.new}>
+        <EmptyState icon="clock" title={t.plan.moments.full(PLAN_MAX.moments)} />
+      </Screen>
+    );
+  }
+
+  const cueErrors = { blank: t.plan.moment.cueBlank, tooLong: t.plan.nameTooLong(PLAN_MAX.name) };
+  return (
+    <PlanForm
+      title={moment ? t.plan.moment.edit : t.plan.moment.new}
+      isValid={Boolean(value)}
+      hasChanges={JSON.stringify(form) !== JSON.stringify(saved)}
+      onSave={() => planMoments([{ ...moment, ...value }])}
+      removal={moment && { question: t.plan.moment.removeTitle, run: () => removeMoment(moment.id) }}
+    >
+      {(showsErrors) => (
+        <>
+          <Field
+            label={t.plan.moment.cue}
+            placeholder={t.plan.moment.cueExample}
+            value={form.cue}
+            onChangeText={(cue) => change({ cue })}
+            error={showsErrors && cueErrors[errors.cue]}
+            testID="moment-cue"
+          />
+          <FieldFrame label={t.plan.moment.drink} error={errors.drink && t.plan.moment.alcohol}>
+            <Card flush>
+              <ListRow
+                title={form.drink.name}
+                subtitle={t.plan.moment.changeDrink}
+                leading={<DrinkPicture drink={form.drink} />}
+                trailing={<QualityBadge quality={qualityOf(form.drink)} variant="caption" />}
+                onPress={() => navigation.navigate("PickDrink", { returnTo: route.name })}
+                testID="moment-drink"
+              />
+            </Card>
+          </FieldFrame>
+          <Amount
+            value={form.amount}
+            onChange={(amount) => change({ amount })}
+            error={showsErrors && t.common.millilitreError[errors.amountMl]?.(format.range(AMOUNT_ML))}
+          />
+          <Weekdays
+            value={form.weekdays}
+            onChange={(weekdays) => change({ weekdays })}
+            error={errors.weekdays && t.plan.moment.noWeekday}
+          />
+          <Toggle
+            label={t.plan.moment.hasTime}
+            description={form.hasTime ? t.plan.moment.timedRule : t.plan.moment.untimedRule}
+            value={form.hasTime}
+            onChange={(hasTime) => change({ hasTime })}
+            testID="moment-has-time"
+          />
+          {form.hasTime && (
+            <DateTimeField
+              mode="time"
+              label={t.plan.moment.time}
+              value={form.time}
+              onChange={(time) => change({ time })}
+              error={showsErrors && errors.time && t.plan.timeIncomplete}
+              testID="moment-time"
+            />
+          )}
+          {form.hasTime && !errors.time && isAsleep(myDay, form.time) && (
+            <Notice icon="moon">{t.plan.moment.asleep}</Notice>
+          )}
+        </>
+      )}
+    </PlanForm>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  weekday: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  chosen: { borderColor: colors.accentLight, backgroundColor: colors.accentLight },
+});
+
+export default MomentScreen;
