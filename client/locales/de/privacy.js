@@ -11,11 +11,24 @@ export default {
       facts: [
         [
           "Was hier bleibt",
-          "Logbuch, eigene Getränke, Tagesziele, Startdatum, Trainingsfortschritt und Quizantworten. Sie werden nie gesendet, und die Handy-App hält sie aus Cloud-Sicherungen heraus.",
+          "Logbuch, eigene Getränke, Tagesziele, Startdatum, Trainingsfortschritt, Notizen, Challenges, Quizantworten und dein Plan: Aufsteh- und Schlafenszeit, Angaben zu Schwangerschaft und ärztlicher Trinkmenge, Gläser, Momente und Tausch. Sie werden nie gesendet, und die Handy-App hält sie aus Cloud-Sicherungen heraus.",
         ],
         [
           KEPT,
           "Bis du sie löschst oder die App entfernst. Eine exportierte Datei liegt allein in deiner Hand.",
+        ],
+      ],
+    },
+    {
+      title: "Erinnerungen und Kalender",
+      facts: [
+        [
+          SENT,
+          "Nichts. Dein Gerät plant Erinnerungen selbst. Sie zeigen Moment, Getränk und Menge aus deinem Plan, je nach Gerät auch auf dem Sperrbildschirm, aber nichts aus deinem Logbuch.",
+        ],
+        [
+          KEPT,
+          "Bis du sie ausschaltest. Die Kalenderdatei enthält nur Wochentage und Uhrzeiten. Termine in deinem Kalender kann die App weder ändern noch löschen.",
         ],
       ],
     },

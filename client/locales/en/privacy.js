@@ -11,9 +11,22 @@ export default {
       facts: [
         [
           "What stays here",
-          "Your log, custom drinks, targets, start date, training progress and quiz answers. They are never sent, and the phone app keeps them out of cloud backups.",
+          "Your log, custom drinks, targets, start date, training progress, notes, challenges, quiz answers and your plan: waking time and bedtime, what you say about pregnancy and a doctor’s limit, glasses, moments and swap. They are never sent, and the phone app keeps them out of cloud backups.",
         ],
         [KEPT, "Until you delete them or remove the app. A file that you export is in your hands alone."],
+      ],
+    },
+    {
+      title: "Reminders and calendar",
+      facts: [
+        [
+          SENT,
+          "Nothing. Your device schedules reminders by itself. They show a moment, drink and amount from your plan, on some devices on the lock screen too, but nothing from your log.",
+        ],
+        [
+          KEPT,
+          "Until you switch them off. The calendar file holds only weekdays and times. The app can neither change nor delete events in your calendar.",
+        ],
       ],
     },
     {
