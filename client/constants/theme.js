@@ -61,6 +61,7 @@ const textStyle = (fontFamily, fontSize, lineHeight) => ({
 });
 
 export const type = {
+  hero: textStyle(fonts.extrabold, 48, 54),
   figure: textStyle(fonts.extrabold, 28, 34),
   title: textStyle(fonts.bold, 24, 30),
   heading: textStyle(fonts.bold, 18, 24),

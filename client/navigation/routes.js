@@ -21,6 +21,10 @@ export const AFTER_JOINING = {
   DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen"),
 
   Unit: () => require("../screens/Training/UnitScreen"),
+  Challenge: () => require("../screens/Training/ChallengeScreen"),
+  ChallengeRun: () => require("../screens/Training/ChallengeRunScreen"),
+  Recap: () => require("../screens/Training/RecapScreen"),
+  Finish: () => require("../screens/Training/FinishScreen"),
   MyDay: () => require("../screens/Training/plan/MyDayScreen"),
   Moment: () => require("../screens/Training/plan/MomentScreen"),
   ProposedPlan: () => require("../screens/Training/plan/ProposedPlanScreen"),

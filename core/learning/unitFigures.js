@@ -1,5 +1,5 @@
 import { alcoholFreeMl, judgeWeek, meanOf } from "../coach/dayRules.js";
-import { isLateCaffeine, lateHoursOf, minutesBetween, myDayOn } from "../coach/myDay.js";
+import { isLateCaffeine, isSameMyDay, lateHoursOf, minutesBetween, myDayOn } from "../coach/myDay.js";
 import { drySpellOf } from "../coach/proposedPlan.js";
 import { bestDayOf, compareWeeks } from "../coach/recap.js";
 import { addDays, dateAt, wallTimeOf } from "../days.js";
@@ -13,10 +13,10 @@ import { targetOn } from "../log/targets.js";
 // `log` is that of coach/dayRules.js, with the `startDate` and the `catalogue`.
 
 const today = (log) => periodEnding(log.today, 1);
-const yesterday = (log) => periodEnding(addDays(log.today, -1), 1);
 const week = (log) => periodEnding(log.today, 7);
 const fourWeeks = (log) => periodEnding(log.today, 28);
-const fourWholeWeeks = (log) => periodEnding(addDays(log.today, -1), 28);
+const wholeDays = (count) => (log) => periodEnding(addDays(log.today, -1), count);
+const yesterday = wholeDays(1);
 
 const groupsOf = (entries, key) => [...groupBy(entries, (entry) => entry[key]).values()];
 const mostFrequent = (entries, key) => groupsOf(entries, key).sort((a, b) => b.length - a.length);
@@ -40,6 +40,12 @@ const firstDrink = (entries, { myDays }) => {
   const earliestFirst = (list) => [...list].sort((a, b) => minutesOf(a) - minutesOf(b));
   const firsts = earliestFirst(groupsOf(entries, "day").map((day) => earliestFirst(day)[0]));
   return { time: wallTimeOf(firsts[Math.floor((firsts.length - 1) / 2)]) };
+};
+
+const drySpell = (entries, log) => {
+  const myDay = myDayOn(log.myDays, log.today);
+  const onThisShift = entries.filter(({ day }) => isSameMyDay(myDayOn(log.myDays, day), myDay));
+  return { spell: drySpellOf(onThisShift, myDay) };
 };
 
 const weekend = (entries) => {
@@ -66,10 +72,10 @@ const WORKINGS = {
   amountYesterday: [yesterday, amount],
   usualAmount: [week, (entries) => ({ amountMl: mostFrequent(entries, "amountMl")[0][0].amountMl })],
   firstDrink: [week, firstDrink],
-  drySpell: [fourWeeks, (entries, log) => ({ spell: drySpellOf(entries, myDayOn(log.myDays, log.today)) })],
+  drySpell: [wholeDays(14), drySpell],
   bestDay: [week, (_, log) => bestDayOf(week(log), log)],
   daysMet: [week, (_, log) => judgeWeek({ measure: "targetPct", bound: 100 }, week(log).firstDay, log)],
-  weekend: [fourWholeWeeks, weekend],
+  weekend: [wholeDays(28), weekend],
   score: [week, volumesOf],
   usualDrinks: [
     week,

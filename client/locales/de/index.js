@@ -1,4 +1,5 @@
 import backup from "./backup";
+import challenges from "./challenges";
 import chat from "./chat";
 import coach from "./coach";
 import common from "./common";
@@ -6,6 +7,7 @@ import consent from "./consent";
 import credits from "./credits";
 import expert from "./expert";
 import feedback from "./feedback";
+import figures from "./figures";
 import custom from "./custom";
 import detail from "./detail";
 import logbook from "./logbook";
@@ -20,6 +22,7 @@ import privacy from "./privacy";
 import push from "./push";
 import quality from "./quality";
 import quiz from "./quiz";
+import recap from "./recap";
 import settings from "./settings";
 import workshops from "./workshops";
 import sponsor from "./sponsor";
@@ -27,6 +30,7 @@ import training from "./training";
 
 export default {
   backup,
+  challenges,
   chat,
   coach,
   common,
@@ -34,6 +38,7 @@ export default {
   credits,
   expert,
   feedback,
+  figures,
   custom,
   detail,
   logbook,
@@ -48,6 +53,7 @@ export default {
   push,
   quality,
   quiz,
+  recap,
   settings,
   workshops,
   sponsor,

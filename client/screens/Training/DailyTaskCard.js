@@ -6,7 +6,7 @@ import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import { useTraining } from "../../state/training";
 
-/** Today's task, for Home. There is none before the start or after the end. */
+/** Today's task, for Home, where only its start is in view. There is none before the start or after the end. */
 const DailyTaskCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -14,7 +14,10 @@ const DailyTaskCard = () => {
   if (!unit) return null;
 
   return (
-    <Card flush title={t.training.todaysTask}>
+    <Card flush>
+      <AppText variant="overline" tone="accentLight" role="heading" aria-level={2} style={styles.label}>
+        {t.training.todaysTask}
+      </AppText>
       <AppText testID="daily-task" style={styles.task}>
         {unit.task}
       </AppText>
@@ -30,6 +33,9 @@ const DailyTaskCard = () => {
   );
 };
 
-const styles = StyleSheet.create({ task: { paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  label: { paddingTop: space.sm },
+  task: { paddingTop: space.xs, paddingBottom: space.md },
+});
 
 export default DailyTaskCard;

@@ -1,30 +1,47 @@
-import { Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
-import ReviewNote from "../../components/status/ReviewNote";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Choices, Screen } from "../../components";
+import { space } from "../../constants/theme";
+import { useRuns } from "../../state/challenges";
 import { useLocale } from "../../state/locale";
-import { useTraining } from "../../state/training";
-import TrainingSummary from "./components/TrainingSummary";
-import WeekCard from "./components/WeekCard";
+import ChallengesView from "./challenges/ChallengesView";
+import PlanView from "./plan/PlanView";
+import UnitsView from "./units/UnitsView";
 
-const Weeks = () => {
-  const training = useTraining();
-  if (!training) return null;
-  if (training.units.length === 0) return <MissingContent />;
+const VIEWS = ["units", "plan", "challenges"];
+
+const TrainingScreen = ({ navigation, route }) => {
+  const { t } = useLocale();
+  const view = route.params?.view ?? "units";
+  const latestRunId = useRuns()?.[0]?.id;
+
   return (
-    <>
-      <TrainingSummary {...training} />
-      {training.weeks.map(({ week, units }) => (
-        <WeekCard key={week} week={week} units={units} isCurrent={week === training.currentWeek} />
-      ))}
-      <ReviewNote />
-    </>
+    <Screen isTab scrolls={false} title={t.common.tabs.Training}>
+      <View style={styles.switch}>
+        <Choices
+          label={t.training.viewsLabel}
+          options={VIEWS.map((value) => ({ value, label: t.training.views[value], testID: `view-${value}` }))}
+          value={view}
+          onChange={(value) => navigation.setParams({ view: value })}
+        />
+      </View>
+      <ScrollView
+        // Another view begins at the top, and so does a challenge that was just started.
+        key={view === "challenges" ? latestRunId : view}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {view === "units" && <UnitsView />}
+        {view === "plan" && <PlanView />}
+        {view === "challenges" && <ChallengesView />}
+      </ScrollView>
+    </Screen>
   );
 };
 
-const TrainingScreen = () => (
-  <Screen isTab title={useLocale().t.common.tabs.Training}>
-    <Weeks />
-  </Screen>
-);
+const styles = StyleSheet.create({
+  switch: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: 40 },
+});
 
 export default TrainingScreen;

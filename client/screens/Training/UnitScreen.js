@@ -1,16 +1,17 @@
 import { AppText, Card, Screen } from "../../components";
-import Markdown from "../../components/text/Markdown";
+import VideoRow from "../../components/controls/VideoRow";
 import MissingContent from "../../components/status/MissingContent";
 import ReviewNote from "../../components/status/ReviewNote";
+import Markdown from "../../components/text/Markdown";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
-import { useTraining } from "../../state/training";
-import VideoRow from "../../components/controls/VideoRow";
-import DoneControl from "./components/DoneControl";
+import { useNotes, useTraining } from "../../state/training";
+import TaskCard from "./units/TaskCard";
 
 const UnitScreen = ({ route }) => {
   const { t } = useLocale();
   const training = useTraining();
+  const notes = useNotes();
   const unit = training?.units.find(({ key }) => key === route.params.unitKey);
   const video = useVideos().find(({ id }) => id === unit?.videoId);
 
@@ -29,10 +30,7 @@ const UnitScreen = ({ route }) => {
           <VideoRow video={video} />
         </Card>
       )}
-      <Card hero title={t.training.yourTask}>
-        <AppText testID="unit-task">{unit.task}</AppText>
-        <DoneControl unit={unit} />
-      </Card>
+      {notes && <TaskCard key={unit.key} unit={unit} savedNote={notes[unit.key] ?? ""} />}
       <ReviewNote />
     </Screen>
   );

@@ -1,0 +1,58 @@
+export default {
+  title: (week) => `Recap of week ${week}`,
+  screenTitle: "Weekly recap",
+  prompt: (week) => `Your recap of week ${week} is ready.`,
+  open: "Open",
+  earlier: "Week before",
+  later: "Week after",
+  measure: { amountMl: "Amount", score: "Quality score", freeSugarG: "Sugar", caffeineMg: "Caffeine" },
+  basis: (days) => `Average of ${days} logged ${days === 1 ? "day" : "days"}`,
+  basisBefore: (days) => `, and of ${days} before`,
+  was: (value) => `was ${value}`,
+  same: "as before",
+  tooFew: (days) => `A comparison needs at least ${days} logged days in each of the two weeks.`,
+  empty: "Nothing is logged in this week.",
+  bestDay: "Your best day",
+  bestDayFigures: (amount, score, hasAlcohol) =>
+    `${amount}${hasAlcohol ? " without alcohol" : ""} · quality score ${score}`,
+  nextStep: "Your next step",
+  step: {
+    log: () => "Log on most days; estimates are fine. Then the recap can show what is changing.",
+    amount: (value) => `On average you drank ${value} of your target. Plan one more regular glass.`,
+    sugar: (value, source) =>
+      `One drink brought the largest part of your ${value} of sugar a day: ${source}. Swap one glass of it.`,
+    green: (value) => `Your quality score was ${value}. Once a day, have water in place of another drink.`,
+    lateCaffeine: (value) =>
+      `On average, ${value} of caffeine a day came late. Have your last caffeine earlier.`,
+    caffeine: (value) =>
+      `At ${value} of caffeine a day, you were above the reference. Make one cup caffeine-free.`,
+    alcohol: () => "The DGE advises drinking no alcohol. Pick something without it for the next occasion.",
+    noAlcohol: () =>
+      "In pregnancy and while breastfeeding, have no alcohol at all. Pick another drink in its place.",
+    keep: () => "Amount and choice are both fine. Simply carry on.",
+  },
+  finish: {
+    title: "Your finish",
+    prompt: "Four weeks are behind you. See what has changed.",
+    open: "See your finish",
+    headline: "Four weeks done",
+    notYet: (date) => `Your finish opens on ${date}`,
+    units: "Units",
+    badges: "Badges",
+    loggedDays: "Days logged",
+    comparison: "From week 1 to week 4",
+    habits: "Three habits to keep",
+    habit: {
+      amount: "Drinking your daily target",
+      sugar: "Little sugar in your glass",
+      green: "Mostly water and herbal tea",
+      lateCaffeine: "No caffeine before bed",
+      alcohol: "Days without alcohol",
+      caffeine: "Caffeine in moderation",
+    },
+    kept: (days) => (days > 0 ? `On ${days} of 7 days in week 4` : "A suggestion for the weeks ahead"),
+    notes: "Your notes",
+    certificate: "Certificate of participation",
+    next: "What comes next",
+  },
+};

@@ -1,0 +1,45 @@
+import { currentRun } from "@drinking-habit/core/coach/challenges";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { AppText, Card, ListRow } from "../../components";
+import { space } from "../../constants/theme";
+import { useProgress, useRuns } from "../../state/challenges";
+import { useToday } from "../../state/clock";
+import { useLocale } from "../../state/locale";
+import Badge from "./components/Badge";
+import DayStrip from "./components/DayStrip";
+import useMeasureText from "./components/useMeasureText";
+
+const RunSummary = ({ run }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { ruleText } = useMeasureText();
+  const progress = useProgress(run);
+  if (!progress) return null;
+
+  return (
+    <Card style={styles.card} testID="challenge-card">
+      <ListRow
+        leading={<Badge measure={run.measure} isWon={progress.isWon} />}
+        title={run.title}
+        subtitle={progress.isRunning ? ruleText(run) : t.challenges.seeResult}
+        onPress={() => navigation.navigate("Training", { view: "challenges" })}
+        testID="open-challenge"
+      />
+      <DayStrip days={progress.days} />
+      <AppText variant="label" centred testID="challenge-progress">
+        {t.challenges.progress(progress.daysWon, run.daysToWin)}
+      </AppText>
+    </Card>
+  );
+};
+
+/** The seven days of the challenge that runs or has just ended, for Home. */
+const ChallengeCard = () => {
+  const run = currentRun(useRuns() ?? [], useToday());
+  return run && <RunSummary run={run} />;
+};
+
+const styles = StyleSheet.create({ card: { gap: space.sm, paddingTop: space.xs } });
+
+export default ChallengeCard;

@@ -1,0 +1,58 @@
+import { isRunning, newRun, periodOfRun, progressOf } from "@drinking-habit/core/coach/challenges";
+import { appliesTo } from "@drinking-habit/core/coach/dayRules";
+import { dayOf } from "@drinking-habit/core/days";
+import { useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useMemo } from "react";
+import { readRuns, saveRuns } from "../storage/challengeRuns";
+import { useToday } from "./clock";
+import { useCoachLog } from "./coachLog";
+import { useContent } from "./content";
+import { useConditions } from "./plan";
+import { commit, storedQuery } from "./queries";
+
+const runsQuery = storedQuery(["challengeRuns"], readRuns);
+
+/**
+ * The user's runs, newest first, titled in the current language. Only the first can be running, and it rests
+ * while a doctor's limit rules it out. Undefined while they load.
+ */
+export const useRuns = () => {
+  const runs = useQuery(runsQuery).data;
+  const { challenges } = useContent();
+  const conditions = useConditions();
+  const today = useToday();
+  return useMemo(
+    () =>
+      runs
+        ?.filter((run) => appliesTo(run, conditions) || !isRunning(run, today))
+        .map((run) => ({
+          ...run,
+          title: challenges.find(({ id }) => id === run.challengeId)?.title ?? run.title,
+        })),
+    [runs, challenges, conditions, today],
+  );
+};
+
+/** See progressOf. Undefined while it loads. */
+export const useProgress = (run) => {
+  const log = useCoachLog(periodOfRun(run));
+  return useMemo(() => log && progressOf(run, log), [run, log]);
+};
+
+const stopRunning = async (db) => {
+  const today = dayOf(new Date());
+  const running = (await readRuns(db)).filter((run) => isRunning(run, today));
+  await saveRuns(
+    db,
+    running.map((run) => ({ ...run, stopDay: today })),
+  );
+};
+
+export const giveUpChallenge = () => commit(["challengeRuns"], stopRunning);
+
+export const startChallenge = (challenge, startDay) =>
+  commit(["challengeRuns"], async (db) => {
+    await stopRunning(db);
+    await saveRuns(db, [newRun(challenge, { id: randomUUID(), startDay, now: new Date() })]);
+  });
