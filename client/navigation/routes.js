@@ -16,6 +16,7 @@ export const AFTER_JOINING = {
   CustomDrink: () => require("../screens/CustomDrink/CustomDrinkScreen"),
   LabelReader: () => require("../screens/CustomDrink/LabelReaderScreen"),
   Mix: () => require("../screens/CustomDrink/MixScreen"),
+  MyDrinks: () => require("../screens/CustomDrink/MyDrinksScreen"),
   PerServing: () => require("../screens/CustomDrink/PerServingScreen"),
 
   DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen"),

@@ -51,11 +51,11 @@ export const useDrinkSearch = () => searchOf(useDrinks());
 
 export const countEntries = (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId));
 
-/** Resolves with the drink as saved. */
-export const saveCustomDrink = (fields, { correctPast = false } = {}) =>
+/** Resolves with the drink as saved. `pastChanges` are the fields to correct in its entries too. */
+export const saveCustomDrink = (fields, { pastChanges } = {}) =>
   commit(["customDrinks", "entries"], async (db) => {
     const drink = { archived: false, ...fields, id: fields.id ?? CUSTOM_ID_PREFIX + randomUUID() };
     await saveCustomDrinks(db, [drink]);
-    if (correctPast) await correctEntriesOf(db, drink);
-    return drink;
+    if (pastChanges) await correctEntriesOf(db, drink.id, pastChanges);
+    return { ...drink, isCustom: true };
   });

@@ -10,6 +10,9 @@ const table = defineTable("customDrinks", {
     "alcoholPct",
     "sweetener",
     "archived",
+    "servingMl",
+    "vessel",
+    "colour",
   ],
   flags: ["sweetener", "archived"],
 });

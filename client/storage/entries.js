@@ -67,8 +67,9 @@ export const readUses = (db) =>
 export const countEntriesOf = async (db, drinkId) =>
   (await db.all("SELECT count(*) AS count FROM entries WHERE drinkId = ?", [drinkId]))[0].count;
 
-export const correctEntriesOf = (db, drink) =>
+/** Columns that `changes` does not name keep their values. */
+export const correctEntriesOf = (db, drinkId, changes) =>
   db.run(
-    `UPDATE entries SET ${DRINK_COLUMNS.map((column) => `${column} = ?`).join(", ")} WHERE drinkId = ?`,
-    [...DRINK_COLUMNS.map((column) => drink[column]), drink.id],
+    `UPDATE entries SET ${DRINK_COLUMNS.map((column) => `${column} = coalesce(?, ${column})`).join(", ")} WHERE drinkId = ?`,
+    [...DRINK_COLUMNS.map((column) => changes[column] ?? null), drinkId],
   );

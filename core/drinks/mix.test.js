@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { extraPart, mixOf, per100Ml } from "./mix.js";
+import { extraPart, mixOf } from "./mix.js";
 import { qualityOf } from "./quality.js";
 import { anyAmount, anyDrink, drinkWith, holds } from "../testing/drinks.js";
 
@@ -35,6 +35,9 @@ test("a mix lies between its parts", () =>
     }
   }));
 
-test("values per serving convert to 100 ml", () => {
-  assert.deepEqual([per100Ml(80, 250), per100Ml(16.5, 330), per100Ml(35, 330)], [32, 5, 10.61]);
+test("a mix is served whole, and looks like its first coloured part", () => {
+  const juice = part({ vessel: "tall", colour: "red" }, 100);
+  const { servingMl, vessel, colour } = mixOf([part({}, 300), juice, extraPart("sugar", 1)]);
+  assert.deepEqual([servingMl, vessel, colour], [403, "tall", "red"]);
+  assert.equal(mixOf([part({}, 2000), juice]).servingMl, null);
 });

@@ -1,110 +1,141 @@
 import { readCustomDrink } from "@drinking-habit/core/drinks/customDrink";
-import { DRINK_NAME_MAX } from "@drinking-habit/core/limits";
-import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
+import { AMOUNT_ML, DRINK_NAME_MAX } from "@drinking-habit/core/limits";
+import { changedFields } from "@drinking-habit/core/log/entries";
 import { useState } from "react";
-import { Button, Card, Field, Note, Notice, QualityVerdict, Screen, Toggle } from "../../components";
+import {
+  Button,
+  Card,
+  Deferred,
+  Field,
+  Note,
+  Notice,
+  QualityVerdict,
+  Screen,
+  showToast,
+  Toggle,
+} from "../../components";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
-import useParamChange from "../../hooks/useParamChange";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
-import { useDraftDispatch } from "../../state/draft";
+import useParamChange from "../../hooks/useParamChange";
+import { useDraft, useDraftDispatch } from "../../state/draft";
+import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import FigureField from "./components/FigureField";
 import Helpers from "./components/Helpers";
+import MillilitreField from "./components/MillilitreField";
+import PictureChoice from "./components/PictureChoice";
 import { formOf } from "./formOf";
 import useCustomDrinkActions from "./useCustomDrinkActions";
 
 // Sugar starts blank, so that a drink saved by its name alone cannot pass as green.
-const NEW_DRINK = { sugarG100: null, caffeineMg100: 0, alcoholPct: 0, sweetener: false };
+const NEW_DRINK = { name: "", sugarG100: null, sweetener: false };
 const FIGURE_IDS = {
   sugarG100: "custom-sugar",
+  milkSugarG100: "custom-milk-sugar",
   caffeineMg100: "custom-caffeine",
   alcoholPct: "custom-alcohol",
 };
 
-/** Params: `name` for a new drink, or `drink` to edit. */
+/**
+ * Params: a `drink` to edit, or for a new one any of `name`, `amountMl` and a `template` to take the values from.
+ * The helper screens hand over a `picked` drink or `filled` fields.
+ */
 const CustomDrinkScreen = ({ navigation, route }) => {
-  const { name, drink: original, picked, filled } = route.params;
+  const { name, amountMl, template, drink: original, picked, filled } = route.params ?? {};
   const { t, format } = useLocale();
   const [initialForm] = useState(() => ({
-    name: original?.name ?? name,
-    ...formOf(original ?? NEW_DRINK, format),
+    ...formOf(original ?? template ?? NEW_DRINK, format),
+    ...(name && { name }),
+    ...(amountMl && { servingMl: String(amountMl) }),
   }));
-  const [form, setForm] = useState(initialForm);
+  const [form, setForm] = useState({ ...initialForm, ...filled });
+  const [hasOwnName, setHasOwnName] = useState(Boolean(original ?? name));
   const [wasTried, setWasTried] = useState(false);
-  const actions = useCustomDrinkActions(original);
+  const { customDrinks } = useDrinks();
+  const actions = useCustomDrinkActions();
+  const draft = useDraft();
   const dispatchDraft = useDraftDispatch();
   const release = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
 
   const change = (fields) => setForm((current) => ({ ...current, ...fields }));
-  const fill = (fields) => change({ ...fields, name: form.name || (fields.name ?? "") });
-  useParamChange(picked, () => fill({ name: picked.name, ...formOf(picked, format) }));
+  const fill = (fields) => change(hasOwnName ? { ...fields, name: form.name } : fields);
+  useParamChange(picked, () => fill(formOf(picked, format)));
   useParamChange(filled, () => fill(filled));
 
-  const read = readCustomDrink(form);
-  const faultyFields = Object.keys(read.errors)
-    .map((field) => t.quality.ingredient[field] ?? t.custom.name)
-    .join(", ");
-  const hasErrors = faultyFields !== "";
+  const rename = (text) => {
+    setHasOwnName(text !== "");
+    change({ name: text });
+  };
 
-  const leaveWith = (type, drink) => {
-    dispatchDraft({ type, drink });
+  const { errors, ingredients, drink } = readCustomDrink(
+    form,
+    customDrinks.filter(({ id }) => id !== original?.id),
+  );
+  const errorAt = (field) => (wasTried || form[field] !== initialForm[field]) && errors[field];
+  const inputFor = (field) => ({
+    label: t.custom.field[field],
+    value: form[field],
+    onChangeText: (text) => change({ [field]: text }),
+    error: errorAt(field),
+  });
+  const faultyFields = Object.keys(errors).map((field) => t.custom.fieldName[field]);
+
+  const leave = () => {
     release();
     navigation.goBack();
   };
 
   const saving = useGuardedMutation(async () => {
     setWasTried(true);
-    const saved = !hasErrors && (await actions.save({ name: read.name, ...read.ingredients }));
-    if (saved) leaveWith(original ? "drinkEdited" : "picked", saved);
+    const saved = drink && (await actions.save(drink, original));
+    if (!saved) return;
+    const isForSheet = navigation.getState().routes.at(-2)?.name === "LogDrink";
+    if (original) {
+      // The sheet may hold an entry with an older recipe, which takes over only what was changed.
+      dispatchDraft({
+        type: "drinkEdited",
+        drink: { ...draft.drink, ...changedFields(original, saved), id: saved.id },
+      });
+    } else if (isForSheet) {
+      dispatchDraft({ type: "picked", drink: saved });
+    }
+    leave();
+    if (!isForSheet) showToast(t.custom.saved(saved.name));
   });
 
   const archiving = useGuardedMutation(async () => {
-    await actions.archive();
-    leaveWith("drinkArchived", original);
+    await actions.archive(original);
+    dispatchDraft({ type: "drinkArchived", drink: original });
+    leave();
   });
 
   const footer = (
     <>
       {(saving.error || archiving.error) && <Notice isError>{t.common.saveFailed}</Notice>}
-      {wasTried && hasErrors && <Notice isError>{t.custom.checkFields(faultyFields)}</Notice>}
+      {wasTried && !drink && <Notice isError>{t.custom.checkFields(faultyFields.join(", "))}</Notice>}
       <Button label={t.common.save} busy={saving.isPending} onPress={saving.mutate} testID="save-custom" />
     </>
   );
 
   return (
-    <Screen title={original ? t.log.editCustomDrink : t.custom.title} footer={footer}>
+    <Screen title={original ? t.custom.editTitle : t.custom.title} footer={footer}>
       <Field
-        label={t.custom.name}
+        label={t.custom.fieldName.name}
         value={form.name}
-        onChangeText={(text) => change({ name: text })}
-        error={
-          (wasTried || read.errors.name === "tooLong") &&
-          t.custom.nameError[read.errors.name]?.(DRINK_NAME_MAX)
-        }
+        onChangeText={rename}
+        error={(wasTried || errors.name !== "blank") && t.custom.nameError[errors.name]?.(DRINK_NAME_MAX)}
         testID="custom-name"
       />
+      {template && <Notice>{t.custom.typicalValues(template.name)}</Notice>}
       <Helpers />
-      {read.ingredients ? (
-        <QualityVerdict drink={read.ingredients} testID="custom-class" />
+      {ingredients ? (
+        <QualityVerdict drink={ingredients} testID="custom-class" />
       ) : (
         <Notice testID="custom-class">{t.custom.incomplete}</Notice>
       )}
       <Card>
         {Object.entries(FIGURE_IDS).map(([field, testID]) => (
-          <FigureField
-            key={field}
-            label={t.custom.field[field]}
-            value={form[field]}
-            onChangeText={(text) => change({ [field]: text })}
-            error={(wasTried || form[field] !== initialForm[field]) && read.errors[field]}
-            max={INGREDIENT_MAX[field]}
-            hint={
-              field === "sugarG100" && read.ingredients?.milkSugarG100 > 0
-                ? t.custom.milkSugar(format.grams(read.ingredients.milkSugarG100))
-                : undefined
-            }
-            testID={testID}
-          />
+          <FigureField key={field} ingredient={field} {...inputFor(field)} testID={testID} />
         ))}
         <Toggle
           label={t.custom.sweetener}
@@ -112,6 +143,22 @@ const CustomDrinkScreen = ({ navigation, route }) => {
           onChange={(sweetener) => change({ sweetener })}
           testID="custom-sweetener"
         />
+      </Card>
+      <Card>
+        <MillilitreField
+          {...inputFor("servingMl")}
+          range={AMOUNT_ML}
+          hint={t.custom.servingHint}
+          testID="custom-serving"
+        />
+        <Deferred>
+          {() => (
+            <PictureChoice
+              drink={{ ...ingredients, vessel: form.vessel, colour: form.colour }}
+              onChange={change}
+            />
+          )}
+        </Deferred>
       </Card>
       {original && (
         <>

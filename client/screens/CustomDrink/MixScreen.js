@@ -1,12 +1,14 @@
-import { AMOUNT_ML, DRINK_NAME_MAX } from "@drinking-habit/core/limits";
+import { shortName } from "@drinking-habit/core/drinks/customDrink";
+import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { extraPart, EXTRAS, mixOf } from "@drinking-habit/core/drinks/mix";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Card, Field, IconButton, QualityVerdict, Row } from "../../components";
+import { Button, Card, IconButton, QualityVerdict, Row } from "../../components";
 import useParamChange from "../../hooks/useParamChange";
 import { useLocale } from "../../state/locale";
 import HelperScreen from "./components/HelperScreen";
+import MillilitreField from "./components/MillilitreField";
 import Stepper from "./components/Stepper";
 import { formOf } from "./formOf";
 
@@ -35,30 +37,27 @@ const MixScreen = ({ navigation, route }) => {
     ...Object.keys(extras)
       .filter((extra) => extras[extra] > 0)
       .map((extra) => t.custom.extra[extra].name),
-  ]
-    .join(" + ")
-    .slice(0, DRINK_NAME_MAX);
+  ].join(" + ");
 
   return (
     <HelperScreen
       title={t.custom.helper.mix}
       intro={t.custom.mixIntro}
       hasInput={parts.length > 0}
-      fields={mix ? { name, ...formOf(mix, format) } : null}
+      missing={!mix && t.custom.mixMissing}
+      getFields={() => formOf({ ...mix, name: shortName(name) }, format)}
     >
       <Card>
         {parts.map((part, index) => (
           <Row key={index} gap="xs">
-            <Field
-              numeric
+            <MillilitreField
               label={t.custom.partAmount(part.drink.name)}
               value={part.text}
               onChangeText={(text) =>
                 setParts(parts.map((other) => (other === part ? { ...part, text } : other)))
               }
-              error={
-                amounts[index].error && t.common.millilitreError[amounts[index].error](format.range(PART_ML))
-              }
+              error={amounts[index].error}
+              range={PART_ML}
               style={styles.amount}
               testID="mix-amount"
             />

@@ -1,67 +1,59 @@
+import { readIngredient } from "@drinking-habit/core/drinks/customDrink";
+import { roundKeepingClass } from "@drinking-habit/core/drinks/quality";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
-import { per100Ml } from "@drinking-habit/core/drinks/mix";
-import { readDecimal, readMillilitres } from "@drinking-habit/core/numbers";
-import { INGREDIENT_MAX } from "@drinking-habit/core/drinks/quality";
+import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useState } from "react";
-import { Card, Field } from "../../components";
+import { Card } from "../../components";
 import { useLocale } from "../../state/locale";
 import FigureField from "./components/FigureField";
 import HelperScreen from "./components/HelperScreen";
+import MillilitreField from "./components/MillilitreField";
 
-const UNITS = { sugarG100: "g", caffeineMg100: "mg" };
+const INGREDIENTS = ["sugarG100", "caffeineMg100"];
 
 const PerServingScreen = () => {
   const { t, format } = useLocale();
   const [texts, setTexts] = useState({});
-  const inputOf = (field) => ({
+
+  const servingMl = readMillilitres(texts.servingMl ?? "", AMOUNT_ML);
+  const perMl = servingMl.value ?? AMOUNT_ML.max;
+  const read = {
+    servingMl,
+    ...Object.fromEntries(
+      INGREDIENTS.map((field) => [field, readIngredient(texts[field] ?? "", field, perMl)]),
+    ),
+  };
+  const fields = Object.keys(read);
+  const faulty = fields.filter((field) => read[field].error).map((field) => t.custom.fieldName[field]);
+  const inputFor = (field) => ({
+    label: t.custom.servingField[field],
     value: texts[field] ?? "",
     onChangeText: (text) => setTexts({ ...texts, [field]: text }),
+    error: field in texts && read[field].error,
   });
-
-  const serving = readMillilitres(texts.serving ?? "", AMOUNT_ML);
-  const figures = Object.keys(UNITS).map((field) => {
-    const max = (INGREDIENT_MAX[field] * (serving.value ?? AMOUNT_ML.max)) / 100;
-    const { value, error } = readDecimal(texts[field] ?? "", { max });
-    return {
-      field,
-      max,
-      error,
-      per100: error || serving.error ? null : format.typed(per100Ml(value, serving.value)),
-    };
-  });
-  const isComplete = figures.every(({ per100 }) => per100 !== null);
 
   return (
     <HelperScreen
       title={t.custom.helper.perServing}
       intro={t.custom.servingIntro}
       hasInput={Object.values(texts).some(Boolean)}
-      fields={
-        isComplete
-          ? { milkSugarG100: 0, ...Object.fromEntries(figures.map(({ field, per100 }) => [field, per100])) }
-          : null
-      }
+      missing={faulty.length > 0 && t.custom.checkFields(faulty.join(", "))}
+      getFields={() => ({
+        ...Object.fromEntries(
+          fields.map((field) => [field, format.typed(roundKeepingClass(read[field].value))]),
+        ),
+        milkSugarG100: "0",
+      })}
     >
       <Card>
-        <Field
-          numeric
-          label={t.custom.serving}
-          {...inputOf("serving")}
-          error={
-            "serving" in texts &&
-            serving.error &&
-            t.common.millilitreError[serving.error](format.range(AMOUNT_ML))
-          }
-          testID="serving-ml"
-        />
-        {figures.map(({ field, max, error, per100 }) => (
+        <MillilitreField {...inputFor("servingMl")} range={AMOUNT_ML} testID="serving-ml" />
+        {INGREDIENTS.map((field) => (
           <FigureField
             key={field}
-            label={t.custom.servingField[field]}
-            {...inputOf(field)}
-            max={max}
-            error={field in texts && error}
-            hint={per100 && t.custom.per100(`${per100} ${UNITS[field]}`)}
+            ingredient={field}
+            perMl={perMl}
+            {...inputFor(field)}
+            {...(servingMl.error && { hint: null })}
             testID={`serving-${field}`}
           />
         ))}

@@ -1,24 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
-import { Button, Note, Screen } from "../../../components";
+import { useState } from "react";
+import { Button, Note, Notice, Screen } from "../../../components";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
 import { useLocale } from "../../../state/locale";
 
-/** The frame of a screen that works out the form's figures. `fields` is null until they can be handed over. */
-const HelperScreen = ({ title, intro, fields, hasInput, children }) => {
+/** The frame of a screen that works out the form's fields. While something is `missing`, its button says what. */
+const HelperScreen = ({ title, intro, missing, getFields, hasInput, children }) => {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const [wasTried, setWasTried] = useState(false);
   const release = useDiscardGuard(hasInput);
 
   const apply = () => {
+    if (missing) return setWasTried(true);
     release();
-    navigation.popTo("CustomDrink", { filled: fields }, { merge: true });
+    navigation.popTo("CustomDrink", { filled: getFields() }, { merge: true });
   };
 
+  const footer = (
+    <>
+      {wasTried && missing && <Notice isError>{missing}</Notice>}
+      <Button label={t.custom.apply} onPress={apply} testID="apply-figures" />
+    </>
+  );
+
   return (
-    <Screen
-      title={title}
-      footer={<Button label={t.custom.apply} disabled={!fields} onPress={apply} testID="apply-figures" />}
-    >
+    <Screen title={title} footer={footer}>
       <Note>{intro}</Note>
       {children}
     </Screen>
