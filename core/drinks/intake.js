@@ -58,18 +58,14 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
-/** The drinks that brought a substance, largest first: [{ entry, amountMl, amount }], with each drink's first entry. */
-export const sourcesOf = (entries, substance) =>
+/** The drinks that brought most of a substance, largest first: each one's first entry, with `amount` and `totalMl`. */
+export const topSources = (entries, substance, count = Infinity) =>
   [...groupBy(entries, (entry) => entry.drinkId).values()]
     .map((group) => ({
-      entry: group[0],
-      amountMl: group.reduce((sum, { amountMl }) => sum + amountMl, 0),
+      ...group[0],
+      totalMl: group.reduce((sum, { amountMl }) => sum + amountMl, 0),
       amount: intakeOf(group)[substance],
     }))
     .filter(({ amount }) => amount > 0)
-    .sort((a, b) => b.amount - a.amount);
-
-export const topSources = (entries, substance, count) =>
-  sourcesOf(entries, substance)
-    .slice(0, count)
-    .map(({ entry, amount }) => ({ ...entry, amount }));
+    .sort((a, b) => b.amount - a.amount)
+    .slice(0, count);

@@ -12,6 +12,18 @@ export const periodEnding = (lastDay, length) => ({
   length,
 });
 
+/**
+ * The last days that paging leads to, or null, given the nearest logged days outside the period. Beyond today lie
+ * only entries made with a wrong clock, so there it jumps from one to the next.
+ */
+export const adjacentLastDays = ({ period: { lastDay, length }, earlierDay, laterDay }, today) => {
+  if (lastDay > today) return { earlier: earlierDay > today ? earlierDay : today, later: laterDay };
+  return {
+    earlier: earlierDay && addDays(lastDay, -length),
+    later: lastDay === today ? laterDay : addDays(lastDay, Math.min(length, daysBetween(lastDay, today))),
+  };
+};
+
 export const within = (entries, { firstDay, lastDay }) =>
   entries.filter(({ day }) => day >= firstDay && day <= lastDay);
 
@@ -54,17 +66,6 @@ const takenWithin = (entries, { from, to }) =>
 
 export const volumesByDayPart = (entries) =>
   DAY_PARTS.map((part) => ({ ...part, ...volumesOf(takenWithin(entries, part)) }));
-
-export const LATE_HOURS = { from: "17:00", to: "05:00" };
-
-/** The caffeine taken late, and on how many days it reached the amount that can disturb sleep. */
-export const lateCaffeine = (entries, disturbingMg) => {
-  const perDay = [...byDay(takenWithin(entries, LATE_HOURS)).values()].map((day) => intakeOf(day).caffeineMg);
-  return {
-    totalMg: perDay.reduce((sum, mg) => sum + mg, 0),
-    disturbingDays: perDay.filter((mg) => mg >= disturbingMg).length,
-  };
-};
 
 /** The days whose entries `lateNights` needs: a period's first and last night reach beyond it. */
 export const withAdjoiningDays = ({ lastDay, length }) => periodEnding(addDays(lastDay, 1), length + 2);

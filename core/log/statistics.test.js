@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { SHIFTS } from "../coach/myDay.js";
-import { intakeOf, portionOf, roundIntake, sourcesOf } from "../drinks/intake.js";
+import { intakeOf, portionOf, roundIntake, topSources } from "../drinks/intake.js";
 import {
+  adjacentLastDays,
   alcoholRisk,
   dailyAmounts,
   dailyMeans,
@@ -63,7 +64,7 @@ test("a period's score is by volume, not a mean of days, and means skip days wit
 test("sources add up each drink and leave out those without the substance", () => {
   const entries = [entryOf(cocoa, 200), entryOf(coffee, 100), entryOf(water, 500), entryOf(coffee, 100)];
   assert.deepEqual(
-    sourcesOf(entries, "caffeineMg").map(({ entry, amountMl, amount }) => [entry.name, amountMl, amount]),
+    topSources(entries, "caffeineMg").map(({ name, totalMl, amount }) => [name, totalMl, amount]),
     [
       ["coffee", 200, 90],
       ["cocoa", 200, 4],
@@ -161,6 +162,16 @@ test("a sum that is exactly a reference value is not above it", () => {
   const tenSips = Array.from({ length: 10 }, () => entryOf(drinkWith({ sugarG100: 1.1 }), 100));
   assert.equal(intakeOf([...tenSips, entryOf(drinkWith({ sugarG100: 10 }), 390)]).freeSugarG, 50);
   assert.equal(intakeOf(tenSips).freeSugarG, 11);
+});
+
+test("paging stops at today and at the first entry, and jumps to entries that a wrong clock put into the future", () => {
+  const from = (lastDay, earlierDay, laterDay) =>
+    adjacentLastDays({ period: periodEnding(lastDay, 7), earlierDay, laterDay }, "2027-01-20");
+  assert.deepEqual(from("2027-01-20", null, null), { earlier: null, later: null });
+  assert.deepEqual(from("2027-01-18", "2026-05-01", null), { earlier: "2027-01-11", later: "2027-01-20" });
+  assert.deepEqual(from("2027-01-20", null, "2028-01-20"), { earlier: null, later: "2028-01-20" });
+  assert.deepEqual(from("2028-01-20", null, null), { earlier: "2027-01-20", later: null });
+  assert.equal(from("2028-01-20", "2027-06-01", null).earlier, "2027-06-01");
 });
 
 test("27 to 81 g of alcohol a week is the moderate range", () => {

@@ -4,40 +4,52 @@ export default {
   earlier: "Früher",
   later: "Später",
   amount: "Menge",
-  onThisDay: "An diesem Tag",
   dailyMean: "Ø pro Tag",
-  weeklyMean: "Ø pro Woche",
+  aDay: "pro Tag",
+  aWeek: "pro Woche",
   perDay: "Menge pro Tag",
   metDays: (met, days) => `Tagesziel an ${met} von ${days} ${days === 1 ? "Tag" : "Tagen"} erreicht.`,
-  chartHint: (target) => `Die Linie ist dein Ziel (${target}). Tippe auf einen Balken für den Tag.`,
   empty: "Dein Logbuch ist noch leer",
   emptyHint: "Nach dem ersten Getränk siehst du hier Menge, Qualität, Zucker und Koffein.",
   emptyPeriod: "Keine Einträge in diesem Zeitraum",
-  emptyPeriodHint: "Du kannst Getränke bis zu sieben Tage nachtragen.",
+  previousEntry: "Zum letzten Eintrag davor",
+  showFuture: "Einträge mit künftigem Datum ansehen",
+  inFuture:
+    "Dieses Datum liegt in der Zukunft, vielleicht ging die Uhr falsch. Tippe auf einen Eintrag, um ihn zu ändern oder zu löschen.",
+  intakeToday: "Heute in deinen Getränken",
+  intakeShort: { freeSugarG: "Zucker", caffeineMg: "Koffein", alcoholG: "Alkohol" },
   intake: { freeSugarG: "Freier Zucker", caffeineMg: "Koffein", alcoholG: "Alkohol" },
+  overReference: "Über dem Richtwert",
   sugarReference: (limit, better, source) =>
-    `Richtwert für Essen und Trinken zusammen: höchstens ${limit} am Tag, besser unter ${better} (${source}).`,
+    `Für Essen und Trinken zusammen: höchstens ${limit} am Tag, besser unter ${better} (${source}).`,
   milkSugar: (amount) => `Nicht mitgezählt: ${amount} Milchzucker.`,
-  caffeineReference: (limit, source) =>
-    `Richtwert: bis ${limit} am Tag, in Schwangerschaft und Stillzeit weniger (${source}).`,
-  alcoholReference: (low, risky, source) =>
-    `Es gibt keine risikofreie Menge. Pro Woche gelten unter ${low} als risikoarm, über ${risky} als riskant (${source}).`,
-  alcoholRisk: {
-    low: "Das liegt im risikoarmen Bereich.",
-    moderate: "Das liegt im mittleren Bereich.",
-    risky: "Das liegt im riskanten Bereich.",
+  caffeineReference: (limit, source) => `Für gesunde Erwachsene: höchstens ${limit} am Tag (${source}).`,
+  caffeineInPregnancy: (limit, source) =>
+    `In Schwangerschaft und Stillzeit: höchstens ${limit} am Tag (${source}).`,
+  alcohol: {
+    advice: (source) => `Am besten keinen Alkohol: Keine Menge ist ohne Risiko (${source}).`,
+    none: (source) => `In Schwangerschaft und Stillzeit gilt: gar kein Alkohol (${source}).`,
+    covers: (days) => `Gerechnet über die Zeit mit Einträgen: ${days}`,
+    band: {
+      low: (low) => `Unter ${low} pro Woche ist das Risiko gering, aber nicht null.`,
+      moderate: (low, risky) =>
+        `Von ${low} bis ${risky} pro Woche ist das Risiko mäßig. Weniger ist besser, vor allem auf einmal.`,
+      risky: (_, risky) =>
+        `Mehr als ${risky} pro Woche ist riskant. Alkohol erhöht das Risiko für mehrere Krebsarten.`,
+    },
+    harm: "Alkohol erhöht das Risiko für mehrere Krebsarten. Wer trotzdem trinkt, sollte große Mengen und Rausch meiden. Gar kein Alkohol gilt für Kinder und Jugendliche, in Schwangerschaft und Stillzeit, mit Medikamenten und bei Krankheiten, die er verschlimmert.",
   },
-  sources: "Vor allem aus",
+  sources: "Aus diesen Getränken",
+  noSources: "Heute steckt davon nichts in deinen Einträgen.",
   sourcesInTotal: "Im ganzen Zeitraum aus",
   lever: "Dein größter Hebel",
   leverSwap: (swap, drink) => `${swap} statt ${drink}:`,
   perWeek: (saving) => `Pro Woche ${saving}`,
-  leverBasis: (amount) => `Gerechnet mit deinen ${amount} pro Woche. Schon jedes getauschte Glas zählt.`,
+  leverBasis: (amount) => `Gerechnet mit deinen ${amount} pro Woche.`,
   soFar: (saving) => `Bisher wären das ${saving}`,
-  leverBasisSoFar: (amount) => `Gerechnet mit deinen ${amount} in dieser Woche.`,
+  leverBasisSoFar: (amount) => `Gerechnet mit deinen ${amount}.`,
   loggedDays: (days) =>
     `Der Schnitt gilt für ${days === 1 ? "den einen Tag" : `die ${days} Tage`} mit Einträgen.`,
-  periodTotals: "Summen für den ganzen Zeitraum.",
   moreSwaps: "Weitere Alternativen",
   timing: "Wann du trinkst",
   dayParts: {
@@ -47,14 +59,16 @@ export default {
     evening: "Abends",
     night: "Nachts",
   },
-  dayPart: (name, from, to) => `${name}, ${from}–${to}`,
-  lateCaffeine: (amount, from, to) => `Insgesamt ${amount} Koffein zwischen ${from} und ${to} Uhr.`,
-  lateDays: (days, amount) =>
-    `An ${days === 1 ? "einem Tag" : `${days} Tagen`} waren es ${amount} oder mehr.`,
-  lateReference: (amount, source) =>
-    `${amount} kurz vor dem Schlafen können den Schlaf stören (${source}). Bei Nachtschicht zählt deine Schlafenszeit, nicht die Uhr.`,
-  comparison: "Woche 1 und heute",
-  comparisonIntro: "Deine erste Woche gegen die letzten sieben Tage, im Schnitt pro Tag mit Einträgen.",
-  nothingToCompare: "Für den Vergleich braucht es Einträge in Woche 1 und in den letzten sieben Tagen.",
+  timingOfDay: "Milliliter nach Uhrzeit",
+  timingOfDays: "Milliliter nach Uhrzeit, Ø pro Tag",
+  lateNight: (amount, day, from, to) => `${day}: ${amount} Koffein zwischen ${from} und ${to} Uhr.`,
+  lateNights: (nights, disturbing, amount) =>
+    `In ${nights} Nächten Koffein rund um deine Schlafenszeit, ${disturbing ? `${disturbing}-mal` : "nie"} ${amount} oder mehr.`,
+  lateReference: (amount, source) => `${amount} kurz vor dem Schlafen können den Schlaf stören (${source}).`,
+  comparison: "Woche 1 und jetzt",
+  comparisonIntro: (days) =>
+    `Deine erste Woche gegen ${days === 1 ? "heute" : `die letzten ${days} Tage`}, Ø pro Tag mit Einträgen.`,
+  nothingToCompare: (days) =>
+    `Für den Vergleich braucht es Einträge aus Woche 1 und ${days === 1 ? "von heute" : `aus den letzten ${days} Tagen`}.`,
   fromTo: (first, latest) => `von ${first} auf ${latest}`,
 };

@@ -1,64 +1,135 @@
+import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
+import { volumesOf } from "@drinking-habit/core/drinks/quality";
+import { biggestLever } from "@drinking-habit/core/log/lever";
 import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Choices, Screen } from "../../components";
+import { AppText, Button, Choices, EntryRow, Screen, Touchable } from "../../components";
 import List from "../../components/layout/List";
 import { space } from "../../constants/theme";
 import useParamChange from "../../hooks/useParamChange";
 import { useToday } from "../../state/clock";
-import { useContent } from "../../state/content";
 import { useDrinks } from "../../state/drinks";
 import { useHistory } from "../../state/history";
 import { useLocale } from "../../state/locale";
+import { useReferences } from "../../state/plan";
+import AmountChart from "./components/AmountChart";
+import ComparisonCard from "./components/ComparisonCard";
+import IntakeCard from "./components/IntakeCard";
+import LeverCard from "./components/LeverCard";
+import NoEntries from "./components/NoEntries";
 import PeriodPager from "./components/PeriodPager";
-import { rowsOf } from "./rowsOf";
+import SummaryCard from "./components/SummaryCard";
+import TimingCard from "./components/TimingCard";
 
 const VIEW_IDS = { day: "view-day", week: "view-week", fourWeeks: "view-four-weeks" };
 
+const DayHeading = ({ day, entries, onOpenDay }) => {
+  const { format } = useLocale();
+  const total = format.ml(volumesOf(entries).total);
+  return (
+    <Touchable
+      label={`${format.longDay(day)}, ${total}`}
+      onPress={() => onOpenDay(day)}
+      style={styles.heading}
+      testID="day-heading"
+    >
+      <AppText variant="label" tone="accentLight">
+        {format.longDay(day)}
+      </AppText>
+      <AppText variant="label" tone="muted">
+        {total}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const entryRow = (entry) => ({
+  key: entry.id,
+  type: "entry",
+  element: <EntryRow entry={entry} testID="entry-row" />,
+});
+
+/** The logbook as one list, cards included, so that only what is in view gets drawn. */
+const rowsOf = ({ history, drinks, references, onOpenDay }) => {
+  const { period, entries, comparison } = history;
+  const card = (key, Part, props) => ({
+    key,
+    type: key,
+    isCard: true,
+    element: <Part history={history} {...props} />,
+  });
+  const summary = card("summary", SummaryCard);
+  if (entries.length === 0) return [summary, card("empty", NoEntries, { onOpenDay })];
+
+  const analysis = references
+    ? [
+        ...SUBSTANCES.map((substance) => card(substance, IntakeCard, { substance })),
+        card("timing", TimingCard),
+      ]
+    : [];
+  if (period.length === 1) return [summary, ...entries.map(entryRow), ...analysis];
+
+  const lever =
+    references && biggestLever({ entries, lastDay: period.lastDay, catalogue: drinks.catalogue, references });
+  return [
+    summary,
+    card("chart", AmountChart, { onOpenDay }),
+    ...(comparison ? [card("comparison", ComparisonCard)] : []),
+    ...(lever ? [card("lever", LeverCard, { lever })] : []),
+    ...analysis,
+    ...[...groupBy(entries, ({ day }) => day)].flatMap(([day, ofDay]) => [
+      { key: day, type: "day", element: <DayHeading day={day} entries={ofDay} onOpenDay={onOpenDay} /> },
+      ...ofDay.map(entryRow),
+    ]),
+  ];
+};
+
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
-const renderRow = ({ item: { Part, props, isCard } }) => (
-  <View style={isCard ? styles.card : styles.line}>
-    <Part {...props} />
-  </View>
-);
+const renderRow = ({ item }) => <View style={item.isCard ? styles.card : styles.line}>{item.element}</View>;
 
-/** Param: `showsToday` returns to today's day view. */
+// Today is kept as null, which follows it across midnight.
+const choiceOf = ({ view = "day", day = null } = {}, today) => ({
+  view,
+  lastDay: day === today ? null : day,
+});
+
+/** Params, both optional: the `view`, and the `day` that it ends on. */
 const LogbookScreen = ({ route }) => {
   const { t } = useLocale();
   const today = useToday();
-  const { catalogue } = useDrinks();
-  const { references } = useContent();
+  const drinks = useDrinks();
+  const references = useReferences();
   const list = useRef(null);
-  // A null last day follows today across midnight.
-  const [{ view, lastDay }, setChoice] = useState({ view: "day", lastDay: null });
+  const [{ view, lastDay }, setChoice] = useState(choiceOf(route.params, today));
+  const show = useCallback((params) => setChoice(choiceOf(params, today)), [today]);
 
-  useParamChange(route.params, () => setChoice({ view: "day", lastDay: null }));
+  useParamChange(route.params, () => show(route.params));
 
-  const period = useMemo(() => periodEnding(lastDay ?? today, PERIOD_DAYS[view]), [lastDay, today, view]);
-  const history = useHistory(period);
-  const onOpenDay = useCallback((day) => setChoice({ view: "day", lastDay: day }), []);
+  const history = useHistory(periodEnding(lastDay ?? today, PERIOD_DAYS[view]));
   const rows = useMemo(
-    () => (history ? rowsOf({ history, catalogue, references, onOpenDay }) : []),
-    [history, catalogue, references, onOpenDay],
+    () => (history ? rowsOf({ history, drinks, references, onOpenDay: (day) => show({ day }) }) : []),
+    [history, drinks, references, show],
   );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [history?.period]);
+  }, [history?.period.firstDay, history?.period.lastDay]);
 
-  const pager = (
-    <View style={styles.pager}>
-      <PeriodPager
-        period={period}
-        earliestDay={history?.firstDay}
-        onChange={(day) => setChoice({ view, lastDay: day })}
-      />
-    </View>
+  const todayButton = lastDay && (
+    <Button
+      kind="quiet"
+      icon="calendar"
+      label={t.common.today}
+      onPress={() => show({ view })}
+      style={styles.today}
+      testID="period-today"
+    />
   );
 
   return (
-    <Screen isTab title={t.common.tabs.Logbook} scrolls={false}>
+    <Screen isTab title={t.common.tabs.Logbook} action={todayButton} scrolls={false}>
       <View style={styles.views}>
         <Choices
           label={t.logbook.period}
@@ -68,19 +139,19 @@ const LogbookScreen = ({ route }) => {
             label: t.logbook.view[value],
           }))}
           value={view}
-          onChange={(value) => setChoice({ view: value, lastDay: null })}
+          onChange={(value) => show({ view: value })}
         />
       </View>
       {history && (
         <List
           // With the day view's row heights, the list would draw many cards that are out of view.
-          key={history.period?.length === 1}
+          key={history.period.length === 1}
           ref={list}
           data={rows}
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          ListHeaderComponent={pager}
+          ListHeaderComponent={<PeriodPager history={history} onChange={(day) => show({ view, day })} />}
           contentContainerStyle={styles.content}
         />
       )}
@@ -89,11 +160,19 @@ const LogbookScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
+  today: { marginRight: space.xs },
   views: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  pager: { paddingHorizontal: space.lg, marginBottom: -space.xs },
   content: { paddingBottom: 40 },
   card: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   line: { paddingHorizontal: space.xl },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
 });
 
 export default LogbookScreen;

@@ -1,10 +1,10 @@
-import { ingredientQuality, RED_ABOVE, roundKeepingClass } from "@drinking-habit/core/drinks/quality";
+import { ingredientQuality, RED_ABOVE } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, View } from "react-native";
 import { AppText, Note, QualityBadge, Row } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
+import { ingredientText } from "../ingredients";
 
-const UNITS = { sugarG100: "g", caffeineMg100: "mg", alcoholPct: "% vol" };
 const USUAL_MAX = { sugarG100: 12, caffeineMg100: 80, alcoholPct: 15 };
 
 // Green is exactly zero, which needs some width to be seen.
@@ -24,10 +24,7 @@ const IngredientScale = ({ drink, ingredient, isDeciding }) => {
   const { t, format } = useLocale();
   const { yellowEnd, marker } = positionsOf(drink, ingredient);
   const zones = { green: GREEN_WIDTH, yellow: yellowEnd - GREEN_WIDTH, red: 100 - yellowEnd };
-  const value =
-    ingredient === "sweetener"
-      ? t.common[drink.sweetener ? "yes" : "no"]
-      : `${format.number(roundKeepingClass(drink[ingredient]), 2)}\u00a0${UNITS[ingredient]}`;
+  const value = ingredientText({ t, format }, drink, ingredient);
 
   return (
     <View accessible style={styles.scale} testID={`scale-${ingredient}`}>

@@ -1,49 +1,60 @@
-import { portionOf, SUGAR_CUBE_G } from "@drinking-habit/core/drinks/intake";
+import { portionOf } from "@drinking-habit/core/drinks/intake";
+import { fillOf } from "@drinking-habit/core/drinks/pictures";
+import { AMOUNT_ML } from "@drinking-habit/core/limits";
+import { servingOf } from "@drinking-habit/core/log/draft";
 import { StyleSheet, View } from "react-native";
-import { Card, Fact, Note, Row } from "../../../components";
-import { colors } from "../../../constants/theme";
+import { Card, Choices, DrinkPicture, Fact, Note, Row, SugarCubes } from "../../../components";
+import { space } from "../../../constants/theme";
+import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
+import { PORTION_OF } from "../ingredients";
 
-const MOST_CUBES_DRAWN = 60;
+/** The given amount, the serving, and one larger or smaller for contrast. */
+const amountsOf = (givenMl, servingMl) => {
+  const others = servingMl < AMOUNT_ML.default ? [2 * servingMl] : [500, AMOUNT_ML.default];
+  return [...new Set([givenMl, servingMl, ...others])].slice(0, 3).sort((a, b) => a - b);
+};
 
-const PortionCard = ({ drink, amountMl }) => {
+/** The drink in its vessel, and what an amount of it holds. */
+const PortionCard = ({ drink, givenMl, amountMl, onChangeAmount }) => {
   const { t, format } = useLocale();
   const portion = portionOf(drink, amountMl);
-  const cubes = portion.sugarG / SUGAR_CUBE_G;
-  const drawn = Math.min(MOST_CUBES_DRAWN, Math.round(cubes));
+  const textScale = useTextScale();
 
   return (
-    <Card title={t.detail.portion(format.ml(amountMl))} testID="portion">
-      <Fact label={t.quality.ingredient.sugarG100} value={format.grams(portion.sugarG)} />
-      {drawn > 0 && (
-        <>
-          <Row wrap gap="xs">
-            {Array.from({ length: drawn }, (_, index) => (
-              <View key={index} style={styles.cube} />
-            ))}
-          </Row>
-          <Note>{t.detail.cubes(Math.round(cubes), SUGAR_CUBE_G)}</Note>
-        </>
-      )}
-      {portion.milkSugarG > 0 && <Note>{t.detail.milkSugar(format.grams(portion.milkSugarG))}</Note>}
-      <Fact
-        label={t.quality.ingredient.caffeineMg100}
-        value={format.substance("caffeineMg", portion.caffeineMg)}
+    <Card hero testID="portion">
+      <Row wrap gap="md" style={styles.top}>
+        <DrinkPicture drink={drink} size={112} fill={fillOf(drink, amountMl)} />
+        <View style={[styles.facts, { flexBasis: 124 * textScale }]}>
+          <Note>{t.detail.portion(format.ml(amountMl))}</Note>
+          {Object.entries(PORTION_OF).map(([ingredient, name]) => (
+            <Fact
+              key={name}
+              label={t.quality.ingredient[ingredient]}
+              value={format.substance(name, portion[name])}
+            />
+          ))}
+        </View>
+      </Row>
+      <Choices
+        label={t.logbook.amount}
+        options={amountsOf(givenMl, servingOf(drink)).map((value) => ({
+          value,
+          label: format.ml(value),
+          testID: `portion-${value}`,
+        }))}
+        value={amountMl}
+        onChange={onChangeAmount}
       />
-      <Fact label={t.quality.ingredient.alcoholPct} value={format.grams(portion.alcoholG)} />
+      <SugarCubes grams={portion.sugarG} />
+      {portion.milkSugarG > 0 && <Note>{t.detail.milkSugar(format.grams(portion.milkSugarG))}</Note>}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  cube: {
-    width: 18,
-    height: 18,
-    borderRadius: 4,
-    borderBottomWidth: 3,
-    borderColor: colors.muted,
-    backgroundColor: colors.text,
-  },
+  top: { justifyContent: "center" },
+  facts: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 });
 
 export default PortionCard;

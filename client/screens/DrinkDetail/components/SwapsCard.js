@@ -1,38 +1,42 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
-import { savingOf, swapsFor } from "@drinking-habit/core/drinks/swaps";
-import { StyleSheet } from "react-native";
-import { AppText, Card, Note, QualityBadge, Row, Touchable } from "../../../components";
+import { swapOffers } from "@drinking-habit/core/drinks/swaps";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, DrinkPicture, Icon, Note, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, space } from "../../../constants/theme";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 
+/** Lighter drinks. `onChoose` gets { drink, amountMl }, the amount that the row's saving is for. */
 const SwapsCard = ({ drink, amountMl, onChoose }) => {
   const { t, format } = useLocale();
   const savingText = useSavingText();
-  const swaps = swapsFor(drink, useDrinks().catalogue);
-  if (swaps.length === 0) return null;
+  const offers = swapOffers(drink, amountMl, useDrinks().catalogue);
+  if (offers.length === 0) return null;
 
   return (
     <Card flush title={t.detail.swaps}>
-      <Note style={styles.intro}>{t.detail.swapsIntro(format.ml(amountMl))}</Note>
-      {swaps.map((swap) => {
-        const saving = savingText(savingOf(drink, swap, amountMl), drink, swap);
+      {offers.map(({ swap, ...offer }) => {
+        const saving = savingText(offer.saving, drink, swap);
+        const amount = format.ml(offer.amountMl);
         return (
           <Touchable
             key={swap.id}
-            label={`${swap.name}, ${t.quality.name[qualityOf(swap)]}, ${saving}`}
-            onPress={() => onChoose(swap)}
+            label={`${t.detail.logThis}: ${swap.name}, ${t.quality.name[qualityOf(swap)]}, ${amount}, ${saving}`}
+            onPress={() => onChoose({ drink: swap, amountMl: offer.amountMl })}
             style={styles.swap}
             testID="swap"
           >
-            <Row spread wrap gap="xs">
-              <AppText variant="strong" style={styles.name}>
-                {swap.name}
-              </AppText>
-              <QualityBadge quality={qualityOf(swap)} />
-            </Row>
-            <Note>{saving}</Note>
+            <DrinkPicture drink={swap} size={44} />
+            <View style={styles.text}>
+              <AppText variant="strong">{swap.name}</AppText>
+              <Row wrap>
+                <QualityBadge quality={qualityOf(swap)} variant="small" />
+                <Note>{amount}</Note>
+              </Row>
+              <AppText variant="small">{saving}</AppText>
+            </View>
+            <Icon name="plus-circle" tone="accentLight" />
           </Touchable>
         );
       })}
@@ -41,9 +45,15 @@ const SwapsCard = ({ drink, amountMl, onChoose }) => {
 };
 
 const styles = StyleSheet.create({
-  intro: { paddingBottom: space.md },
-  swap: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
+  swap: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  text: { flex: 1 },
 });
 
 export default SwapsCard;

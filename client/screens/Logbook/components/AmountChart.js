@@ -1,104 +1,95 @@
-import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { dailyAmounts } from "@drinking-habit/core/log/statistics";
-import { useState } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
-import { Card, Note } from "../../../components";
-import { Path, Svg } from "react-native-svg";
-import { colors, fonts, space } from "../../../constants/theme";
+import { useRef } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Card, Note, Row } from "../../../components";
+import { isStrayTap } from "../../../components/controls/lastTap";
+import { colors, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { useTargets } from "../../../state/profile";
+import StackedBars, { Tick } from "./StackedBars";
 
 const HEIGHT = 140;
-const SLOT = 10;
-const BAR = 6.4;
+const MOST_STEPS = 4;
 
-/** One path per class and one for the targets, in a box SLOT wide for each day. */
-const pathsOf = (days, topMl) => {
-  const y = (ml) => (HEIGHT - (ml * HEIGHT) / topMl).toFixed(1);
-  const paths = { green: "", yellow: "", red: "", target: "" };
-  days.forEach((day, index) => {
-    let base = 0;
-    for (const quality of QUALITIES.filter((name) => day[name] > 0)) {
-      paths[quality] +=
-        `M${index * SLOT + (SLOT - BAR) / 2} ${y(base)}h${BAR}V${y(base + day[quality])}h${-BAR}z`;
-      base += day[quality];
-    }
-    paths.target += `${index === 0 ? "M0 " : "V"}${y(day.targetMl)}h${SLOT}`;
-  });
-  return paths;
+/** Round amounts from the first step up to one that holds `mostMl`. */
+const scaleOf = (mostMl) => {
+  const stepMl = 500 * 2 ** Math.max(0, Math.ceil(Math.log2(mostMl / MOST_STEPS / 500)));
+  return Array.from({ length: Math.ceil(mostMl / stepMl) }, (_, index) => (index + 1) * stepMl);
 };
 
 /** Each day's amount by class against that day's target. Tapping a bar opens its day. */
-const AmountChart = ({ entries, period, firstLoggedDay, onOpenDay }) => {
+const AmountChart = ({ history: { entries, period, earlierDay }, onOpenDay }) => {
   const { t, format } = useLocale();
+  const width = useRef(0);
   const days = dailyAmounts(entries, period, useTargets());
-  const [width, setWidth] = useState(0);
-  const paths = pathsOf(days, 1.08 * Math.max(...days.flatMap(({ total, targetMl }) => [total, targetMl])));
+  const targetsMl = days.map(({ targetMl }) => targetMl);
+  const scale = scaleOf(Math.max(...targetsMl, ...days.map(({ total }) => total)));
+  const topMl = scale.at(-1) * 1.04;
   const isWeek = days.length === 7;
   // Days before the log began were not missed.
-  const counted = days.filter(({ day }) => day >= firstLoggedDay);
+  const counted = earlierDay ? days : days.slice(days.findIndex(({ total }) => total > 0));
   const summary = t.logbook.metDays(counted.filter(({ met }) => met).length, counted.length);
   const described = counted.map(
-    (day) => `${format.dayAndMonth(day.day)}: ${format.number(day.total)} / ${format.ml(day.targetMl)}`,
+    (day) =>
+      `${format.dayAndMonth(day.day)}: ${day.total ? format.number(day.total) : "–"} / ${format.ml(day.targetMl)}`,
   );
 
   // Four weeks of bars are too narrow to be controls of their own; the list's day headings open the same days.
-  const openTapped = ({ nativeEvent }) => {
-    const day = days[Math.floor(((nativeEvent.locationX ?? nativeEvent.offsetX) / width) * days.length)];
-    if (day) onOpenDay(day.day);
+  const openTapped = (event) => {
+    const { locationX, offsetX } = event.nativeEvent;
+    const tapped = days[Math.floor(((locationX ?? offsetX) / width.current) * days.length)];
+    if (!isStrayTap(event, "chart") && tapped) onOpenDay(tapped.day);
   };
 
   return (
     <Card title={t.logbook.perDay}>
-      <View>
+      <View style={styles.plot}>
+        <View aria-hidden style={styles.scale} testID="chart-scale">
+          {scale.map((ml) => (
+            <Tick key={ml} style={[styles.step, { bottom: (ml * HEIGHT) / topMl - 8 }]}>
+              {format.ml(ml)}
+            </Tick>
+          ))}
+        </View>
         <Pressable
           role="img"
           aria-label={`${summary} ${described.join("; ")}`}
           tabIndex={-1}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={({ nativeEvent }) => {
+            width.current = nativeEvent.layout.width;
+          }}
           onPress={openTapped}
-          style={styles.plot}
           testID="amount-chart"
         >
-          <Svg
-            width="100%"
-            height={HEIGHT}
-            viewBox={`0 0 ${days.length * SLOT} ${HEIGHT}`}
-            preserveAspectRatio="none"
-            pointerEvents="none"
-          >
-            {QUALITIES.map((quality) => (
-              <Path key={quality} d={paths[quality]} fill={colors[quality]} />
-            ))}
-            <Path
-              d={paths.target}
-              fill="none"
-              stroke={colors.text}
-              strokeWidth={1.5}
-              vectorEffect="non-scaling-stroke"
-            />
-          </Svg>
+          <StackedBars bars={days} height={HEIGHT} topMl={topMl} gridMl={scale} targetsMl={targetsMl} />
         </Pressable>
         <View aria-hidden style={styles.axis}>
           {days
             .filter((_, index) => isWeek || index % 7 === 0)
             .map(({ day }) => (
-              <Text key={day} allowFontScaling={false} style={[styles.tick, isWeek && styles.centred]}>
+              <Tick key={day} style={isWeek ? styles.weekday : styles.week}>
                 {isWeek ? format.weekday(day) : format.dayAndMonth(day)}
-              </Text>
+              </Tick>
             ))}
         </View>
       </View>
-      <Note>{`${summary} ${t.logbook.chartHint(format.ml(days.at(-1).targetMl))}`}</Note>
+      <Row>
+        <View style={styles.targetKey} />
+        <Note style={styles.summary}>{summary}</Note>
+      </Row>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  plot: { borderBottomWidth: 1, borderBottomColor: colors.outline },
+  plot: { paddingLeft: 56 },
+  scale: { position: "absolute", left: -space.lg, width: 50 + space.lg, height: HEIGHT },
+  step: { position: "absolute", right: 0 },
   axis: { flexDirection: "row", paddingTop: space.xs },
-  tick: { flex: 1, fontFamily: fonts.regular, fontSize: 12, color: colors.muted },
-  centred: { textAlign: "center" },
+  week: { flex: 1 },
+  weekday: { flex: 1, textAlign: "center" },
+  targetKey: { width: 18, height: 2, backgroundColor: colors.text },
+  summary: { flex: 1 },
 });
 
 export default AmountChart;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Note, Row } from "../../../components";
 import { useLocale } from "../../../state/locale";
 
-const ComparisonCard = ({ comparison }) => {
+const ComparisonCard = ({ history: { comparison } }) => {
   const { t, format } = useLocale();
   const first = dailyMeans(comparison.firstWeek);
-  const latest = dailyMeans(comparison.latestWeek);
+  const latest = dailyMeans(comparison.latestDays);
   const lines = [
     [t.logbook.amount, ({ amountMl }) => format.ml(amountMl)],
     [t.quality.score, ({ score }) => format.score(score)],
@@ -16,7 +16,7 @@ const ComparisonCard = ({ comparison }) => {
 
   return (
     <Card title={t.logbook.comparison} testID="comparison">
-      <Note>{first && latest ? t.logbook.comparisonIntro : t.logbook.nothingToCompare}</Note>
+      <Note>{t.logbook[first && latest ? "comparisonIntro" : "nothingToCompare"](comparison.dayCount)}</Note>
       {first &&
         latest &&
         lines.map(([label, text]) => (

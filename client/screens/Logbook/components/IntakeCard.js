@@ -1,58 +1,69 @@
 import { intakeOf, topSources } from "@drinking-habit/core/drinks/intake";
-import { alcoholRisk, dailyMeans, weeksCovered } from "@drinking-habit/core/log/statistics";
-import { Card, Fact, Note, ProgressBar } from "../../../components";
+import { alcoholRisk, dailyMeans, periodsCovered, weeksCovered } from "@drinking-habit/core/log/statistics";
+import { AppText, Card, Note, Row } from "../../../components";
+import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { useLocale } from "../../../state/locale";
+import { useReferences } from "../../../state/plan";
+import IntakeReference from "./IntakeReference";
+import Sources from "./Sources";
 
 const SOURCES_SHOWN = 3;
 
-/** Sugar or caffeine as a daily figure, alcohol as a weekly one, each against its reference value. */
-const gaugeOf = ({ substance, entries, period, references, t, format }) => {
-  const isDay = period.length === 1;
-  const amount = (reference) => format.substance(substance, reference.value);
-  const means = dailyMeans(entries);
-  const daily = { label: isDay ? t.logbook.onThisDay : t.logbook.dailyMean, value: means[substance] };
-
-  if (substance === "freeSugarG") {
-    const { freeSugarDayG: limit, freeSugarBetterDayG: better } = references;
-    const milk = means.milkSugarG > 0 ? ` ${t.logbook.milkSugar(format.grams(means.milkSugarG))}` : "";
-    return {
-      ...daily,
-      limit,
-      note: t.logbook.sugarReference(amount(limit), amount(better), limit.source) + milk,
-    };
-  }
-  if (substance === "caffeineMg") {
-    const limit = references.caffeineDayMg;
-    return { ...daily, limit, note: t.logbook.caffeineReference(amount(limit), limit.source) };
-  }
-  const { alcoholLowRiskWeekG: low, alcoholRiskyWeekG: limit } = references;
-  const value = intakeOf(entries).alcoholG / weeksCovered(entries, period.lastDay);
-  const verdict = isDay || value === 0 ? "" : `${t.logbook.alcoholRisk[alcoholRisk(value, references)]} `;
-  return {
-    label: isDay ? t.logbook.onThisDay : t.logbook.weeklyMean,
-    value,
-    limit,
-    note: verdict + t.logbook.alcoholReference(amount(low), amount(limit), limit.source),
-  };
+const WeeklyAlcohol = ({ history: { entries, period }, weeklyG }) => {
+  const { t, format } = useLocale();
+  const references = useReferences();
+  const risk = alcoholRisk(weeklyG, references);
+  const bounds = [references.alcoholLowRiskWeekG, references.alcoholRiskyWeekG].map(({ value }) =>
+    format.grams(value),
+  );
+  const covered = periodsCovered(entries, period.lastDay).map(({ firstDay, lastDay }) =>
+    [...new Set([firstDay, lastDay])].map(format.dayAndMonth).join(" – "),
+  );
+  return (
+    <>
+      <Note testID="alcohol-covers">{t.logbook.alcohol.covers(covered.join(", "))}</Note>
+      <IntakeReference substance="alcoholG" />
+      {!references.noAlcohol && <Note testID="alcohol-band">{t.logbook.alcohol.band[risk](...bounds)}</Note>}
+      {risk === "risky" && <AlcoholAdvice />}
+    </>
+  );
 };
 
-const IntakeCard = (props) => {
+/** A substance on one day. Over several, sugar and caffeine are means per day, and alcohol is one per week. */
+const IntakeCard = ({ history, substance }) => {
   const { t, format } = useLocale();
-  const { substance, entries, period } = props;
-  const { label, value, limit, note } = gaugeOf({ ...props, t, format });
-  const sources = topSources(entries, substance, SOURCES_SHOWN);
+  const references = useReferences();
+  const { entries, period } = history;
+  const means = dailyMeans(entries);
+  const isDay = period.length === 1;
+  const isWeekly = !isDay && substance === "alcoholG";
+  const amount = isWeekly
+    ? intakeOf(entries).alcoholG / weeksCovered(entries, period.lastDay)
+    : means[substance];
 
   return (
-    <Card title={t.logbook.intake[substance]} testID={`intake-${substance}`}>
-      <Fact label={label} value={format.substance(substance, value)} />
-      <ProgressBar share={value / limit.value} />
-      <Note>{note}</Note>
-      {sources.length > 0 && (
-        <Note variant="overline">{period.length === 1 ? t.logbook.sources : t.logbook.sourcesInTotal}</Note>
+    <Card testID={`intake-${substance}`}>
+      <Row spread wrap gap="xs">
+        <AppText variant="heading">{t.logbook.intake[substance]}</AppText>
+        <AppText variant="strong">
+          {format.substance(substance, amount, references)}
+          {!isDay && amount > 0 && <Note>{` ${isWeekly ? t.logbook.aWeek : t.logbook.aDay}`}</Note>}
+        </AppText>
+      </Row>
+      {amount > 0 && (
+        <>
+          {isWeekly ? (
+            <WeeklyAlcohol history={history} weeklyG={amount} />
+          ) : (
+            <IntakeReference substance={substance} intake={means} />
+          )}
+          {!isDay && <Note variant="overline">{t.logbook.sourcesInTotal}</Note>}
+          <Sources sources={topSources(entries, substance, SOURCES_SHOWN)} substance={substance} />
+        </>
       )}
-      {sources.map(({ drinkId, name, amount }) => (
-        <Fact key={drinkId} variant="small" label={name} value={format.substance(substance, amount)} />
-      ))}
+      {amount === 0 && substance === "freeSugarG" && means.milkSugarG > 0 && (
+        <Note>{t.logbook.milkSugar(format.grams(means.milkSugarG))}</Note>
+      )}
     </Card>
   );
 };

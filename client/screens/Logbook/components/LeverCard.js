@@ -1,30 +1,53 @@
+import { servingOf } from "@drinking-habit/core/log/draft";
+import { copyOfDrink } from "@drinking-habit/core/log/entries";
+import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useNavigation } from "@react-navigation/native";
-import { AMOUNT_ML } from "@drinking-habit/core/limits";
-import { AppText, Button, Card, Note } from "../../../components";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, DrinkPicture, Icon, Note, Row } from "../../../components";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
+import { useMySwap } from "../../../state/plan";
 
-const LeverCard = ({ lever: { drink, swap, weeklyMl, saving }, isWeekly }) => {
+const LeverCard = ({ history: { entries, period }, lever }) => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const savingText = useSavingText();
-  const amountMl = useDrinks().findDrink(drink.id)?.servingMl ?? AMOUNT_ML.default;
+  const { swap, weeklyMl, saving } = lever;
+  const drink = useDrinks().drinkOf(copyOfDrink(lever.drink));
+  const isWeekly = daysCovered(entries, period.lastDay) >= 7;
+  const isTaken = useMySwap()?.oldDrinkId === drink.id;
 
   return (
     <Card title={t.logbook.lever} testID="lever">
-      <AppText>{t.logbook.leverSwap(swap.name, drink.name)}</AppText>
-      <AppText variant="strong" tone="accentLight">
-        {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
+      <Row gap="lg" style={styles.pictures}>
+        <DrinkPicture drink={drink} size={72} />
+        <Icon name="arrow-right" tone="muted" />
+        <DrinkPicture drink={swap} size={72} />
+      </Row>
+      <AppText centred>
+        {`${t.logbook.leverSwap(swap.name, drink.name)}\n`}
+        <AppText variant="strong" tone="accentLight">
+          {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
+        </AppText>
+        <Note>{`\n${t.logbook[isWeekly ? "leverBasis" : "leverBasisSoFar"](format.ml(weeklyMl))}`}</Note>
       </AppText>
-      <Note>{t.logbook[isWeekly ? "leverBasis" : "leverBasisSoFar"](format.ml(weeklyMl))}</Note>
       <Button
         kind="secondary"
+        label={isTaken ? t.plan.swap.show : t.plan.swap.take}
+        onPress={() => navigation.navigate("MySwap", isTaken ? undefined : { drink, swap })}
+        testID="take-swap"
+      />
+      <Button
+        kind="quiet"
         label={t.logbook.moreSwaps}
-        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl })}
+        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: servingOf(drink) })}
+        style={styles.more}
       />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ pictures: { justifyContent: "center" }, more: { marginVertical: -8 } });
 
 export default LeverCard;

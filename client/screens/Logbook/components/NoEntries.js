@@ -4,27 +4,38 @@ import { useToday } from "../../../state/clock";
 import { useOpenLogSheet } from "../../../state/draft";
 import { useLocale } from "../../../state/locale";
 
-const NoEntries = ({ isLogEmpty, period }) => {
+/** An empty period. It offers to log only where the drink would land inside it. */
+const NoEntries = ({ history: { period, earlierDay, laterDay }, onOpenDay }) => {
   const { t } = useLocale();
   const openLogSheet = useOpenLogSheet();
   const today = useToday();
-  const canBackfill =
-    period.length === 1 && period.lastDay < today && period.lastDay >= earliestEntryDay(today);
-  const day = canBackfill ? period.lastDay : undefined;
+  const isLogEmpty = !earlierDay && !laterDay;
+  const isTooOld = period.lastDay < earliestEntryDay(today);
+  const day = period.lastDay < today ? period.lastDay : undefined;
   return (
     <EmptyState
       icon="droplet"
       title={isLogEmpty ? t.logbook.empty : t.logbook.emptyPeriod}
-      message={isLogEmpty ? t.logbook.emptyHint : t.logbook.emptyPeriodHint}
+      message={isTooOld ? t.log.timeError.tooOld : isLogEmpty && t.logbook.emptyHint}
       testID="logbook-empty"
     >
-      <Button
-        kind="secondary"
-        testID="log-for-day"
-        icon="plus"
-        label={t.log.addDrink}
-        onPress={() => openLogSheet({ day })}
-      />
+      {!isTooOld && period.lastDay <= today && (
+        <Button
+          kind="secondary"
+          icon="plus"
+          label={t.log.addDrink}
+          onPress={() => openLogSheet({ day })}
+          testID="log-for-day"
+        />
+      )}
+      {earlierDay && (
+        <Button
+          kind="quiet"
+          label={t.logbook.previousEntry}
+          onPress={() => onOpenDay(earlierDay)}
+          testID="previous-entry"
+        />
+      )}
     </EmptyState>
   );
 };

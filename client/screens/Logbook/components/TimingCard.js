@@ -1,48 +1,48 @@
-import { LATE_HOURS, lateCaffeine, volumesByDayPart } from "@drinking-habit/core/log/statistics";
+import { dailyMeans, volumesByDayPart } from "@drinking-habit/core/log/statistics";
 import { StyleSheet, View } from "react-native";
-import { Card, Fact, Note, Notice } from "../../../components";
-import { space } from "../../../constants/theme";
+import { Card, Icon, Note } from "../../../components";
+import { colors, fonts, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
-import ClassBar from "./ClassBar";
+import LateCaffeine from "./LateCaffeine";
+import StackedBars, { Tick } from "./StackedBars";
 
-const TimingCard = ({ entries, period, references }) => {
+const ICONS = { morning: "sunrise", midday: "sun", afternoon: "coffee", evening: "sunset", night: "moon" };
+
+const hourOf = (time) => Number(time.slice(0, 2));
+
+const TimingCard = ({ history }) => {
   const { t, format } = useLocale();
-  const parts = volumesByDayPart(entries);
-  const fullest = Math.max(...parts.map(({ total }) => total));
-  const disturbing = references.caffeineNearBedtimeMg;
-  const late = lateCaffeine(entries, disturbing.value);
-  const mg = (value) => format.substance("caffeineMg", value);
+  const parts = volumesByDayPart(history.entries);
+  const { loggedDays } = dailyMeans(history.entries);
+  const described = parts.map(
+    ({ name, from, to, total }) =>
+      `${t.logbook.dayParts[name]}, ${from}–${to}: ${format.ml(total / loggedDays)}`,
+  );
 
   return (
     <Card title={t.logbook.timing} testID="timing">
-      {period.length > 1 && <Note>{t.logbook.periodTotals}</Note>}
-      {parts.map((part) => (
-        <View key={part.name} style={styles.part}>
-          <Fact
-            variant="small"
-            label={t.logbook.dayPart(t.logbook.dayParts[part.name], part.from, part.to)}
-            value={format.ml(part.total)}
-          />
-          <ClassBar volumes={part} wholeMl={fullest} />
+      <View accessible role="img" aria-label={described.join("; ")}>
+        <StackedBars bars={parts} height={72} topMl={Math.max(...parts.map(({ total }) => total))} />
+        <View style={styles.axis}>
+          {parts.map(({ name, from, to, total }) => (
+            <View key={name} style={styles.part}>
+              <Tick style={styles.amount}>{format.number(total / loggedDays)}</Tick>
+              <Icon name={ICONS[name]} size={16} tone="muted" />
+              <Tick>{`${hourOf(from)}–${hourOf(to)}`}</Tick>
+            </View>
+          ))}
         </View>
-      ))}
-      {late.totalMg > 0 && (
-        <Notice icon="moon" testID="late-caffeine">
-          {[
-            t.logbook.lateCaffeine(mg(late.totalMg), LATE_HOURS.from, LATE_HOURS.to),
-            period.length > 1 &&
-              late.disturbingDays > 0 &&
-              t.logbook.lateDays(late.disturbingDays, mg(disturbing.value)),
-            t.logbook.lateReference(mg(disturbing.value), disturbing.source),
-          ]
-            .filter(Boolean)
-            .join(" ")}
-        </Notice>
-      )}
+      </View>
+      <Note>{history.period.length === 1 ? t.logbook.timingOfDay : t.logbook.timingOfDays}</Note>
+      <LateCaffeine history={history} />
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ part: { gap: space.xs } });
+const styles = StyleSheet.create({
+  axis: { flexDirection: "row", paddingTop: space.xs },
+  part: { flex: 1, alignItems: "center", gap: space.xs },
+  amount: { fontFamily: fonts.semibold, color: colors.text },
+});
 
 export default TimingCard;
