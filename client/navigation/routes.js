@@ -20,6 +20,9 @@ export const AFTER_JOINING = {
   PerServing: () => require("../screens/CustomDrink/PerServingScreen"),
 
   DrinkDetail: () => require("../screens/DrinkDetail/DrinkDetailScreen"),
+  LookUp: () => require("../screens/DrinkDetail/LookUpScreen"),
+  Compare: () => require("../screens/DrinkDetail/CompareScreen"),
+  Intake: () => require("../screens/Logbook/IntakeScreen"),
 
   Unit: () => require("../screens/Training/UnitScreen"),
   Challenge: () => require("../screens/Training/ChallengeScreen"),

@@ -46,8 +46,6 @@ export const readNearestDays = async (db, { firstDay, lastDay }) => {
   return (await db.all(sql, [firstDay, lastDay]))[0];
 };
 
-export const readFirstDay = async (db) => (await db.all("SELECT min(day) AS day FROM entries"))[0].day;
-
 /** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */
 export const readDayTotals = (db, today, limit) =>
   db.all(

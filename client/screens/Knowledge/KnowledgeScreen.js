@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Choices, Screen } from "../../components";
+import { Button, Choices, Screen } from "../../components";
 import ReviewNote from "../../components/status/ReviewNote";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
@@ -10,7 +10,7 @@ import VideoList from "./components/VideoList";
 
 const SECTIONS = ["glossary", "videos", "quiz"];
 
-const KnowledgeScreen = () => {
+const KnowledgeScreen = ({ navigation }) => {
   const { t } = useLocale();
   const [section, setSection] = useState("glossary");
   const options = SECTIONS.map((value) => ({
@@ -19,8 +19,19 @@ const KnowledgeScreen = () => {
     testID: `knowledge-${value}`,
   }));
 
+  const lookUpButton = (
+    <Button
+      kind="quiet"
+      icon="coffee"
+      label={t.detail.lookUp}
+      onPress={() => navigation.navigate("LookUp")}
+      style={styles.lookUp}
+      testID="open-look-up"
+    />
+  );
+
   return (
-    <Screen isTab scrolls={false} title={t.common.tabs.Knowledge}>
+    <Screen isTab scrolls={false} title={t.common.tabs.Knowledge} action={lookUpButton}>
       <View style={styles.sections}>
         <Choices label={t.knowledge.sections} options={options} value={section} onChange={setSection} />
       </View>
@@ -37,6 +48,7 @@ const KnowledgeScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  lookUp: { maxWidth: "62%", marginRight: space.xs },
   sections: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   page: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: 40 },
 });
