@@ -1,16 +1,19 @@
 import { mergeCatalogues } from "@drinking-habit/core/drinks/catalogue";
 import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
+import { createDrinkSearch } from "@drinking-habit/core/drinks/drinkSearch";
 import { drinkOfEntry } from "@drinking-habit/core/log/entries";
-import { createSearch } from "@drinking-habit/core/search";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import memoizeOne from "memoize-one";
+import { useEffect } from "react";
 import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
 import { withDatabase } from "../storage/database";
 import { correctEntriesOf, countEntriesOf } from "../storage/entries";
 import { useContent } from "./content";
 import { useLocale } from "./locale";
 import { commit, storedQuery } from "./queries";
+
+const INDEXING_DELAY_MS = 150;
 
 export const customDrinksQuery = storedQuery(["customDrinks"], readCustomDrinks);
 
@@ -43,11 +46,18 @@ const drinksOf = memoizeOne((content, language, stored) => {
 export const useDrinks = () => drinksOf(useContent(), useLocale().language, useQuery(customDrinksQuery).data);
 
 const searchOf = memoizeOne(({ customDrinks, catalogue }) =>
-  createSearch([...customDrinks, ...catalogue], ({ name }) => name),
+  createDrinkSearch([...customDrinks, ...catalogue]),
 );
 
-/** `search(query)` over custom and catalogue drinks. */
-export const useDrinkSearch = () => searchOf(useDrinks());
+/** The search over custom and catalogue drinks. Its index is built after the list is drawn and before anyone types. */
+export const useDrinkSearch = () => {
+  const search = searchOf(useDrinks());
+  useEffect(() => {
+    const timer = setTimeout(search, INDEXING_DELAY_MS, "water");
+    return () => clearTimeout(timer);
+  }, [search]);
+  return search;
+};
 
 export const countEntries = (drinkId) => withDatabase((db) => countEntriesOf(db, drinkId));
 

@@ -54,12 +54,13 @@ export const readDayTotals = (db, today, limit) =>
     [today, today, limit],
   );
 
-/** [{ drinkId, amountMl, count, lastAt }] for each drink-and-amount pair in use. */
+/** [{ drinkId, amountMl, hour, count, lastAt }] for each drink, amount and hour of the day in use. */
 export const readUses = (db) =>
   db.all(
-    `SELECT drinkId, amountMl, count(*) AS count, max(createdAt) AS lastAt
+    `SELECT drinkId, amountMl, (takenAt / 60000 + utcOffsetMin) / 60 % 24 AS hour, count(*) AS count,
+       max(createdAt) AS lastAt
      FROM (SELECT * FROM entries ORDER BY day DESC, takenAt DESC LIMIT ${HABIT_WINDOW})
-     GROUP BY drinkId, amountMl`,
+     GROUP BY drinkId, amountMl, hour`,
   );
 
 export const countEntriesOf = async (db, drinkId) =>

@@ -20,6 +20,13 @@ import { copyOfDrink, readTakenAt } from "./entries.js";
 
 export const servingOf = (drink) => drink?.servingMl ?? AMOUNT_ML.default;
 
+/** The next whole number of servings above (1) or below (-1) an amount, in ml; null outside an entry's limits. */
+export const nextServing = (drink, amountMl, direction) => {
+  const servings = (direction > 0 ? Math.floor : Math.ceil)(amountMl / servingOf(drink)) + direction;
+  const next = servings * servingOf(drink);
+  return next >= AMOUNT_ML.min && next <= AMOUNT_ML.max ? next : null;
+};
+
 /** @returns {Draft} */
 export const newDraft = ({ entry = null, drink = null, amountMl, day, time, now }) => ({
   entry,
@@ -37,7 +44,9 @@ export const newDraft = ({ entry = null, drink = null, amountMl, day, time, now 
 const withDrink = (draft, { drink, brand = null, amountMl, lastMl, now }) => {
   // Correcting an entry from still to sparkling water keeps its amount; half a litre of espresso would be absurd.
   const isAlike =
-    drink.id === draft.drink?.id || (draft.entry && servingOf(drink) === servingOf(draft.drink));
+    !draft.isPicking ||
+    drink.id === draft.drink?.id ||
+    (draft.entry && servingOf(drink) === servingOf(draft.drink));
   const ownAmount = {
     offeredMl: amountMl ?? lastMl ?? servingOf(drink),
     typed: { ...draft.typed, amountText: undefined },

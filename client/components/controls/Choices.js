@@ -7,7 +7,7 @@ const Choices = ({ label, options, value, onChange }) => (
   <Row wrap role="radiogroup" aria-label={label}>
     {options.map((option) => (
       <Chip
-        key={String(option.value)}
+        key={`${option.value} ${option.label}`}
         label={option.label}
         testID={option.testID}
         selected={option.value === value}

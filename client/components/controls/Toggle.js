@@ -1,27 +1,16 @@
-import { useEffect, useState } from "react";
-import { Animated, Platform, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
 import { hapticSelection } from "../../device/haptics";
-import useReducedMotion from "../../hooks/useReducedMotion";
+import useAnimatedNumber from "../../hooks/useAnimatedNumber";
 import AppText from "../text/AppText";
 import Touchable from "./Touchable";
 
 const TRAVEL = 26;
+const SLIDE = { duration: 160 };
 
 /** A switch with its label; the whole row can be tapped. */
 const Toggle = ({ label, description, value, onChange, ...props }) => {
-  const [offset] = useState(() => new Animated.Value(value ? TRAVEL : 0));
-  const duration = useReducedMotion() ? 0 : 160;
-
-  useEffect(() => {
-    const slide = Animated.timing(offset, {
-      toValue: value ? TRAVEL : 0,
-      duration,
-      useNativeDriver: Platform.OS !== "web",
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [offset, value, duration]);
+  const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE);
 
   const flip = () => {
     hapticSelection();

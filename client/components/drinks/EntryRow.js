@@ -4,51 +4,57 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../constants/theme";
+import useQuickLog from "../../hooks/useQuickLog";
 import { useOpenLogSheet } from "../../state/draft";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
-import AppText from "../text/AppText";
 import IconButton from "../controls/IconButton";
-import QualityBadge from "./QualityBadge";
-import Row from "../layout/Row";
 import Touchable from "../controls/Touchable";
+import Row from "../layout/Row";
+import AppText from "../text/AppText";
+import DrinkPicture from "./DrinkPicture";
+import QualityBadge from "./QualityBadge";
 
-/** A logged drink. Tapping it edits the entry; the button beside it shows what the drink holds. */
+/** A logged drink. Its picture shows what the drink holds, its text edits the entry, and its button logs it again. */
 const EntryRow = ({ entry, testID }) => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const openLogSheet = useOpenLogSheet();
-  const drink = useDrinks().drinkOf(entry);
+  const quickLog = useQuickLog();
+  const { drinkOf, findDrink } = useDrinks();
+  const { amountMl } = entry;
+  const drink = drinkOf(entry);
   const quality = qualityOf(entry);
   const time = wallTimeOf(entry);
-  const amount = format.ml(entry.amountMl);
+  const amount = format.ml(amountMl);
   return (
     <Row gap="xs" style={styles.row}>
+      <Touchable
+        label={t.log.detailsOf(drink.name)}
+        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl })}
+        style={styles.picture}
+      >
+        <DrinkPicture drink={drink} />
+      </Touchable>
       <Touchable
         label={t.log.editEntryOf(`${drink.name}, ${amount}, ${t.quality.name[quality]}, ${time}`)}
         onPress={() => openLogSheet({ entry, drink })}
         style={styles.entry}
         testID={testID}
       >
-        <Row spread wrap gap="xs">
-          <AppText variant="strong" style={styles.name}>
-            {drink.name}
-          </AppText>
-          <AppText variant="strong">{amount}</AppText>
-        </Row>
-        <Row spread wrap>
-          <QualityBadge quality={quality} variant="small" />
-          <AppText variant="small" tone="muted">
-            {time}
-          </AppText>
-        </Row>
+        <AppText variant="strong" style={styles.name}>
+          {drink.name}
+        </AppText>
+        <AppText variant="small" tone="muted">{`${amount} · ${time}`}</AppText>
+        <QualityBadge quality={quality} variant="small" />
       </Touchable>
       <IconButton
-        icon="info"
-        tone="muted"
-        label={t.log.detailsOf(drink.name)}
-        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: entry.amountMl })}
-        style={styles.details}
+        icon="rotate-cw"
+        tone="accentLight"
+        label={t.log.againOf(drink.name, amount)}
+        onPress={() => quickLog({ drink: findDrink(drink.id) ?? drink, amountMl })}
+        style={styles.again}
+        testID="log-again"
       />
     </Row>
   );
@@ -56,9 +62,10 @@ const EntryRow = ({ entry, testID }) => {
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  entry: { flex: 1, paddingVertical: 10 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
-  details: { marginRight: -space.md },
+  picture: { justifyContent: "center", marginLeft: -space.xs },
+  entry: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, paddingVertical: 10 },
+  name: { width: "100%" },
+  again: { marginRight: -space.md },
 });
 
 export default memo(EntryRow);

@@ -31,6 +31,7 @@ const Header = ({ title, isRoot, onBack, action }) => {
         variant={isLargeText ? "label" : isRoot ? "title" : "heading"}
         role="heading"
         aria-level={1}
+        numberOfLines={3}
         style={styles.title}
       >
         {title}
@@ -43,7 +44,7 @@ const Header = ({ title, isRoot, onBack, action }) => {
 const styles = StyleSheet.create({
   header: { minHeight: size.touch + space.lg, paddingHorizontal: space.xs, paddingVertical: space.sm },
   root: { paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
 
 export default Header;

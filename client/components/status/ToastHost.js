@@ -48,13 +48,10 @@ const config = { plain: (props) => <ToastBody {...props} /> };
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  // On a short screen the foot is where the one-tap chips are, and Undo must not land under the finger.
-  const isShort = useWindowDimensions().height < 720;
   return (
     <Toast
       config={config}
       type="plain"
-      position={isShort ? "top" : "bottom"}
       topOffset={insets.top + HEADER_CLEARANCE}
       bottomOffset={size.tabBar + PLUS_BUTTON_CLEARANCE + insets.bottom}
       animationConfig={useReducedMotion() ? JUMP : SLIDE}

@@ -1,9 +1,8 @@
 import { entryChanges, hasTypedChanges } from "@drinking-habit/core/log/draft";
 import { lastAmountOf } from "@drinking-habit/core/log/usualDrinks";
 import { useCallback } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { Button, DrinkPicker, Sheet } from "../../components";
-import { space } from "../../constants/theme";
+import { Keyboard } from "react-native";
+import { DrinkPicker, Sheet } from "../../components";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import useLogFeedback from "../../hooks/useLogFeedback";
@@ -52,14 +51,12 @@ const LogDrinkScreen = ({ navigation }) => {
         title={entry ? t.log.chooseDrink : t.log.addDrink}
         onBack={entry && (() => dispatch({ type: "pickerClosed" }))}
       >
-        <DrinkPicker query={query} onQueryChange={search} onPick={pick} />
-        <Button
-          kind="quiet"
-          icon="plus"
-          label={t.log.newCustomDrink}
-          onPress={() => navigation.navigate("CustomDrink", { name: query.trim() })}
-          style={styles.create}
-          testID="new-custom-drink"
+        <DrinkPicker
+          query={query}
+          onQueryChange={search}
+          onPick={pick}
+          onCreate={(name) => navigation.navigate("CustomDrink", { name })}
+          onManage={() => navigation.navigate("MyDrinks")}
         />
       </Sheet>
     );
@@ -75,7 +72,5 @@ const LogDrinkScreen = ({ navigation }) => {
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({ create: { marginVertical: space.xs } });
 
 export default LogDrinkScreen;

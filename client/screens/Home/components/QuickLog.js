@@ -1,9 +1,9 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { usualPairs } from "@drinking-habit/core/log/usualDrinks";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText, QualityBadge, Row, Touchable } from "../../../components";
+import { memo, useEffect, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText, DrinkPicture, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import useQuickLog from "../../../hooks/useQuickLog";
@@ -11,68 +11,83 @@ import { useNow } from "../../../state/clock";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useUses } from "../../../state/log";
+import { useMySwap } from "../../../state/plan";
 
-const HELD_MS = 120_000;
+const SETTLE_MS = 120_000;
+
+/** The uses and the hour, held still after a drink is logged until Home is left or the finger is surely gone. */
+const useSettledHabits = () => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const uses = useUses();
+  const hour = now.getHours();
+  const [settled, setSettled] = useState({ uses, hour });
+  const isQuiet = uses.every(({ lastAt }) => Math.abs(now - lastAt) > SETTLE_MS);
+  if (isQuiet && (settled.uses !== uses || settled.hour !== hour)) setSettled({ uses, hour });
+  useEffect(
+    () => navigation.addListener("focus", () => setSettled({ uses, hour })),
+    [navigation, uses, hour],
+  );
+  return settled;
+};
+
+const QuickChip = memo(function QuickChip({ drink, amountMl }) {
+  const { t, format } = useLocale();
+  const quickLog = useQuickLog();
+  const isLargeText = useTextScale() > 1.2;
+  const isNarrow = useWindowDimensions().width < 380;
+  const quality = qualityOf(drink);
+  return (
+    <Touchable
+      label={t.home.logOf(drink.name, format.ml(amountMl), t.quality.name[quality])}
+      onPress={() => quickLog({ drink, amountMl })}
+      style={[styles.chip, isLargeText && styles.wideChip]}
+      testID="quick-log"
+    >
+      <View style={styles.drink}>
+        <DrinkPicture drink={drink} size={isNarrow ? 30 : 38} />
+        <AppText variant="label" numberOfLines={2} style={styles.name}>
+          {drink.name}
+        </AppText>
+      </View>
+      <Row wrap spread gap="xs" style={styles.facts}>
+        <AppText variant="label" tone="accentLight">{`+${format.ml(amountMl)}`}</AppText>
+        <QualityBadge quality={quality} variant="caption" />
+      </Row>
+    </Touchable>
+  );
+});
 
 const QuickLog = () => {
-  const { t, format } = useLocale();
-  const navigation = useNavigation();
-  const quickLog = useQuickLog();
-  const now = useNow();
-  const usual = usualPairs(useUses(), useDrinks().findDrink);
-  // After a tap the chips keep their places for a while, or until Home is left.
-  const [held, setHeld] = useState(null);
-  const pairs = held && now - held.since < HELD_MS ? held.pairs : usual;
-  useEffect(() => navigation.addListener("blur", () => setHeld(null)), [navigation]);
-  const isLargeText = useTextScale() > 1.2;
-
+  const { t } = useLocale();
+  const { uses, hour } = useSettledHabits();
+  const pairs = usualPairs(uses, useDrinks().findDrink, { hour, swap: useMySwap() });
   return (
-    <View style={styles.section}>
-      <AppText variant="overline" tone="muted" role="heading" aria-level={2}>
-        {t.home.quickLog}
-      </AppText>
-      <Row wrap style={styles.chips}>
-        {pairs.map(({ drink, amountMl }) => (
-          <Touchable
-            key={`${drink.id} ${amountMl}`}
-            label={t.home.logOf(drink.name, format.ml(amountMl), t.quality.name[qualityOf(drink)])}
-            onPress={() => {
-              setHeld({ pairs, since: now });
-              quickLog({ drink, amountMl });
-            }}
-            style={[styles.chip, isLargeText && styles.wideChip]}
-            testID="quick-log"
-          >
-            <AppText variant="label" numberOfLines={3}>
-              {drink.name}
-            </AppText>
-            <Row wrap spread gap="xs">
-              <AppText variant="label" tone="accentLight">{`+${format.ml(amountMl)}`}</AppText>
-              <QualityBadge quality={qualityOf(drink)} variant="caption" />
-            </Row>
-          </Touchable>
-        ))}
-      </Row>
-    </View>
+    <Row wrap role="group" aria-label={t.home.quickLog} style={styles.chips}>
+      {pairs.map((pair) => (
+        <QuickChip key={`${pair.drink.id} ${pair.amountMl}`} {...pair} />
+      ))}
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm },
   chips: { alignItems: "stretch" },
   chip: {
     flexGrow: 1,
     flexBasis: "45%",
     justifyContent: "space-between",
-    gap: 2,
-    paddingHorizontal: 10,
-    paddingVertical: 10,
+    paddingHorizontal: space.xs,
+    paddingVertical: 6,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.accentHalo,
     backgroundColor: colors.card,
   },
   wideChip: { flexBasis: "100%" },
+  drink: { minHeight: 40, flexDirection: "row", alignItems: "center", gap: 2 },
+  name: { flex: 1 },
+  facts: { paddingHorizontal: 6 },
 });
 
 export default QuickLog;

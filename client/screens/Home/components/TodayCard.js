@@ -1,67 +1,89 @@
 import { QUALITIES, volumesOf } from "@drinking-habit/core/drinks/quality";
-import { targetOn } from "@drinking-habit/core/log/targets";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
-import { colors, space } from "../../../constants/theme";
+import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 import { useStreak, useTodayEntries } from "../../../state/log";
-import { useToday } from "../../../state/clock";
-import { useTargets } from "../../../state/profile";
+import { useConditions, usePace, useTargetMl } from "../../../state/plan";
+import CoachLineCard from "../../Training/CoachLineCard";
 import AmountRing from "./AmountRing";
+import IntakeRow from "./IntakeRow";
 
 // The screen's and the card's margins, and the column of figures.
-const BESIDE_RING = 182;
-const LARGEST_RING = 200;
+const BESIDE_RING = 188;
+const RING = { min: 132, max: 168, withLargeText: 200 };
 
-const TodayCard = () => {
+const RingAndFigures = () => {
   const { t, format } = useLocale();
   const entries = useTodayEntries();
-  const volumes = volumesOf(entries);
-  const targetMl = targetOn(useTargets(), useToday());
+  const targetMl = useTargetMl();
   const streak = useStreak();
-  const met = volumes.total >= targetMl;
-  const hasAlcohol = entries.some(({ alcoholPct }) => alcoholPct > 0);
+  const volumes = volumesOf(entries);
+  const withoutAlcohol = volumesOf(entries.filter(({ alcoholPct }) => alcoholPct === 0));
   const room = useWindowDimensions().width - BESIDE_RING;
   // With large text the figures move below the ring.
-  const diameter = useTextScale() > 1.3 ? LARGEST_RING : Math.max(132, Math.min(LARGEST_RING, room));
-  const praise = hasAlcohol ? t.home.metPlainly : t.home.met;
+  const diameter = useTextScale() > 1.3 ? RING.withLargeText : Math.max(RING.min, Math.min(RING.max, room));
 
   return (
-    <Card hero>
-      <Row wrap gap="lg" style={styles.top}>
-        <AmountRing volumes={volumes} targetMl={targetMl} diameter={diameter} />
-        <View style={styles.figures}>
-          <ScoreFigure score={volumes.score} testID="today-score" />
-          <Figure
-            label={t.home.streak}
-            value={streak === null ? "\u00a0" : format.number(streak)}
-            unit={t.common.days(streak)}
-            testID="streak"
-          />
-        </View>
-      </Row>
-      <View style={styles.foot}>
-        <AppText variant="label" testID="today-status">
-          {met ? praise : t.home.toGo(format.ml(targetMl - volumes.total))}
-        </AppText>
-        <Row wrap spread>
-          {QUALITIES.map((quality) => (
-            <Row key={quality}>
-              <QualityBadge quality={quality} variant="caption" />
-              <AppText variant="caption">{format.number(volumes[quality])}</AppText>
-            </Row>
-          ))}
-        </Row>
+    <Row wrap gap="lg" style={styles.top}>
+      <AmountRing
+        volumes={volumes}
+        targetMl={targetMl}
+        paceMl={usePace()}
+        isPraised={withoutAlcohol.total >= targetMl}
+        diameter={diameter}
+      />
+      <View style={styles.figures}>
+        <ScoreFigure score={volumes.score} testID="today-score" />
+        <Figure
+          label={t.home.streak}
+          value={streak === null ? "\u00a0" : format.number(streak)}
+          unit={t.common.days(streak)}
+          testID="streak"
+        />
       </View>
-    </Card>
+    </Row>
   );
 };
 
+const Legend = () => {
+  const { t } = useLocale();
+  return (
+    <Row wrap gap="md" style={styles.legend}>
+      {QUALITIES.map((quality) => (
+        <QualityBadge key={quality} quality={quality} variant="caption" />
+      ))}
+      {!useConditions().hasFluidLimit && (
+        <Row gap="xs">
+          <View style={styles.paceMark} />
+          <AppText variant="caption" tone="muted">
+            {t.home.pace}
+          </AppText>
+        </Row>
+      )}
+    </Row>
+  );
+};
+
+const TodayCard = () => (
+  <Card hero style={styles.card}>
+    <RingAndFigures />
+    <Legend />
+    <IntakeRow />
+    <View style={styles.coach}>
+      <CoachLineCard />
+    </View>
+  </Card>
+);
+
 const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
   top: { justifyContent: "space-around" },
-  figures: { gap: space.lg, maxWidth: "100%" },
-  foot: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+  figures: { gap: space.md, maxWidth: "100%" },
+  legend: { justifyContent: "center", rowGap: 0, marginBottom: space.xs },
+  paceMark: { width: 3, height: 12, borderRadius: radius.pill, backgroundColor: colors.paper },
+  coach: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
 });
 
 export default TodayCard;

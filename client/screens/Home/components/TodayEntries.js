@@ -27,7 +27,7 @@ const TodayEntries = () => {
         <Button
           kind="quiet"
           label={t.home.allEntries(entries.length)}
-          onPress={() => navigation.navigate("Logbook", { showsToday: true })}
+          onPress={() => navigation.navigate("Logbook", { view: "day" })}
         />
       )}
     </Card>

@@ -1,18 +1,19 @@
 import { addDays } from "@drinking-habit/core/days";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { fieldsOf, readDraft } from "@drinking-habit/core/log/draft";
-import { AMOUNT_PRESETS_ML, earliestEntryDay } from "@drinking-habit/core/log/entries";
+import { earliestEntryDay } from "@drinking-habit/core/log/entries";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Button, Choices, DateTimeField, Field, Notice, QualityVerdict, Row } from "../../../components";
+import { Button, DateTimeField, Notice, QualityVerdict, Row } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useToday } from "../../../state/clock";
 import { useDraft, useDraftDispatch } from "../../../state/draft";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
+import AmountField from "./AmountField";
 
 /** Amount and time for the draft's drink. `saving` is the mutation that `onSave` and `onDelete` start. */
 const EntryForm = ({ saving, onSave, onDelete }) => {
@@ -24,10 +25,9 @@ const EntryForm = ({ saving, onSave, onDelete }) => {
   const [errors, setErrors] = useState({});
   const fieldWidth = { flexGrow: 1, flexBasis: 120 * useTextScale() };
 
-  const { drink, entry, offeredMl, stamp } = draft;
+  const { drink, brand, entry, offeredMl, stamp } = draft;
   const { amountText, day, time } = fieldsOf(draft);
   const amountMl = readMillilitres(amountText, AMOUNT_ML).value;
-  const amounts = [...new Set([...AMOUNT_PRESETS_ML, offeredMl])].sort((a, b) => a - b);
   const listed = useDrinks().findDrink(drink.id);
   const [firstDay, , lastDay] = [earliestEntryDay(today), today, stamp.day].sort();
 
@@ -49,6 +49,14 @@ const EntryForm = ({ saving, onSave, onDelete }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.form}
       >
+        <AmountField
+          drink={drink}
+          text={amountText}
+          offeredMl={offeredMl}
+          error={errors.amount}
+          onChange={(text) => change({ amountText: text })}
+          onSubmit={save}
+        />
         <QualityVerdict
           drink={drink}
           testID="entry-class"
@@ -62,21 +70,23 @@ const EntryForm = ({ saving, onSave, onDelete }) => {
             />
           }
         />
-        <Field
-          numeric
-          label={t.log.amount}
-          value={amountText}
-          onChangeText={(text) => change({ amountText: text })}
-          onSubmitEditing={save}
-          error={errors.amount && t.common.millilitreError[errors.amount](format.range(AMOUNT_ML))}
-          testID="amount"
-        />
-        <Choices
-          label={t.log.usualAmounts}
-          options={amounts.map((value) => ({ value, label: format.number(value), testID: "amount-preset" }))}
-          value={amountMl}
-          onChange={(value) => change({ amountText: String(value) })}
-        />
+        {brand && (
+          <Notice
+            testID="typical-values"
+            action={
+              <Button
+                kind="quiet"
+                icon="file-text"
+                label={t.log.enterLabel}
+                onPress={() => navigation.navigate("CustomDrink", { name: brand, template: drink })}
+                style={styles.label}
+                testID="enter-label"
+              />
+            }
+          >
+            {t.log.typicalValues(brand)}
+          </Notice>
+        )}
         <Row wrap>
           <DateTimeField
             mode="date"
@@ -150,6 +160,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
   form: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
   details: { marginVertical: -space.md, marginRight: -space.sm },
+  label: { marginVertical: -space.sm },
   date: { flexGrow: 6 },
   actions: { justifyContent: "center", rowGap: 0 },
   foot: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
