@@ -125,7 +125,7 @@ test("midnight starts a new day, and a backfill recomputes the streak", async (t
   await expectText(page, "streak", "1");
   await logDrink(page, "pils", { amount: 1500 });
   await expectText(page, "streak", "2");
-  await expectText(page, "today-status", "Today’s amount is reached.");
+  await expectCount(page, "target-met", 0);
 
   // The seven-day limit is for new times only.
   await page.clock.fastForward(9 * 24 * 3_600_000);

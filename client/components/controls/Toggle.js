@@ -1,4 +1,4 @@
-import { Animated, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
 import { hapticSelection } from "../../device/haptics";
 import useAnimatedNumber from "../../hooks/useAnimatedNumber";
@@ -6,11 +6,11 @@ import AppText from "../text/AppText";
 import Touchable from "./Touchable";
 
 const TRAVEL = 26;
-const SLIDE = { duration: 160 };
+const SLIDE_MS = 160;
 
 /** A switch with its label; the whole row can be tapped. */
 const Toggle = ({ label, description, value, onChange, ...props }) => {
-  const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE);
+  const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE_MS);
 
   const flip = () => {
     hapticSelection();
@@ -31,7 +31,7 @@ const Toggle = ({ label, description, value, onChange, ...props }) => {
           {label}
         </AppText>
         <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, { transform: [{ translateX: offset }] }]} />
+          <View style={[styles.thumb, { transform: [{ translateX: offset }] }]} />
         </View>
       </Touchable>
       {description && (

@@ -1,6 +1,6 @@
 import { QUALITIES } from "@drinking-habit/core/drinks/quality";
 import { memo } from "react";
-import { Animated, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
 import { Icon } from "../../../components";
 import { colors, fonts, qualityWash, radius } from "../../../constants/theme";
@@ -10,21 +10,20 @@ import { useLocale } from "../../../state/locale";
 const RADIUS = 44;
 const LENGTH = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: 50, cy: 50, r: RADIUS, fill: "none", strokeWidth: 9 };
-const MOVE = { duration: 450 };
-const GLOW = { duration: 900 };
-
-const Stroke = ({ share, quality }) => (
-  <Circle
-    {...CIRCLE}
-    stroke={colors[quality]}
-    strokeLinecap={share > 0 ? "round" : "butt"}
-    strokeDasharray={`${LENGTH * share} ${LENGTH}`}
-  />
-);
-const AnimatedStroke = Animated.createAnimatedComponent(Stroke);
+const MOVE_MS = 450;
+const GLOW_MS = 900;
 
 const Arc = memo(function Arc({ share, quality }) {
-  return <AnimatedStroke share={useAnimatedNumber(share, MOVE)} quality={quality} />;
+  const length = LENGTH * useAnimatedNumber(share, MOVE_MS);
+  if (length === 0) return null;
+  return (
+    <Circle
+      {...CIRCLE}
+      stroke={colors[quality]}
+      strokeLinecap="round"
+      strokeDasharray={`${length} ${LENGTH}`}
+    />
+  );
 });
 
 const markAt = (share) => {
@@ -34,15 +33,13 @@ const markAt = (share) => {
 
 /** The calm moment of a met target: the ring's inside turns green, and a tick appears. */
 const Praise = memo(function Praise({ isShown }) {
-  const opacity = useAnimatedNumber(isShown ? 1 : 0, GLOW);
-  const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
+  const opacity = useAnimatedNumber(isShown ? 1 : 0, GLOW_MS);
+  const scale = 0.7 + 0.3 * opacity;
+  if (opacity === 0) return null;
   return (
-    <Animated.View
-      style={[styles.praise, { opacity, transform: [{ scale }] }]}
-      testID={isShown ? "target-met" : undefined}
-    >
+    <View style={[styles.praise, { opacity, transform: [{ scale }] }]} testID="target-met">
       <Icon name="check" size={18} tone="green" />
-    </Animated.View>
+    </View>
   );
 });
 

@@ -3,23 +3,24 @@ import { AMOUNT_ML } from "@drinking-habit/core/limits";
 import { nextServing, servingOf } from "@drinking-habit/core/log/draft";
 import { AMOUNT_PRESETS_ML } from "@drinking-habit/core/log/entries";
 import { readMillilitres } from "@drinking-habit/core/numbers";
-import { Animated, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText, Choices, DrinkPicture, Field, IconButton, Row } from "../../../components";
 import { useTextScale } from "../../../device/textScale";
 import useAnimatedNumber from "../../../hooks/useAnimatedNumber";
 import { useLocale } from "../../../state/locale";
 import { useGlasses } from "../../../state/plan";
 
-const POUR = { duration: 300 };
+const POUR_MS = 300;
 
-const FillingPicture = Animated.createAnimatedComponent(DrinkPicture);
+const FillingPicture = ({ fill, ...props }) => (
+  <DrinkPicture {...props} fill={useAnimatedNumber(fill, POUR_MS)} />
+);
 
 /** The amount, typed, stepped by servings or chosen, beside a picture of the drink that fills with it. */
 const AmountField = ({ drink, text, offeredMl, error, onChange, onSubmit }) => {
   const { t, format } = useLocale();
   const glasses = useGlasses();
   const amountMl = readMillilitres(text, AMOUNT_ML).value ?? 0;
-  const fill = useAnimatedNumber(fillOf(drink, amountMl), POUR);
   const servings = amountMl / servingOf(drink);
 
   const isOffered = offeredMl <= AMOUNT_ML.max && !glasses.some((glass) => glass.amountMl === offeredMl);
@@ -52,7 +53,7 @@ const AmountField = ({ drink, text, offeredMl, error, onChange, onSubmit }) => {
   return (
     <>
       <Row wrap style={styles.top}>
-        <FillingPicture drink={drink} size={108} fill={fill} />
+        <FillingPicture drink={drink} size={96} fill={fillOf(drink, amountMl)} />
         <View style={[styles.amount, { flexBasis: 150 * useTextScale() }]}>
           <Field
             numeric

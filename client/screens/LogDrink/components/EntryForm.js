@@ -17,7 +17,7 @@ import AmountField from "./AmountField";
 
 /** Amount and time for the draft's drink. `saving` is the mutation that `onSave` and `onDelete` start. */
 const EntryForm = ({ saving, onSave, onDelete }) => {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const draft = useDraft();
@@ -78,7 +78,7 @@ const EntryForm = ({ saving, onSave, onDelete }) => {
                 kind="quiet"
                 icon="file-text"
                 label={t.log.enterLabel}
-                onPress={() => navigation.navigate("CustomDrink", { name: brand, template: drink })}
+                onPress={() => navigation.navigate("CustomDrink", { name: brand, template: drink, amountMl })}
                 style={styles.label}
                 testID="enter-label"
               />
