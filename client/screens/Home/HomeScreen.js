@@ -1,9 +1,11 @@
 import { Deferred, Screen } from "../../components";
 import DailyQuizCard from "../Knowledge/DailyQuizCard";
 import SponsorCard from "../Sponsor/SponsorCard";
+import ChallengeCard from "../Training/ChallengeCard";
 import DailyTaskCard from "../Training/DailyTaskCard";
 import MoreLinks from "./components/MoreLinks";
 import ProgrammeHeader from "./components/ProgrammeHeader";
+import Prompt from "./components/Prompt";
 import QuickLog from "./components/QuickLog";
 import TodayCard from "./components/TodayCard";
 import TodayEntries from "./components/TodayEntries";
@@ -16,7 +18,9 @@ const HomeScreen = () => (
     <Deferred>
       {() => (
         <>
+          <Prompt />
           <DailyTaskCard />
+          <ChallengeCard />
           <TodayEntries />
           <DailyQuizCard />
           <MoreLinks />
