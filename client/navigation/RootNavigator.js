@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   DarkTheme,
   NavigationContainer,
+  useFocusEffect,
   useNavigationContainerRef,
   useNavigationState,
 } from "@react-navigation/native";
@@ -11,6 +12,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { Deferred, hideToast } from "../components";
 import { colors } from "../constants/theme";
 import { followBackButton } from "../device/backButton";
+import { followTimeZone } from "../device/timeZone";
 import useReducedMotion from "../hooks/useReducedMotion";
 import { useLocale } from "../state/locale";
 import { useProfile } from "../state/profile";
@@ -64,16 +66,19 @@ const screensOf = (routes, { Screen } = Stack) =>
     <Screen key={name} name={name} getComponent={() => load().default} />
   ));
 
-const TabNavigator = () => (
-  <Tabs.Navigator
-    tabBar={(props) => <TabBar {...props} />}
-    detachInactiveScreens={false}
-    screenLayout={screenLayout}
-    screenOptions={{ headerShown: false }}
-  >
-    {screensOf(TABS, Tabs)}
-  </Tabs.Navigator>
-);
+const TabNavigator = () => {
+  useFocusEffect(followTimeZone);
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      detachInactiveScreens={false}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      {screensOf(TABS, Tabs)}
+    </Tabs.Navigator>
+  );
+};
 
 const RootNavigator = () => {
   const { t } = useLocale();

@@ -48,6 +48,7 @@ export const AFTER_JOINING = {
   Sponsor: () => require("../screens/Sponsor/SponsorScreen"),
 
   Settings: () => require("../screens/Settings/SettingsScreen"),
+  Install: () => require("../screens/Install/InstallScreen"),
   Credits: () => require("../screens/Settings/CreditsScreen"),
 };
 
