@@ -69,6 +69,7 @@
  * @property {Drink[]} drinks
  * @property {object[]} workshops
  * @property {object | null} references
+ * @property {object | null} legal
  */
 
 export {};

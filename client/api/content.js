@@ -1,4 +1,4 @@
-import { isContent } from "@drinking-habit/core/contentShape";
+import { isContent, SECTION_SHAPES } from "@drinking-habit/core/contentShape";
 import { request, RequestError } from "./http";
 
 /** Resolves with the content file and its `etag`, or with null when the given ETag is still current. */
@@ -11,4 +11,12 @@ export const fetchContent = async ({ code, language, etag }) => {
   if (status === 304) return null;
   if (!isContent(data)) throw new RequestError("badResponse", status);
   return { ...data, etag: headers.get("ETag") };
+};
+
+export const fetchLegal = async (language) => {
+  const { status, data } = await request("GET", `/legal?lang=${language}`);
+  // Every text may be null, so the shape alone would let any JSON through.
+  if (data?.imprint === undefined || !SECTION_SHAPES.legal(data))
+    throw new RequestError("badResponse", status);
+  return data;
 };

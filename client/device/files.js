@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 
 const EXPORT_FOLDER = "exports";
 const PICKER_FOLDER = "DocumentPicker";
+const PRINT_FOLDER = "Print";
 
 // Android's file providers give a CSV file any of these types.
 const CSV_TYPES = ["text/*", "application/csv", "application/vnd.ms-excel", "application/octet-stream"];
@@ -39,4 +40,4 @@ export const pickFile = async () => {
   };
 };
 
-export const clearFiles = async () => [EXPORT_FOLDER, PICKER_FOLDER].forEach(removeFolder);
+export const clearFiles = async () => [EXPORT_FOLDER, PICKER_FOLDER, PRINT_FOLDER].forEach(removeFolder);

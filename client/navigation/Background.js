@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import ToastHost from "../components/status/ToastHost";
+import { forgetInvitation } from "../device/invitation";
 import { keepAvailableOffline } from "../device/offline";
 import useQuickLog from "../hooks/useQuickLog";
 import ChatService from "../state/chat/ChatService";
@@ -25,6 +26,7 @@ const Notifications = () => {
 
 const ParticipantWork = () => {
   useEffect(keepAvailableOffline, []);
+  useEffect(forgetInvitation, []);
   useContentRefresh();
   return (
     <>

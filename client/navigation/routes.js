@@ -46,6 +46,8 @@ export const AFTER_JOINING = {
   Feedback: () => require("../screens/Feedback/FeedbackScreen"),
 
   Sponsor: () => require("../screens/Sponsor/SponsorScreen"),
+  ChangeCode: () => require("../screens/Sponsor/ChangeCodeScreen"),
+  Certificate: () => require("../screens/Certificate/CertificateScreen"),
 
   Settings: () => require("../screens/Settings/SettingsScreen"),
   Install: () => require("../screens/Install/InstallScreen"),
@@ -60,5 +62,6 @@ export const SHEETS = {
 
 export const ALWAYS = {
   Privacy: () => require("../screens/Settings/PrivacyScreen"),
+  Legal: () => require("../screens/Legal/LegalScreen"),
   Expert: () => require("../screens/Chat/ExpertScreen"),
 };

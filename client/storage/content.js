@@ -4,9 +4,11 @@ export const readContentCache = async (db) => {
   return Object.fromEntries(rows.map(({ section, json }) => [section, json]));
 };
 
+export const saveContentSection = (db, section, json) =>
+  db.run("INSERT OR REPLACE INTO content (section, json) VALUES (?, ?)", [section, json]);
+
 /** Needs a transaction. */
 export const replaceContentCache = async (db, cache) => {
   await db.run("DELETE FROM content");
-  for (const row of Object.entries(cache))
-    await db.run("INSERT INTO content (section, json) VALUES (?, ?)", row);
+  for (const [section, json] of Object.entries(cache)) await saveContentSection(db, section, json);
 };

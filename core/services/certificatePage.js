@@ -1,5 +1,5 @@
 import { html, raw } from "../html.js";
-import { fitted, logoOf, paperColoursOf } from "./letterhead.js";
+import { fitted, logoOf, paperStyleOf } from "./letterhead.js";
 
 // Sizes are in cqw, hundredths of the sheet's width, since each platform's printer scales millimetres its own way.
 // The name is set in a font of the device, which has the letters of every name and needs no request.
@@ -34,6 +34,12 @@ const STYLE = raw(`<style>
   .line { padding-top: 0.5cqw; border-top: 0.1cqw solid var(--muted); }
 </style>`);
 
+export const WAVES = [
+  { opacity: 0.16, d: "M0 250c40-16 70 12 110 4s60-14 90-6v34H0z" },
+  { opacity: 0.35, d: "M0 254c40 12 70-8 110-2s60 8 90-2v32H0z" },
+  { opacity: 1, d: "M0 262c40-12 70 6 110 2s60-10 90-3v21H0z" },
+];
+
 // Drawn, not a background, so that a printer set to skip backgrounds keeps it.
 const FRAME = html`
   <svg class="frame" viewBox="0 0 200 282" aria-hidden="true">
@@ -44,9 +50,7 @@ const FRAME = html`
         <circle cx="191" cy="9" r="28" stroke-width="5" />
         <circle cx="191" cy="9" r="40" stroke-width="2" />
       </g>
-      <path opacity=".16" d="M0 250c40-16 70 12 110 4s60-14 90-6v34H0z" />
-      <path opacity=".35" d="M0 254c40 12 70-8 110-2s60 8 90-2v32H0z" />
-      <path d="M0 262c40-12 70 6 110 2s60-10 90-3v21H0z" />
+      ${WAVES.map(({ d, opacity }) => html`<path d="${d}" opacity="${opacity}" />`)}
     </g>
     <rect x="9" y="9" width="182" height="264" rx="7" fill="none" stroke="var(--brand)" stroke-width=".6" />
   </svg>
@@ -87,7 +91,7 @@ export const certificatePage = (certificate, texts, language) => {
     [texts.unitsDone, texts.countOf(doneCount, unitCount)],
   ];
   return html`<!doctype html>
-    <html lang="${language}" style="${paperColoursOf(sponsor)}">
+    <html lang="${language}" style="${paperStyleOf(sponsor)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -1,23 +1,28 @@
-import { html, raw } from "../html.js";
+import { html } from "../html.js";
 import { blend, inkOn, isColour, readableOn, shadeOf } from "./contrast.js";
-import { initialsOf, isEmbeddedLogo } from "./sponsor.js";
+import { initialsOf, isEmbeddedPicture } from "./sponsor.js";
 
 // What the poster and the certificate share: the sponsor's colours and logo on white paper.
 
 const PAPER = "#FFFFFF";
 const UNBRANDED = "#075985";
 
-/** CSS variables. `ink` reads on `brand` and `shade`; `accent` reads on paper and on `wash`. */
+/** `ink` reads on `brand` and `shade`; `accent`, `text` and `muted` read on paper and on `wash`. */
 export const paperColoursOf = ({ brandColor }) => {
   const brand = isColour(brandColor) ? brandColor : UNBRANDED;
   const wash = blend(brand, PAPER, 0.91);
-  const colours = { brand, wash, ink: inkOn(brand), shade: shadeOf(brand), accent: readableOn(wash, brand) };
-  const variables = Object.entries({ ...colours, text: "#111827", muted: "#4B5563" });
-  return raw(variables.map(([name, colour]) => `--${name}: ${colour};`).join(" "));
+  const accent = readableOn(wash, brand);
+  return { brand, wash, accent, ink: inkOn(brand), shade: shadeOf(brand), text: "#111827", muted: "#4B5563" };
 };
 
+/** Those colours as CSS variables. */
+export const paperStyleOf = (sponsor) =>
+  Object.entries(paperColoursOf(sponsor))
+    .map(([name, colour]) => `--${name}: ${colour};`)
+    .join(" ");
+
 export const logoOf = ({ logoUrl, name }) =>
-  isEmbeddedLogo(logoUrl)
+  isEmbeddedPicture(logoUrl)
     ? html`<img class="logo" src="${logoUrl}" alt="" />`
     : html`<span class="initials" aria-hidden="true">${initialsOf(name)}</span>`;
 

@@ -5,7 +5,7 @@ const EMBEDDED_PICTURE = /^data:image\/(?:png|jpeg|svg\+xml);base64,/;
 const SHORTCUT_ORDER = ["tel", "mailto", "https"];
 
 /** Whether the content carries this picture itself, so that showing it causes no request. */
-export const isEmbeddedLogo = (url) => typeof url === "string" && EMBEDDED_PICTURE.test(url);
+export const isEmbeddedPicture = (url) => typeof url === "string" && EMBEDDED_PICTURE.test(url);
 
 /** What stands in for a logo: a leading abbreviation such as "BKK", or the first letters of two words. */
 export const initialsOf = (name) => {

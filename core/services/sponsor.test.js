@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SECTION_SHAPES } from "../contentShape.js";
-import { currentOffers, initialsOf, isEmbeddedLogo, shortcutsOf } from "./sponsor.js";
+import { currentOffers, initialsOf, isEmbeddedPicture, shortcutsOf } from "./sponsor.js";
 
 test("initials", () => {
   for (const [name, initials] of [
@@ -23,9 +23,10 @@ test("an offer shows on its last day and is gone the day after", () => {
 });
 
 test("only an embedded PNG, JPEG or SVG is a logo", () => {
-  for (const type of ["png", "jpeg", "svg+xml"]) assert.ok(isEmbeddedLogo(`data:image/${type};base64,AAAA`));
+  for (const type of ["png", "jpeg", "svg+xml"])
+    assert.ok(isEmbeddedPicture(`data:image/${type};base64,AAAA`));
   for (const url of [null, "", "/logo.png", "https://kasse.example/logo.png", "data:text/html;base64,AAAA"]) {
-    assert.equal(isEmbeddedLogo(url), false);
+    assert.equal(isEmbeddedPicture(url), false);
   }
 });
 

@@ -3,7 +3,7 @@ import { domainToUnicode } from "node:url";
 import qrcode from "qrcode-generator";
 import { html, raw } from "../../core/html.js";
 import { invitationUrl } from "../../core/services/invitation.js";
-import { fitted, logoOf, paperColoursOf } from "../../core/services/letterhead.js";
+import { fitted, logoOf, paperStyleOf } from "../../core/services/letterhead.js";
 import { LANGUAGES } from "../content/languages.js";
 import { GLASS, icon } from "./drawings.js";
 import { TEXTS } from "./texts.js";
@@ -13,7 +13,7 @@ const FONT_WEIGHTS = [400, 700, 800];
 
 const page = ({ language, title, sponsor = {} }, body) =>
   html`<!doctype html>
-    <html lang="${language}" style="${paperColoursOf(sponsor)}">
+    <html lang="${language}" style="${paperStyleOf(sponsor)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -1,4 +1,4 @@
-import { initialsOf, isEmbeddedLogo } from "@drinking-habit/core/services/sponsor";
+import { initialsOf, isEmbeddedPicture } from "@drinking-habit/core/services/sponsor";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -7,8 +7,9 @@ import { useLocale } from "../../state/locale";
 import { brandOf } from "./brand";
 
 const PLATES = {
-  large: { height: 88, maxWidth: 232, padding: space.md, borderRadius: radius.card },
+  large: { height: 68, maxWidth: 212, padding: 10, borderRadius: radius.control },
   small: { height: 44, maxWidth: 104, padding: 6, borderRadius: 10 },
+  bare: { height: 40, maxWidth: 160, padding: 0, borderWidth: 0 },
 };
 
 const Plate = ({ sponsor, size, testID }) => {
@@ -17,9 +18,9 @@ const Plate = ({ sponsor, size, testID }) => {
   const [isBroken, setIsBroken] = useState(false);
   const plate = PLATES[size];
   const inside = plate.height - 2 * plate.padding;
-  const showsLogo = isEmbeddedLogo(sponsor.logoUrl) && !isBroken;
+  const showsLogo = isEmbeddedPicture(sponsor.logoUrl) && !isBroken;
   const initials = initialsOf(sponsor.name);
-  // Beside the small plate the name says it all.
+  // Beside a smaller plate the name says it all.
   const announced =
     size === "large"
       ? { accessible: true, role: "img", "aria-label": t.sponsor.logoOf(sponsor.name) }

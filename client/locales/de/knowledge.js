@@ -15,7 +15,7 @@ export default {
   leaveFullScreen: "Vollbild beenden",
   videoOffline: "Das Video lässt sich gerade nicht laden. Seinen Text kannst du unten lesen.",
   notReviewed: "Diese Inhalte wurden nicht von einer Fachkraft geprüft.",
-  reviewed: (by, on) => `Inhalte geprüft von ${by} am ${on}.`,
+  reviewed: (by, on) => `Inhalte zuletzt geprüft am ${on} von ${by}.`,
   missing: "Dieser Inhalt fehlt gerade",
   missingHint: "Geh online und lade ihn neu. Dein Fortschritt bleibt erhalten.",
 };

@@ -15,6 +15,7 @@ export default {
     },
   ],
   cardOf: (number, count) => `Karte ${number} von ${count}`,
+  invites: "lädt dich zum Trinktraining ein.",
   code: "Programmcode",
   codeHint: "Du bekommst ihn von deinem Betrieb oder deiner Krankenkasse.",
   join: "Programm starten",
@@ -26,6 +27,7 @@ export default {
   failure: {
     unreachable: "Keine Verbindung. Für den ersten Start braucht die App einmal Internet.",
     timeout: "Der Server antwortet gerade nicht.",
+    serverError: "Der Server ist gerade nicht verfügbar. Bitte versuche es in ein paar Minuten noch einmal.",
     badResponse: "Die Antwort kam nicht von unserem Server. Musst du dich erst im WLAN anmelden?",
     tooManyRequests: "Zu viele Versuche aus diesem Netz. Bitte probiere es später noch einmal.",
     other: "Das Programm konnte nicht geladen werden.",

@@ -1,7 +1,7 @@
 export default {
   title: "Dein Sponsor",
   fundedBy: "Finanziert von",
-  tagline: "Finanziert dein Training.\nDeine Daten bleiben privat.",
+  tagline: "finanziert dein Training, ohne deine Daten zu sehen.",
   logoOf: (name) => `Logo von ${name}`,
   shortcut: { tel: "Anrufen", mailto: "E-Mail", https: "Webseite" },
   offers: "Angebote",
@@ -30,12 +30,15 @@ export default {
       text: "Sie ist für alle in deinem Programm gleich, egal was du trinkst oder antippst.",
     },
     outside:
-      "Deine Kasse erfährt erst von dir, wenn du anrufst, schreibst oder einen ihrer Links öffnest. Die App fragt dich vorher.",
+      "Deine Kasse erfährt erst von dir, wenn du anrufst, schreibst, eine Bescheinigung einreichst oder einen ihrer Links öffnest. Vor jedem Link fragt dich die App.",
     notice: "Datenschutz in der App",
   },
-  missing: {
-    title: "Diese Seite muss neu geladen werden",
-    text: "Geh dafür kurz online. Dein Logbuch ist nicht betroffen.",
-    failed: "Das hat nicht geklappt. Prüfe deine Verbindung und versuche es noch einmal.",
+  changeCode: {
+    title: "Programmcode",
+    current: (code) => `Dein Code: ${code}`,
+    field: "Neuer Programmcode",
+    action: "Code wechseln",
+    kept: "Logbuch, Plan und Fortschritt bleiben erhalten. Sponsor, Chatzeiten und Bescheinigung richten sich nach dem neuen Programm.",
+    done: (name) => `Gewechselt. Dein Sponsor: ${name}`,
   },
 };

@@ -1,5 +1,6 @@
 import backup from "./backup";
 import challenges from "./challenges";
+import certificate from "./certificate";
 import chat from "./chat";
 import coach from "./coach";
 import common from "./common";
@@ -14,6 +15,7 @@ import logbook from "./logbook";
 import home from "./home";
 import install from "./install";
 import knowledge from "./knowledge";
+import legal from "./legal";
 import links from "./links";
 import log from "./log";
 import onboarding from "./onboarding";
@@ -31,6 +33,7 @@ import training from "./training";
 export default {
   backup,
   challenges,
+  certificate,
   chat,
   coach,
   common,
@@ -45,6 +48,7 @@ export default {
   home,
   install,
   knowledge,
+  legal,
   links,
   log,
   onboarding,

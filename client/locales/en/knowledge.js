@@ -15,7 +15,7 @@ export default {
   leaveFullScreen: "Leave full screen",
   videoOffline: "The video cannot be loaded right now. You can read its text below.",
   notReviewed: "This content has not been reviewed by an expert.",
-  reviewed: (by, on) => `Content reviewed by ${by} on ${on}.`,
+  reviewed: (by, on) => `Content last reviewed on ${on} by ${by}.`,
   missing: "This content is not here right now",
   missingHint: "Go online and load it again. Your progress is kept.",
 };

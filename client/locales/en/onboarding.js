@@ -15,6 +15,7 @@ export default {
     },
   ],
   cardOf: (number, count) => `Card ${number} of ${count}`,
+  invites: "invites you to take part.",
   code: "Programme code",
   codeHint: "You get it from your employer or your health insurer.",
   join: "Join the programme",
@@ -26,6 +27,7 @@ export default {
   failure: {
     unreachable: "No connection. The app needs the internet once, for the first start.",
     timeout: "The server is not answering right now.",
+    serverError: "The server is not available right now. Please try again in a few minutes.",
     badResponse: "The answer did not come from our server. Do you need to sign in to the Wi-Fi first?",
     tooManyRequests: "Too many attempts from this network. Please try again later.",
     other: "The programme could not be loaded.",

@@ -1,7 +1,7 @@
 export default {
   title: "Your sponsor",
   fundedBy: "Funded by",
-  tagline: "Funds your training.\nYour data stays private.",
+  tagline: "funds your training without seeing your data.",
   logoOf: (name) => `Logo of ${name}`,
   shortcut: { tel: "Call", mailto: "Email", https: "Website" },
   offers: "Offers",
@@ -30,12 +30,15 @@ export default {
       text: "It is the same for everyone in your programme, whatever you drink or tap.",
     },
     outside:
-      "Your insurer hears from you only if you call, write or open one of its links. The app asks you first.",
+      "Your insurer hears from you only if you call, write, hand in a certificate or open one of its links. The app asks before each link.",
     notice: "Read the app’s privacy notice",
   },
-  missing: {
-    title: "This page needs to load again",
-    text: "Go online for a moment. Your log is not affected.",
-    failed: "That did not work. Check your connection and try again.",
+  changeCode: {
+    title: "Programme code",
+    current: (code) => `Your code: ${code}`,
+    field: "New programme code",
+    action: "Change the code",
+    kept: "Your log, plan and progress stay. The sponsor, chat hours and certificate follow the new programme.",
+    done: (name) => `Changed. Your sponsor: ${name}`,
   },
 };

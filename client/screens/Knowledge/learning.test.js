@@ -91,7 +91,7 @@ test("the day's question and an unlocked level outlast answers elsewhere and new
   });
   await tap("open-daily-quiz");
   await answerRight(levelOne[0]);
-  await expectText("review-note", "Content reviewed by the advisory board on 1 Dec 2026.");
+  await expectText("review-note", "Content last reviewed on 1 Dec 2026 by the advisory board.");
   await tap("back");
   await tap("tab-knowledge");
   await tap("knowledge-quiz");

@@ -1,27 +1,46 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText, Button, Field, Notice, Row, Screen } from "../../components";
-import { space } from "../../constants/theme";
-import useGuardedMutation from "../../hooks/useGuardedMutation";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { AppText, Button, Card, InstallFirst, Notice, Row, Screen } from "../../components";
+import ProgrammeCodeForm from "../../components/controls/ProgrammeCodeForm";
+import SponsorBanner from "../../components/sponsor/SponsorBanner";
+import { colors, radius, space } from "../../constants/theme";
 import { loadContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
+import { useJoinCode } from "../../state/programme";
 import IntroCards from "./components/IntroCards";
+
+/** Holds its place while it loads, so that the button below does not move under a finger. */
+const Invitation = ({ invitation: { data, isLoading } }) => {
+  const { t } = useLocale();
+  if (isLoading) {
+    return (
+      <Card style={styles.invitation}>
+        <ActivityIndicator aria-label={t.common.loading} color={colors.accentLight} />
+      </Card>
+    );
+  }
+  if (!data) return null;
+  return (
+    <SponsorBanner
+      sponsor={data.sponsor}
+      line={t.onboarding.invites}
+      style={styles.invitation}
+      testID="invitation"
+    />
+  );
+};
 
 const OnboardingScreen = ({ navigation }) => {
   const { t, language } = useLocale();
-  const [code, setCode] = useState("");
-  const [wasBlank, setWasBlank] = useState(false);
+  const { code, setCode, wasInvited, invitation } = useJoinCode();
 
-  const joining = useGuardedMutation(async () => {
-    setWasBlank(code.trim() === "");
-    if (code.trim() === "") return;
-    await loadContent(code, language);
+  const join = async (typed) => {
+    await loadContent(typed, language);
     navigation.navigate("Consent");
-  });
+  };
 
-  const isUnknown = joining.error?.code === "unknownCode";
-  const failure =
-    joining.error && !isUnknown && (t.onboarding.failure[joining.error.code] ?? t.onboarding.failure.other);
+  const link = (route, label, testID) => (
+    <Button kind="quiet" label={label} onPress={() => navigation.navigate(route)} testID={testID} />
+  );
 
   return (
     <Screen>
@@ -29,39 +48,22 @@ const OnboardingScreen = ({ navigation }) => {
         <AppText variant="overline" tone="muted" role="heading" aria-level={1} centred>
           {t.common.appName}
         </AppText>
-        <IntroCards />
-        <Field
-          label={t.onboarding.code}
-          hint={t.onboarding.codeHint}
-          error={(wasBlank && t.onboarding.blankCode) || (isUnknown && t.onboarding.unknownCode) || failure}
-          value={code}
-          onChangeText={setCode}
-          onSubmitEditing={() => joining.mutate()}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="go"
-          testID="programme-code"
-        />
-        <Button
-          label={failure ? t.common.retry : t.onboarding.join}
-          busy={joining.isPending}
-          onPress={joining.mutate}
+        {wasInvited ? <Invitation invitation={invitation} /> : <IntroCards />}
+        <InstallFirst code={code} />
+        <ProgrammeCodeForm
+          code={code}
+          onChangeCode={setCode}
+          error={invitation.error}
+          action={t.onboarding.join}
+          onSubmit={join}
           testID="join"
         />
+        {wasInvited && <IntroCards />}
         <Notice icon="lock">{t.onboarding.privacy}</Notice>
         <Row wrap style={styles.links}>
-          <Button
-            kind="quiet"
-            label={t.onboarding.readPrivacy}
-            onPress={() => navigation.navigate("Privacy")}
-            testID="open-privacy"
-          />
-          <Button
-            kind="quiet"
-            label={t.onboarding.expert}
-            onPress={() => navigation.navigate("Expert")}
-            testID="open-expert"
-          />
+          {link("Privacy", t.onboarding.readPrivacy, "open-privacy")}
+          {link("Legal", t.legal.link, "open-legal")}
+          {link("Expert", t.onboarding.expert, "open-expert")}
         </Row>
       </View>
     </Screen>
@@ -70,7 +72,8 @@ const OnboardingScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: "center", gap: space.lg, paddingTop: space.md },
-  links: { justifyContent: "center" },
+  invitation: { minHeight: 166, justifyContent: "center", borderRadius: radius.sheet },
+  links: { justifyContent: "center", rowGap: 0 },
 });
 
 export default OnboardingScreen;

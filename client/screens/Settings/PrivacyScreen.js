@@ -1,4 +1,5 @@
 import { Notice, Screen } from "../../components";
+import LegalTexts from "../../components/text/LegalTexts";
 import { useLocale } from "../../state/locale";
 import TextSection from "./components/TextSection";
 
@@ -7,6 +8,7 @@ const PrivacyScreen = () => {
   return (
     <Screen title={t.privacy.title} testID="privacy-notice">
       <Notice icon="lock">{t.privacy.summary}</Notice>
+      <LegalTexts names={["controller", "dataProtectionOfficer"]} />
       {t.privacy.sections.map((section) => (
         <TextSection key={section.title} {...section} />
       ))}

@@ -30,6 +30,20 @@ const SettingsScreen = ({ navigation }) => {
         />
         <ListRow
           divided
+          icon="file-text"
+          title={t.legal.title}
+          onPress={() => navigation.navigate("Legal")}
+          testID="open-legal"
+        />
+        <ListRow
+          divided
+          icon="key"
+          title={t.sponsor.changeCode.title}
+          onPress={() => navigation.navigate("ChangeCode")}
+          testID="open-change-code"
+        />
+        <ListRow
+          divided
           icon="book"
           title={t.credits.title}
           onPress={() => navigation.navigate("Credits")}

@@ -1,5 +1,7 @@
 import { currentOffers } from "@drinking-habit/core/services/sponsor";
-import { Card, Screen } from "../../components";
+import { useNavigation } from "@react-navigation/native";
+import { Card, ListRow, Screen } from "../../components";
+import MissingContent from "../../components/status/MissingContent";
 import Markdown from "../../components/text/Markdown";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
@@ -11,7 +13,24 @@ import Masthead from "./components/Masthead";
 import Offers from "./components/Offers";
 import PrivacyPromise from "./components/PrivacyPromise";
 import Questions from "./components/Questions";
-import SponsorMissing from "./components/SponsorMissing";
+
+const CertificateLink = () => {
+  const texts = useLocale().t.certificate;
+  const certificate = useContent().programme?.certificate;
+  const navigation = useNavigation();
+  if (!certificate) return null;
+  return (
+    <Card flush>
+      <ListRow
+        icon="award"
+        title={texts.page.title}
+        subtitle={texts.from(certificate.minUnits)}
+        onPress={() => navigation.navigate("Certificate")}
+        testID="open-certificate"
+      />
+    </Card>
+  );
+};
 
 const SponsorPage = ({ sponsor }) => {
   const brand = brandOf(sponsor);
@@ -19,13 +38,14 @@ const SponsorPage = ({ sponsor }) => {
   return (
     <>
       <Masthead sponsor={sponsor} brand={brand} />
+      {offers.length > 0 && <Offers offers={offers} brand={brand} />}
+      <CertificateLink />
       {sponsor.description !== "" && (
         <Card>
           <Markdown text={sponsor.description} testID="sponsor-description" />
         </Card>
       )}
       <PrivacyPromise />
-      {offers.length > 0 && <Offers offers={offers} brand={brand} />}
       {sponsor.questions?.length > 0 && <Questions questions={sponsor.questions} brand={brand} />}
       <Contact text={sponsor.contactText} contacts={sponsor.contacts ?? []} brand={brand} />
       {sponsor.legalLinks?.length > 0 && <LegalLinks name={sponsor.name} links={sponsor.legalLinks} />}
@@ -38,7 +58,7 @@ const SponsorScreen = () => {
   const { sponsor } = useContent();
   return (
     <Screen title={t.sponsor.title}>
-      {sponsor ? <SponsorPage sponsor={sponsor} /> : <SponsorMissing />}
+      {sponsor ? <SponsorPage sponsor={sponsor} /> : <MissingContent />}
     </Screen>
   );
 };

@@ -76,11 +76,11 @@ test("Markdown keeps its words, however it is nested", async () => {
 test("a damaged cache says what to do, and is mended by trying again", async () => {
   editCachedSponsor((json) => json.slice(0, 40));
   const network = await restartOffline();
-  await tap("reload-sponsor");
-  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  await tap("reload-content");
+  expect(await screen.findByText("No connection")).toBeOnTheScreen();
 
   network.mockRestore();
-  await tap("reload-sponsor");
+  await tap("reload-content");
   await waitFor(() =>
     expect(screen.getByTestId("sponsor-name")).toHaveTextContent("Quellental Beispielkasse"),
   );

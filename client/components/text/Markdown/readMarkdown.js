@@ -31,4 +31,4 @@ class BoundedLexer extends Lexer {
 }
 
 /** marked's tokens for a text. No HTML is ever made from them. */
-export const readMarkdown = (text) => new BoundedLexer().lex(text);
+export const readMarkdown = (text, breaks = false) => new BoundedLexer({ gfm: true, breaks }).lex(text);

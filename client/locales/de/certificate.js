@@ -1,0 +1,35 @@
+export default {
+  title: "Bescheinigung",
+  from: (count) => `Fürs Bonusprogramm, ab ${count} erledigten ${count === 1 ? "Einheit" : "Einheiten"}`,
+  missing: (count) => `Noch ${count} ${count === 1 ? "Einheit" : "Einheiten"} bis zu deiner Bescheinigung`,
+  progress: (done, needed) => `${done} von ${needed} erledigt`,
+  toTraining: "Zum Training",
+  notOffered: "Dein Programm bietet keine Bescheinigung an",
+  askSponsor: "Deine Krankenkasse sagt dir, welchen Nachweis sie anerkennt.",
+  name: "Dein Name",
+  nameHint: "Steht nur im PDF. Die App speichert und sendet ihn nicht.",
+  nameError: {
+    blank: () => "Bitte gib deinen Namen ein.",
+    tooLong: (max) => `Auf die Bescheinigung passen höchstens ${max} Zeichen.`,
+  },
+  disclosure:
+    "Wer die Bescheinigung von dir bekommt, erfährt, dass du teilgenommen hast. Was du trinkst, steht nicht darin.",
+  make: "PDF drucken oder teilen",
+  failed: "Das PDF konnte nicht erstellt werden. Prüfe deinen freien Speicher und versuche es noch einmal.",
+  page: {
+    title: "Teilnahmebescheinigung",
+    kind: "Eigenerklärung",
+    statement: "hat an einem vierwöchigen Programm der\nbetrieblichen Gesundheitsförderung teilgenommen.",
+    units: (count) => (count === 1 ? "Einheit" : "Einheiten"),
+    programme: "Programm",
+    programmeName: (code) => `Trinktraining (${code})`,
+    fundedBy: "Finanziert von",
+    period: "Zeitraum",
+    unitsDone: "Erledigt",
+    countOf: (done, all) => `${done} von ${all} Einheiten`,
+    declaration:
+      "Dies ist meine eigene Erklärung. Ich habe sie in der App auf meinem Gerät erstellt. Weder die Krankenkasse noch der Anbieter der App hat die Angaben geprüft.",
+    date: "Datum",
+    signature: "Unterschrift",
+  },
+};
