@@ -35,6 +35,13 @@ export class File {
     disk.set(this.uri, Buffer.from(bytes));
   }
 
+  rename(name) {
+    const bytes = disk.get(this.uri);
+    this.delete();
+    this.uri = this.uri.replace(/[^/]+$/, name);
+    disk.set(this.uri, bytes);
+  }
+
   async bytes() {
     return new Uint8Array(disk.get(this.uri));
   }
