@@ -2,8 +2,7 @@ import { COLOURS, pictureOf, VESSELS } from "@drinking-habit/core/drinks/picture
 import { StyleSheet, View } from "react-native";
 import { AppText, Touchable } from "../../../components";
 import DrinkPicture from "../../../components/drinks/DrinkPicture";
-import { liquids } from "../../../constants/liquids";
-import { colors, radius, space } from "../../../constants/theme";
+import { colors, liquids, radius, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 
 const Swatch = ({ colour }) => {
