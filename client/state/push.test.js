@@ -7,7 +7,7 @@ import { createLocalPushGateway } from "../testing/localPushGateway";
 import { centre } from "../testing/notificationCentre";
 import { LocaleProvider } from "./locale";
 import { ClockProvider } from "./clock";
-import { useNotificationPlanner, useNotificationTips } from "./push";
+import { useNotificationPlanner, useNotificationTaps } from "./push";
 import { queryClient } from "./queries";
 import { loadStartup } from "./startup";
 
@@ -30,7 +30,7 @@ const onTip = jest.fn();
 
 const PushWork = () => {
   useNotificationPlanner();
-  useNotificationTips({ onTip });
+  useNotificationTaps({ onTip });
 };
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

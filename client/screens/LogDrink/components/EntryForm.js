@@ -13,7 +13,7 @@ import { useToday } from "../../../state/clock";
 import { useDraft, useDraftDispatch } from "../../../state/draft";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
-import AmountField from "./AmountField";
+import AmountField from "../../../components/drinks/AmountField";
 
 /** Amount and time for the draft's drink. `saving` is the mutation that `onSave` and `onDelete` start. */
 const EntryForm = ({ saving, onSave, onDelete }) => {

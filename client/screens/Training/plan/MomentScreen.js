@@ -1,14 +1,12 @@
 import { checkMoment, currentMoments, EVERY_DAY } from "@drinking-habit/core/coach/moments";
 import { addMinutes, isAsleep } from "@drinking-habit/core/coach/myDay";
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
-import { AMOUNT_ML, PLAN_MAX } from "@drinking-habit/core/limits";
-import { AMOUNT_PRESETS_ML } from "@drinking-habit/core/log/entries";
+import { PLAN_MAX } from "@drinking-habit/core/limits";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Card,
-  Choices,
   DateTimeField,
   DrinkPicture,
   EmptyState,
@@ -22,17 +20,11 @@ import {
   Touchable,
 } from "../../../components";
 import FieldFrame from "../../../components/controls/FieldFrame";
+import AmountField from "../../../components/drinks/AmountField";
 import { colors, radius, space } from "../../../constants/theme";
 import useParamChange from "../../../hooks/useParamChange";
 import { useLocale } from "../../../state/locale";
-import {
-  planMoments,
-  removeMoment,
-  useGlasses,
-  useMoments,
-  useMyDay,
-  useUsualGreenDrink,
-} from "../../../state/plan";
+import { planMoments, removeMoment, useMoments, useMyDay, useUsualGreenDrink } from "../../../state/plan";
 import PlanForm from "./PlanForm";
 
 const Weekdays = ({ value, onChange, error }) => {
@@ -66,32 +58,6 @@ const Weekdays = ({ value, onChange, error }) => {
   );
 };
 
-const Amount = ({ value, onChange, error }) => {
-  const { t, format } = useLocale();
-  const labels = new Map([
-    ...AMOUNT_PRESETS_ML.map((amountMl) => [amountMl, format.number(amountMl)]),
-    ...useGlasses().map(({ name, amountMl }) => [amountMl, `${name}, ${format.number(amountMl)}`]),
-  ]);
-  return (
-    <View style={styles.group}>
-      <Field
-        numeric
-        label={t.plan.amount}
-        value={value}
-        onChangeText={onChange}
-        error={error}
-        testID="moment-amount"
-      />
-      <Choices
-        label={t.log.usualAmounts}
-        options={[...labels].map(([amountMl, label]) => ({ value: String(amountMl), label }))}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
-  );
-};
-
 const formOf = ({ cue, drink, amountMl, weekdays, time }, myDay) => ({
   cue,
   drink,
@@ -102,7 +68,7 @@ const formOf = ({ cue, drink, amountMl, weekdays, time }, myDay) => ({
 });
 
 const MomentScreen = ({ navigation, route }) => {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const { moment, picked } = route.params ?? {};
   const myDay = useMyDay();
   const usual = useUsualGreenDrink();
@@ -152,11 +118,15 @@ const MomentScreen = ({ navigation, route }) => {
               />
             </Card>
           </FieldFrame>
-          <Amount
-            value={form.amount}
-            onChange={(amount) => change({ amount })}
-            error={showsErrors && t.common.millilitreError[errors.amountMl]?.(format.range(AMOUNT_ML))}
-          />
+          <View style={styles.group}>
+            <AmountField
+              drink={form.drink}
+              text={form.amount}
+              offeredMl={Number(saved.amount)}
+              onChange={(amount) => change({ amount })}
+              error={showsErrors && errors.amountMl}
+            />
+          </View>
           <Weekdays
             value={form.weekdays}
             onChange={(weekdays) => change({ weekdays })}

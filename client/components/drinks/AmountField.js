@@ -4,11 +4,11 @@ import { nextServing, servingOf } from "@drinking-habit/core/log/draft";
 import { AMOUNT_PRESETS_ML } from "@drinking-habit/core/log/entries";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { StyleSheet, View } from "react-native";
-import { AppText, Choices, DrinkPicture, Field, IconButton, Row } from "../../../components";
-import { useTextScale } from "../../../device/textScale";
-import useAnimatedNumber from "../../../hooks/useAnimatedNumber";
-import { useLocale } from "../../../state/locale";
-import { useGlasses } from "../../../state/plan";
+import { AppText, Choices, DrinkPicture, Field, IconButton, Row } from "..";
+import { useTextScale } from "../../device/textScale";
+import useAnimatedNumber from "../../hooks/useAnimatedNumber";
+import { useLocale } from "../../state/locale";
+import { useGlasses } from "../../state/plan";
 
 const POUR_MS = 300;
 
