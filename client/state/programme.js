@@ -11,7 +11,7 @@ import { commit, queryClient, syncQuery } from "./queries";
 
 const loadProgramme = async (code, language, signal) => {
   await loadContent(code, language, signal);
-  const { programme, sponsor } = queryClient.getQueryData(contentQuery.queryKey);
+  const { programme, sponsor } = await queryClient.fetchQuery(contentQuery);
   return { programme, sponsor };
 };
 
