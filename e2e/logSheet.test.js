@@ -127,7 +127,7 @@ test("a double tap acts on one screen only, yet a chip takes both taps", async (
 test("Home's chips follow the hour, and entries the language", async (t) => {
   const { page } = await openJoinedApp(t, { time: "2027-01-06T20:00:00+01:00" });
   await logDrink(page, "red wine");
-  await expectText(page, "quick-log", /^Red wine/);
+  await expectText(page, "quick-log", /^Dry red wine/);
   await page.evaluate(() => localStorage.setItem("language", "de"));
   await page.reload();
   await expectText(page, "today-entry", /^Rotwein/);

@@ -37,7 +37,7 @@ const EntryRow = ({ entry, testID }) => {
         <DrinkPicture drink={drink} />
       </Touchable>
       <Touchable
-        label={t.log.editEntryOf(`${drink.name}, ${amount}, ${t.quality.name[quality]}, ${time}`)}
+        label={t.log.editEntryOf(`${drink.name}, ${amount}, ${time}, ${t.quality.name[quality]}`)}
         onPress={() => openLogSheet({ entry, drink })}
         style={styles.entry}
         testID={testID}
