@@ -2,40 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
-import { openApp } from "./support/app.js";
+import { jumpTo, openWithNotifications, shownOn } from "./support/notifications.js";
 import { byId, expectCount, expectShown, expectText, fill, join, tap } from "./support/steps.js";
-
-// A test cannot answer the browser's question or tap a real notification, so it puts its own in their place.
-const openWithNotifications = async (t, answer, options) => {
-  const app = await openApp(t, options);
-  await app.page.addInitScript((answer) => {
-    window.shown = [];
-    window.Notification = class {
-      static get permission() {
-        return sessionStorage.getItem("permission") ?? "default";
-      }
-      static async requestPermission() {
-        if (this.permission === "default") sessionStorage.setItem("permission", answer);
-      }
-      constructor(title, { body }) {
-        window.shown.push(Object.assign(this, { title, body }));
-      }
-      close() {}
-    };
-    ServiceWorkerRegistration.prototype.showNotification = async (title, { body }) =>
-      window.shown.push({ title, body, isFromWorker: true });
-  }, answer);
-  await app.page.reload();
-  return app;
-};
-
-const shownOn = (page) => page.evaluate(() => JSON.parse(JSON.stringify(window.shown)));
-
-/** Jumps to a moment in January 2027, and lets the page's timers notice. */
-const jumpTo = async (page, dayAndTime) => {
-  await page.clock.setSystemTime(new Date(`2027-01-${dayAndTime}:00+01:00`));
-  await page.clock.fastForward(60_000);
-};
 
 const expectNext = (page, dayAndTime) =>
   page.waitForFunction(
@@ -105,7 +73,7 @@ test("a denied permission shows the hint on Consent and in Settings, and registe
   await expectCount(page, "push-denied", 0);
 });
 
-test("with a service worker, it shows the notification and passes on the tap", async (t) => {
+test("with a service worker, it shows the notifications and passes on a tap, and a button once", async (t) => {
   const { page } = await openWithNotifications(t, "granted", { serviceWorkers: "allow" });
   await join(page, { push: true });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -114,9 +82,40 @@ test("with a service worker, it shows the notification and passes on the tap", a
   await page.waitForFunction(() => window.shown[0]?.isFromWorker);
 
   const [worker] = page.context().serviceWorkers();
-  await worker.evaluate(() => {
-    const members = { notification: { close() {} }, waitUntil: (work) => work.catch(() => {}) };
-    self.dispatchEvent(Object.assign(new Event("notificationclick"), members));
-  });
+  const click = ({ data }, action) =>
+    worker.evaluate(
+      ([data, action]) => {
+        const members = {
+          notification: { data, close() {} },
+          action,
+          waitUntil: (work) => work.catch(() => {}),
+        };
+        self.dispatchEvent(Object.assign(new Event("notificationclick"), members));
+      },
+      [data, action],
+    );
+  await click((await shownOn(page))[0], "");
   await byId(page, "daily-tip").waitFor();
+
+  for (const id of [
+    "back",
+    "tab-training",
+    "view-plan",
+    "reminders",
+    "propose-plan",
+    "take-plan",
+    "tab-home",
+  ])
+    await tap(page, id);
+  // The tips make room for the reminders.
+  await page.waitForFunction(() => JSON.parse(localStorage.getItem("push")).booked.length <= 30);
+  await jumpTo(page, "07T12:30");
+  await page.waitForFunction(() => window.shown.length === 2);
+  const [, reminder] = await shownOn(page);
+  assert.equal(reminder.actions[0].title, "Drank it");
+  await click(reminder, reminder.actions[0].action);
+  await click(reminder, reminder.actions[0].action);
+  await expectText(page, "today-amount", /^250/);
+  await tap(page, "undo");
+  await expectText(page, "today-amount", /^0/);
 });

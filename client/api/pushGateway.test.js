@@ -4,8 +4,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import Database from "better-sqlite3";
 import { keychain } from "expo-secure-store";
 import { join } from "node:path";
-import { AppState, Linking, Platform } from "react-native";
-import { expectText, joinFresh, pickMoment, startApp, tap } from "../testing/app";
+import { Linking, Platform } from "react-native";
+import { bringToFront, expectText, joinFresh, pickMoment, reopenAt, startApp, tap } from "../testing/app";
 import { centre } from "../testing/notificationCentre";
 import { appDatabase } from "../testing/sqlite";
 import { fetchContent } from "./content";
@@ -43,21 +43,7 @@ const joinWithPush = async () => {
   await expectScheduled(january(7), LAST);
 };
 
-const reopenAt = async (time) => {
-  screen.unmount();
-  jest.setSystemTime(time);
-  await startApp();
-};
-
-const bringToFront = () =>
-  act(async () => {
-    const { calls, results } = AppState.addEventListener.mock;
-    const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
-    for (const [, listener] of listening) listener("active");
-  });
-
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   centre.reset();
   keychain.clear();
   await AsyncStorage.clear();

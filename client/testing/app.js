@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import App from "../App";
 import { wipeDatabase } from "../storage/database";
 
@@ -42,6 +42,20 @@ export const startApp = async () => {
   render(<App />);
   await act(async () => {});
 };
+
+export const reopenAt = async (time) => {
+  screen.unmount();
+  jest.setSystemTime(time);
+  await startApp();
+};
+
+/** Leaves the app and returns to it. */
+export const bringToFront = () =>
+  act(async () => {
+    const { calls, results } = AppState.addEventListener.mock;
+    const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+    for (const state of ["background", "active"]) for (const [, listener] of listening) listener(state);
+  });
 
 /** Starts a fresh install at NOW and goes through onboarding; `toggles` are the consents to switch on. */
 export const joinFresh = async (toggles = []) => {

@@ -75,12 +75,15 @@ const timingOf = (at, now) => {
  * Each current moment with its last seven days: { moment, days: [{ day, status }], keptCount, dueCount, timing }.
  * A status is "kept", "open" or "free". Today's `timing` is "coming", "now" while an entry would keep it, or "past";
  * today counts as due only once it is kept or past.
- * `entries` begin a day earlier, since one before midnight can keep a moment after it.
  */
 export const momentWeeks = (versions, entries, now) => {
   const today = dayOf(now);
   const [eve, ...week] = daysFrom(addDays(today, -7), 8);
-  const occasions = markKept(occasionsOn(versions, [eve, ...week, addDays(today, 1)]), entries);
+  // An entry can keep a moment on the other side of midnight.
+  const occasions = markKept(
+    occasionsOn(versions, [eve, ...week, addDays(today, 1)]),
+    entries.filter(({ day }) => day >= eve),
+  );
   const isDecided = ({ day, at, isKept }) => isKept || day < today || timingOf(at, now) === "past";
 
   return inDayOrder(currentMoments(versions)).map((moment) => {

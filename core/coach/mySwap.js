@@ -1,7 +1,8 @@
 import { addDays } from "../days.js";
 import { groupBy } from "../drinks/intake.js";
 import { volumesOf } from "../drinks/quality.js";
-import { AMOUNT_ML } from "../limits.js";
+import { swapOffers } from "../drinks/swaps.js";
+import { servingOf } from "../log/draft.js";
 import { copyOfDrink } from "../log/entries.js";
 
 // A swap is { oldDrinkId, oldName, amountMl, fromDay } with a copy of the better drink, like an entry.
@@ -11,27 +12,24 @@ const COMPARED_DAYS = 28;
 const ofDrink = (entries, id) => entries.filter(({ drinkId }) => drinkId === id);
 
 /** Swaps `drink` for `swap` in its usual amount. If today has seen the old drink already, it counts from tomorrow. */
-export const newSwap = ({ drink, swap, entries, today }) => {
+export const newSwap = ({ drink, swap, entries, today, catalogue }) => {
   const old = ofDrink(entries, drink.id);
   const [usual] = [...groupBy(old, ({ amountMl }) => amountMl).values()].sort((a, b) => b.length - a.length);
+  const usualMl = usual?.[0].amountMl ?? servingOf(drink);
   return {
     oldDrinkId: drink.id,
     oldName: drink.name,
     ...copyOfDrink(swap),
-    // A shot's 20 ml would be no drink of tea.
-    amountMl: Math.max(usual?.[0].amountMl ?? 0, swap.servingMl ?? AMOUNT_ML.default),
+    amountMl:
+      swapOffers(drink, usualMl, catalogue).find((offer) => offer.swap.id === swap.id)?.amountMl ?? usualMl,
     fromDay: old.some(({ day }) => day === today) ? addDays(today, 1) : today,
   };
 };
 
-/** The four weeks before a swap, and the latest four since. */
-export const swapPeriods = ({ fromDay }, today) => {
-  const fourWeeksAgo = addDays(today, 1 - COMPARED_DAYS);
-  return {
-    before: { firstDay: addDays(fromDay, -COMPARED_DAYS), lastDay: addDays(fromDay, -1) },
-    since: { firstDay: fromDay > fourWeeksAgo ? fromDay : fourWeeksAgo, lastDay: today },
-  };
-};
+export const weeksBefore = ({ fromDay }) => ({
+  firstDay: addDays(fromDay, -COMPARED_DAYS),
+  lastDay: addDays(fromDay, -1),
+});
 
 /** A drink's mean over the days with any entry, { dailyMl, loggedDays }, or null without such days. */
 export const dailyAmountOf = (drinkId, entries) => {

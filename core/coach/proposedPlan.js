@@ -1,23 +1,24 @@
-import { wallTimeOf } from "../days.js";
+import { addDays, wallTimeOf } from "../days.js";
 import { groupBy } from "../drinks/intake.js";
 import { PLAN_MAX } from "../limits.js";
 import { MOST_AN_HOUR_ML } from "./coachLine.js";
 import { EVERY_DAY } from "./moments.js";
-import { addMinutes, drinkingMinutes, minutesBetween } from "./myDay.js";
+import { addMinutes, drinkingMinutes, isSameMyDay, minutesBetween, myDayOn } from "./myDay.js";
 
 const GLASS_ML = 250;
 const STEP_ML = 50;
 const EASY_COUNT = 8;
 const APART_MIN = 60;
 const DRY_HOURS_AT_LEAST = 3;
+const DRY_SPELL_DAYS = 14;
 
 // Cues that suit any shift, the firmest first, each with its place in the drinking hours from 0 to 1.
 const ANCHORS = {
   gettingUp: 0.02,
   mainMeal: 0.37,
   lastMeal: 0.8,
-  firstBreak: 0.2,
-  secondBreak: 0.53,
+  shortBreak: 0.2,
+  halfway: 0.53,
   breather: 0.67,
   windingDown: 0.93,
   gettingStarted: 0.1,
@@ -27,9 +28,15 @@ const ANCHORS = {
 
 const countDays = (entries) => new Set(entries.map(({ day }) => day)).size;
 
-/** The longest run of waking hours with a drink on fewer than a third of the logged days: { from, to }, or null. */
-export const drySpellOf = (entries, myDay) => {
-  const sober = entries.filter(({ alcoholPct }) => alcoholPct === 0);
+/**
+ * The longest run of waking hours with a drink on fewer than a third of the logged days: { from, to }, or null.
+ * It goes by the last two weeks' whole days on today's shift.
+ */
+export const drySpellOf = ({ entries, myDays, today }) => {
+  const myDay = myDayOn(myDays, today);
+  const firstDay = addDays(today, -DRY_SPELL_DAYS);
+  const counts = (day) => day >= firstDay && day < today && isSameMyDay(myDayOn(myDays, day), myDay);
+  const sober = entries.filter(({ day, alcoholPct }) => alcoholPct === 0 && counts(day));
   const loggedDays = countDays(sober);
   const byHour = groupBy(sober, (entry) =>
     Math.floor(minutesBetween(myDay.wakeTime, wallTimeOf(entry)) / 60),

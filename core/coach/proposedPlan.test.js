@@ -11,6 +11,9 @@ import { drySpellOf, plannedMl, proposePlan } from "./proposedPlan.js";
 const daily = (times, drink = WATER) =>
   daysFrom("2027-01-04", 4).flatMap((day) => times.map((time) => entryOf(drink, 250, `${day} ${time}`)));
 
+const drySpell = (entries, myDay, fromDay = "2026-01-01") =>
+  drySpellOf({ entries, myDays: [{ fromDay, ...myDay }], today: "2027-01-09" });
+
 const propose = (changes) =>
   proposePlan({ myDay: SHIFTS.day, targetMl: 1500, moments: [], drySpell: null, ...changes });
 
@@ -20,14 +23,14 @@ test("the dry spell is the longest usual gap; one odd day or a beer does not clo
     ...daily(["17:00"], BEER),
     entryOf(WATER, 250, "2027-01-05 15:00"),
   ];
-  assert.deepEqual(drySpellOf(entries, SHIFTS.day), { from: "13:00", to: "19:00" });
+  assert.deepEqual(drySpell(entries, SHIFTS.day), { from: "13:00", to: "19:00" });
 });
 
-test("a dry spell may cross midnight, and is not claimed without a log or a gap", () => {
+test("a dry spell may cross midnight, and is not claimed without days on this shift or a gap", () => {
   const nights = daily(["14:30", "17:00", "20:00", "04:00"]);
-  assert.deepEqual(drySpellOf(nights, SHIFTS.night), { from: "21:00", to: "04:00" });
-  assert.equal(drySpellOf([], SHIFTS.day), null);
-  assert.equal(drySpellOf(daily(["08:00", "11:00", "14:00", "17:00", "20:00"]), SHIFTS.day), null);
+  assert.deepEqual(drySpell(nights, SHIFTS.night), { from: "21:00", to: "04:00" });
+  assert.equal(drySpell(nights, SHIFTS.night, "2027-01-09"), null);
+  assert.equal(drySpell(daily(["08:00", "11:00", "14:00", "17:00", "20:00"]), SHIFTS.day), null);
 });
 
 test("the plan starts in the middle of the dry spell", () => {
@@ -49,7 +52,7 @@ test("it adds only what the user's own moments leave open", () => {
 
 test("on every shift the plan reaches any target, and passes it by less than 50 ml", () => {
   holds(fc.constantFrom(...Object.values(SHIFTS)), anyTarget, anyLog, (myDay, targetMl, { entries }) => {
-    const totalMl = plannedMl(propose({ myDay, targetMl, drySpell: drySpellOf(entries, myDay) }), 1);
+    const totalMl = plannedMl(propose({ myDay, targetMl, drySpell: drySpell(entries, myDay) }), 1);
     assert.ok(totalMl >= targetMl && totalMl < targetMl + 50, `${totalMl} for ${targetMl}`);
   });
 });

@@ -1,5 +1,5 @@
 import { alcoholFreeMl, judgeWeek, meanOf } from "../coach/dayRules.js";
-import { isLateCaffeine, isSameMyDay, lateHoursOf, minutesBetween, myDayOn } from "../coach/myDay.js";
+import { isLateCaffeine, lateHoursOf, minutesBetween, myDayOn } from "../coach/myDay.js";
 import { drySpellOf } from "../coach/proposedPlan.js";
 import { bestDayOf, compareWeeks } from "../coach/recap.js";
 import { addDays, dateAt, wallTimeOf } from "../days.js";
@@ -42,11 +42,7 @@ const firstDrink = (entries, { myDays }) => {
   return { time: wallTimeOf(firsts[Math.floor((firsts.length - 1) / 2)]) };
 };
 
-const drySpell = (entries, log) => {
-  const myDay = myDayOn(log.myDays, log.today);
-  const onThisShift = entries.filter(({ day }) => isSameMyDay(myDayOn(log.myDays, day), myDay));
-  return { spell: drySpellOf(onThisShift, myDay) };
-};
+const drySpell = (entries, log) => ({ spell: drySpellOf({ ...log, entries }) });
 
 const weekend = (entries) => {
   const meanMl = (isWeekend) =>

@@ -5,7 +5,7 @@ export default {
       `${number(caffeineMg)} of ${number(referenceMg)}\u00a0mg of caffeine today, so best go without from here.`,
     lateCaffeine: ({ bedTime }) => `For a good sleep at ${bedTime}, best go without caffeine from here.`,
     fluidLimit: () => "What counts for you is the amount agreed with your doctor.",
-    waterBetween: () => "A glass without alcohol would do you good.",
+    waterBetween: () => "How about a glass without alcohol?",
     alcohol: ({ soberMl }, { ml }) => `Not counting alcohol, it is ${ml(soberMl)} today.`,
     targetMet: () => "Target reached, so just follow your thirst now.",
     bedtime: () => "Bedtime is close, and there is no need to catch up.",

@@ -28,6 +28,7 @@ const useWelcomeBackPrompt = () => {
   return {
     id: `welcome-back-${lastDay}`,
     icon: "sun",
+    staysOpen: true,
     text: t.coach.welcomeBack,
     actions: [openUnit, fillIn].filter(Boolean),
   };

@@ -1,14 +1,13 @@
 import { currentMoments, EVERY_DAY, momentWeeks, weekdayOf } from "@drinking-habit/core/coach/moments";
 import { plannedMl } from "@drinking-habit/core/coach/proposedPlan";
-import { addDays, timeOf } from "@drinking-habit/core/days";
+import { timeOf } from "@drinking-habit/core/days";
 import { PLAN_MAX } from "@drinking-habit/core/limits";
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, DrinkPicture, Figure, Note, Row } from "../../../components";
 import { useNow, useToday } from "../../../state/clock";
+import { useRecentLog } from "../../../state/coachLog";
 import { useLocale } from "../../../state/locale";
-import { entriesQuery } from "../../../state/log";
 import { useConditions, useMoments, useMyDay, useTargetMl } from "../../../state/plan";
 import DayBar from "./DayBar";
 import MomentRow from "./MomentRow";
@@ -20,9 +19,8 @@ const sumOf = (weeks, count) => weeks.reduce((sum, week) => sum + week[count], 0
 const MomentList = () => {
   const { t } = useLocale();
   const now = useNow();
-  const today = useToday();
   const myDay = useMyDay();
-  const entries = useQuery(entriesQuery({ firstDay: addDays(today, -7), lastDay: today })).data;
+  const entries = useRecentLog()?.entries;
   const weeks = momentWeeks(useMoments(), entries ?? [], now);
   const due = weeks
     .filter(({ days }) => days.at(-1).status !== "free")

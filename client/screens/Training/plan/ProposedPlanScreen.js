@@ -1,41 +1,22 @@
 import { currentMoments, inDayOrder } from "@drinking-habit/core/coach/moments";
-import { isSameMyDay, myDayOn } from "@drinking-habit/core/coach/myDay";
 import { drySpellOf, proposePlan } from "@drinking-habit/core/coach/proposedPlan";
-import { addDays } from "@drinking-habit/core/days";
 import { copyOfDrink } from "@drinking-habit/core/log/entries";
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, EmptyState, Figure, Note, Notice, Row, Screen } from "../../../components";
 import { colors } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
-import { useToday } from "../../../state/clock";
+import { useRecentLog } from "../../../state/coachLog";
 import { useLocale } from "../../../state/locale";
-import { entriesQuery } from "../../../state/log";
 import {
   planMoments,
   useConditions,
   useMoments,
   useMyDay,
-  useMyDays,
   useTargetMl,
   useUsualGreenDrink,
 } from "../../../state/plan";
 import DayBar from "./DayBar";
-
-/** From the last two weeks' whole days on today's shift. Undefined while they are read. */
-const useDrySpell = (myDay) => {
-  const today = useToday();
-  const myDays = useMyDays();
-  const { data } = useQuery(entriesQuery({ firstDay: addDays(today, -14), lastDay: addDays(today, -1) }));
-  return (
-    data &&
-    drySpellOf(
-      data.filter(({ day }) => isSameMyDay(myDayOn(myDays, day), myDay)),
-      myDay,
-    )
-  );
-};
 
 const ProposedMoment = ({ moment: { anchor, time, cue, amountMl, name, weekdays } }) => {
   const { t, format } = useLocale();
@@ -62,7 +43,8 @@ const ProposedPlanScreen = ({ navigation }) => {
   const targetMl = useTargetMl();
   const { drink } = useUsualGreenDrink();
   const { hasFluidLimit } = useConditions();
-  const drySpell = useDrySpell(myDay);
+  const log = useRecentLog();
+  const drySpell = log && drySpellOf(log);
   // As they were on opening: once the proposal is stored, it would otherwise vanish while the screen slides away.
   const [moments] = useState(currentMoments(useMoments()));
 
@@ -73,7 +55,7 @@ const ProposedPlanScreen = ({ navigation }) => {
   }));
   const taking = useGuardedMutation(() => planMoments(proposed).then(() => navigation.goBack()));
 
-  if (drySpell === undefined) return <Screen title={t.plan.proposal.title} />;
+  if (!log) return <Screen title={t.plan.proposal.title} />;
   if (hasFluidLimit || proposed.length === 0) {
     return (
       <Screen title={t.plan.proposal.title}>

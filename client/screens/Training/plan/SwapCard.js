@@ -1,8 +1,7 @@
-import { dailyAmountOf, newSwap, swapPeriods } from "@drinking-habit/core/coach/mySwap";
-import { addDays } from "@drinking-habit/core/days";
+import { heavyWeekG } from "@drinking-habit/core/coach/challenges";
+import { dailyAmountOf, newSwap, weeksBefore } from "@drinking-habit/core/coach/mySwap";
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { biggestLever } from "@drinking-habit/core/log/lever";
-import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -19,13 +18,13 @@ import {
   Row,
   useAsk,
 } from "../../../components";
+import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
-import { useToday } from "../../../state/clock";
+import { useCoachLog, useRecentLog } from "../../../state/coachLog";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
-import { entriesQuery } from "../../../state/log";
-import { endSwap, takeSwap, useMySwap, useReferences } from "../../../state/plan";
+import { endSwap, takeSwap, useMySwap } from "../../../state/plan";
 
 const Side = ({ drink, name = drink.name }) => (
   <View style={styles.side}>
@@ -50,24 +49,20 @@ const Pair = ({ old, oldName = old.name, better }) => {
 };
 
 /** Offers the given { drink, swap }, or else the biggest lever of the last four weeks. */
-const Offer = ({ given, current }) => {
+const Offer = ({ log, given, current }) => {
   const { t } = useLocale();
-  const today = useToday();
   const drinks = useDrinks();
-  const references = useReferences();
-  const entries = useQuery(entriesQuery({ firstDay: addDays(today, -27), lastDay: today })).data;
+  const { catalogue } = drinks;
   const lever = useMemo(
-    () =>
-      given ??
-      (entries &&
-        references &&
-        biggestLever({ entries, lastDay: today, catalogue: drinks.catalogue, references })),
-    [given, entries, today, drinks, references],
+    () => given ?? biggestLever({ ...log, lastDay: log.today, catalogue }),
+    [given, log, catalogue],
   );
-  const taking = useGuardedMutation(() => takeSwap(newSwap({ ...lever, entries, today })));
+  const taking = useGuardedMutation(() => takeSwap(newSwap({ ...lever, ...log, catalogue })));
 
-  if (!entries) return null;
   if (!lever) return <Note>{t.plan.swap.none}</Note>;
+  // For someone who drinks heavily, a sudden stop can be dangerous.
+  const heavyG = lever.drink.alcoholPct > 0 && heavyWeekG(log);
+  if (heavyG) return <AlcoholAdvice heavyG={heavyG} />;
   return (
     <>
       <Pair old={drinks.findDrink(lever.drink.id) ?? lever.drink} better={lever.swap} />
@@ -84,14 +79,16 @@ const Offer = ({ given, current }) => {
   );
 };
 
-const Progress = ({ swap }) => {
+const Progress = ({ log, swap }) => {
   const { t, format } = useLocale();
   const ask = useAsk();
   const old = useDrinks().findDrink(swap.oldDrinkId);
   const oldName = old?.name ?? swap.oldName;
-  const periods = swapPeriods(swap, useToday());
-  const before = dailyAmountOf(swap.oldDrinkId, useQuery(entriesQuery(periods.before)).data ?? []);
-  const since = dailyAmountOf(swap.oldDrinkId, useQuery(entriesQuery(periods.since)).data ?? []);
+  const before = dailyAmountOf(swap.oldDrinkId, useCoachLog(weeksBefore(swap))?.entries ?? []);
+  const since = dailyAmountOf(
+    swap.oldDrinkId,
+    log.entries.filter(({ day }) => day >= swap.fromDay),
+  );
   const mostMl = Math.max(before?.dailyMl ?? 0, since?.dailyMl ?? 0, 1);
   const ending = useGuardedMutation(async () => {
     const actions = [{ label: t.plan.swap.end, value: true, kind: "danger", testID: "confirm-remove" }];
@@ -132,11 +129,13 @@ const Progress = ({ swap }) => {
 /** The user's swap, or the offer of one. `offered` is a { drink, swap } that another screen hands over. */
 const SwapCard = ({ title, offered }) => {
   const swap = useMySwap();
+  const log = useRecentLog();
   const isTaken =
     swap && (!offered || (offered.drink.id === swap.oldDrinkId && offered.swap.id === swap.drinkId));
   return (
     <Card title={title} testID="my-swap">
-      {isTaken ? <Progress swap={swap} /> : <Offer given={offered} current={swap} />}
+      {log &&
+        (isTaken ? <Progress log={log} swap={swap} /> : <Offer log={log} given={offered} current={swap} />)}
     </Card>
   );
 };
