@@ -7,8 +7,10 @@ import { hideSplash } from "./device/splash";
 import RootNavigator from "./navigation/RootNavigator";
 import ErrorBoundary from "./screens/Fault/ErrorBoundary";
 import StorageFaultScreen from "./screens/Fault/StorageFaultScreen";
+import { ChatProvider } from "./state/chat";
 import { ClockProvider } from "./state/clock";
 import { DraftProvider } from "./state/draft";
+import { ExpertProvider } from "./state/expert";
 import { LocaleProvider } from "./state/locale";
 import { queryClient } from "./state/queries";
 import { loadStartup, Restart } from "./state/startup";
@@ -31,9 +33,13 @@ const Run = ({ whileStopped }) => {
       <ClockProvider>
         <LocaleProvider initialChoice={data.chosenLanguage}>
           <DraftProvider>
-            <DialogProvider>
-              <RootNavigator />
-            </DialogProvider>
+            <ChatProvider>
+              <ExpertProvider>
+                <DialogProvider>
+                  <RootNavigator />
+                </DialogProvider>
+              </ExpertProvider>
+            </ChatProvider>
           </DraftProvider>
         </LocaleProvider>
       </ClockProvider>

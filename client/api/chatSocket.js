@@ -23,8 +23,8 @@ const parseFrame = (data) => {
  * The chat's socket, which stays connected between `connect()` and `disconnect()`.
  * `authorise()` resolves with { token } for a participant or { code } for an expert, before each attempt.
  * `onEvent` gets the server's frames, and also:
- *   { type: "failed", id, error }   this message was not acked; send it again with the same id
- *   { type: "lost", error }         an attempt or a connection ended; another follows
+ *   { type: "failed", id, threadId, error }   this message was not acked; send it again with the same id
+ *   { type: "lost", error }                   an attempt or a connection ended; another follows
  */
 export const createChatSocket = ({ authorise, onEvent }) => {
   const unacked = new Map();
@@ -36,13 +36,18 @@ export const createChatSocket = ({ authorise, onEvent }) => {
   const transmit = (frame) => attempt.socket.send(JSON.stringify(frame));
 
   const settle = (id) => {
-    clearTimeout(unacked.get(id)?.timer);
-    return unacked.delete(id);
+    const message = unacked.get(id);
+    clearTimeout(message?.timer);
+    unacked.delete(id);
+    return message?.frame;
   };
 
-  const fail = (id, error) => settle(id) && onEvent({ type: "failed", id, error });
+  const fail = (id, error) => {
+    const frame = settle(id);
+    if (frame) onEvent({ type: "failed", id, threadId: frame.threadId, error });
+  };
 
-  const hangUp = (error) => {
+  const endAttempt = (error) => {
     const socket = attempt?.socket;
     attempt = null;
     clearTimeout(timer);
@@ -51,10 +56,18 @@ export const createChatSocket = ({ authorise, onEvent }) => {
   };
 
   const lose = (error) => {
-    hangUp(error);
+    endAttempt(error);
     if (!isWanted) return;
-    timer = setTimeout(dial, backoffMs(failures++));
+    timer = setTimeout(startAttempt, backoffMs(failures++));
     onEvent({ type: "lost", error });
+  };
+
+  const receivePage = ({ type, threadId, messages: page, more }) => {
+    const messages = [...(attempt.histories.get(threadId) ?? []), ...page];
+    attempt.histories.set(threadId, messages);
+    if (more) return transmit({ type, threadId, after: page.at(-1).seq });
+    attempt.histories.delete(threadId);
+    onEvent({ type, threadId, messages });
   };
 
   const receive = (frame) => {
@@ -66,10 +79,8 @@ export const createChatSocket = ({ authorise, onEvent }) => {
       for (const message of unacked.values()) transmit(message.frame);
     }
     if (type === "ack") settle(id);
-    if (type === "history" && frame.more) {
-      transmit({ type, threadId: frame.threadId, after: frame.messages.at(-1).seq });
-    }
-    if (type !== "error") onEvent(frame);
+    if (type === "history") receivePage(frame);
+    else if (type !== "error") onEvent(frame);
     else if (id && !ENDING_REFUSALS.includes(error)) fail(id, error);
     // A refused history would leave a gap in the thread, and the next connection asks again.
     else lose(error);
@@ -87,9 +98,9 @@ export const createChatSocket = ({ authorise, onEvent }) => {
     socket.onclose = () => attempt === current && lose("unreachable");
   };
 
-  const dial = async () => {
+  const startAttempt = async () => {
     if (attempt) return;
-    const current = (attempt = {});
+    const current = (attempt = { histories: new Map() });
     clearTimeout(timer);
     timer = setTimeout(lose, CONNECT_TIMEOUT_MS, "timeout");
     try {
@@ -100,7 +111,7 @@ export const createChatSocket = ({ authorise, onEvent }) => {
     }
   };
 
-  const giveUpOn = (id) => {
+  const onAckTimeout = (id) => {
     // A socket that swallows a message is dead, though it may take minutes to say so.
     if (attempt?.isReady) lose("timeout");
     else fail(id, "timeout");
@@ -110,26 +121,33 @@ export const createChatSocket = ({ authorise, onEvent }) => {
     /** Connects now, without waiting for the backoff. */
     connect: () => {
       isWanted = true;
-      dial();
+      startAttempt();
     },
 
     disconnect: () => {
       isWanted = false;
       failures = 0;
-      hangUp("unreachable");
+      endAttempt("unreachable");
     },
 
     /** Ends in exactly one "ack" or "failed" within 8 seconds. */
     send: ({ id, threadId, body }) => {
-      if (!isWanted) return onEvent({ type: "failed", id, error: "unreachable" });
+      if (!isWanted) return onEvent({ type: "failed", id, threadId, error: "unreachable" });
       if (unacked.has(id)) return;
       const frame = { type: "send", id, threadId, body };
-      unacked.set(id, { frame, timer: setTimeout(giveUpOn, ACK_TIMEOUT_MS, id) });
+      unacked.set(id, { frame, timer: setTimeout(onAckTimeout, ACK_TIMEOUT_MS, id) });
       if (attempt?.isReady) transmit(frame);
-      else dial();
+      else startAttempt();
     },
 
-    /** Fetches every page of the thread, if connected. Ask again after each "ready". */
-    requestHistory: (threadId) => attempt?.isReady && transmit({ type: "history", threadId }),
+    /** If connected, fetches every page of the thread as one "history" event. Ask again after each "ready". */
+    requestHistory: (threadId) => {
+      if (!attempt?.isReady || attempt.histories.has(threadId)) return;
+      attempt.histories.set(threadId, []);
+      transmit({ type: "history", threadId });
+    },
+
+    /** For experts, if connected. `lastSeq` is the last message that they have seen. */
+    closeThread: (threadId, lastSeq) => attempt?.isReady && transmit({ type: "close", threadId, lastSeq }),
   };
 };

@@ -57,7 +57,7 @@ test("without an ack it fails after 8 s, and a retry takes the same id to a new 
   await pass(7999);
   expect(outcomes()).toEqual([]);
   await pass(1);
-  expect(outcomes()).toEqual([{ type: "failed", id: "m1", error: "timeout" }]);
+  expect(outcomes()).toEqual([{ type: "failed", id: "m1", threadId: "t1", error: "timeout" }]);
   expect(FakeSocket.latest.isClosed).toBe(true);
 
   chat.send(MESSAGE);
@@ -71,7 +71,7 @@ test("a message that has failed is not sent when the connection comes after all"
   chat.send(MESSAGE);
   await pass(8000);
   FakeSocket.latest.admit();
-  expect(outcomes()).toEqual([{ type: "failed", id: "m1", error: "timeout" }]);
+  expect(outcomes()).toEqual([{ type: "failed", id: "m1", threadId: "t1", error: "timeout" }]);
   expect(FakeSocket.latest.sent).toEqual([]);
 });
 
@@ -87,7 +87,7 @@ test.each([
   const chat = await connectAndAdmit();
   chat.send(MESSAGE);
   refuse(FakeSocket.latest);
-  expect(outcomes()).toEqual([{ type: "failed", id: "m1", error }]);
+  expect(outcomes()).toEqual([{ type: "failed", id: "m1", threadId: "t1", error }]);
   await pass(20_000);
   expect(outcomes()).toHaveLength(1);
 });
@@ -125,6 +125,10 @@ test("history is fetched page by page, and a refused page costs the connection",
   expect(socket.sent).toEqual([
     { type: "history", threadId: "t1" },
     { type: "history", threadId: "t1", after: 9 },
+  ]);
+  socket.deliver({ type: "history", threadId: "t1", messages: [{ seq: 12 }], more: false });
+  expect(events.filter(({ type }) => type === "history")).toEqual([
+    { type: "history", threadId: "t1", messages: [{ seq: 3 }, { seq: 9 }, { seq: 12 }] },
   ]);
   socket.deliver({ type: "error", error: "serverError", threadId: "t1" });
   expect(events.at(-1)).toEqual({ type: "lost", error: "serverError" });

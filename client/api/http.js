@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import { serverUrl } from "./serverUrl";
 
 const TIMEOUT_MS = 10_000;
+const NETWORK_SIGN_IN_REQUIRED = 511;
 
 // The system's cache would outlive "delete all data". A phone's fetch does not pass `cache` on, so it needs the header.
 const UNCACHED = Platform.OS === "web" ? { cache: "no-store" } : { headers: { "Cache-Control": "no-store" } };
@@ -66,12 +67,14 @@ export const request = async (method, path, { body, token, headers } = {}) => {
   });
   const { status } = response;
   if (status === 204 || status === 304) return { status, headers: response.headers, data: null };
+  // A proxy answers for a server that is down with a page of its own.
+  const fallback = status >= 500 && status !== NETWORK_SIGN_IN_REQUIRED ? "serverError" : "badResponse";
   let data;
   try {
     data = JSON.parse(text);
   } catch {
-    throw new RequestError("badResponse", status);
+    throw new RequestError(fallback, status);
   }
-  if (!response.ok) throw new RequestError(data?.error ?? "badResponse", status);
+  if (!response.ok) throw new RequestError(data?.error ?? fallback, status);
   return { status, headers: response.headers, data };
 };

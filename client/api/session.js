@@ -54,3 +54,8 @@ export const sessionAccess = async () => {
 
 /** Forgets this device's identity, so that the next session is a new one. */
 export const forgetSession = () => Promise.all([removeSecret("deviceKey"), removeSecret("token")]);
+
+export const sendChatConsent = (pseudonym) => requestInSession(pseudonym, "PUT", "/chat/consent");
+
+/** Also erases the server's copy of the thread. */
+export const sendChatWithdrawal = (pseudonym) => requestInSession(pseudonym, "DELETE", "/chat/consent");

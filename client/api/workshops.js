@@ -3,9 +3,9 @@ import { existingToken, requestInSession } from "./session";
 
 const registrationsOf = (id) => `/workshops/${encodeURIComponent(id)}/registrations`;
 
-/** The upcoming workshops, with this device's seats. Looking at them opens no session. */
+/** The upcoming workshops, and all in which this device has a seat. Looking at them opens no session. */
 export const fetchWorkshops = async (pseudonym, language) => {
-  const path = `/workshops?lang=${language}`;
+  const path = `/workshops?lang=${language}&started=own`;
   const { status, data } = await ((await existingToken())
     ? requestInSession(pseudonym, "GET", path)
     : request("GET", path));

@@ -1,4 +1,4 @@
-import { dateAt } from "@drinking-habit/core/days";
+import { dateAt, dayOf, timeOf } from "@drinking-habit/core/days";
 import { roundIntake } from "@drinking-habit/core/drinks/intake";
 
 /** Numbers and dates for one locale. Formatters are costly to make, so each is made on first use. */
@@ -12,6 +12,7 @@ export const formatFor = (tag) => {
   const number = (value, digits = 0, useGrouping = true) =>
     formatter(Intl.NumberFormat, { maximumFractionDigits: digits, useGrouping }).format(value);
   const day = (options) => (value) => formatter(Intl.DateTimeFormat, options).format(dateAt(value));
+  const wholeDay = day({ weekday: "short", day: "numeric", month: "short", year: "numeric" });
 
   const measure = (unit) => (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0${unit}`;
 
@@ -30,6 +31,8 @@ export const formatFor = (tag) => {
     shortDay: day({ weekday: "short", day: "numeric", month: "short" }),
     dayAndMonth: day({ day: "numeric", month: "short" }),
     fullDate: day({ day: "numeric", month: "short", year: "numeric" }),
+    /** An instant in the device's time zone. */
+    dateAndTime: (instant) => `${wholeDay(dayOf(new Date(instant)))}, ${timeOf(new Date(instant))}`,
     weekday: day({ weekday: "short" }),
   };
 };

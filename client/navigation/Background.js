@@ -4,11 +4,12 @@ import ToastHost from "../components/status/ToastHost";
 import { forgetInvitation } from "../device/invitation";
 import { keepAvailableOffline } from "../device/offline";
 import useQuickLog from "../hooks/useQuickLog";
-import ChatService from "../state/chat/ChatService";
+import { useChatConnection } from "../state/chat";
+import { useChatConsentSync } from "../state/chatConsent";
 import { useContentRefresh } from "../state/content";
 import { useDeletionFollowUp } from "../state/deleteAll";
 import { useOpenLogSheet } from "../state/draft";
-import FeedbackDelivery from "../state/FeedbackDelivery";
+import { useFeedbackDelivery } from "../state/feedback";
 import { useProfile } from "../state/profile";
 import { useNotificationPlanner, useNotificationTaps } from "../state/push";
 
@@ -28,13 +29,10 @@ const ParticipantWork = () => {
   useEffect(keepAvailableOffline, []);
   useEffect(forgetInvitation, []);
   useContentRefresh();
-  return (
-    <>
-      <Notifications />
-      <ChatService />
-      <FeedbackDelivery />
-    </>
-  );
+  useChatConsentSync();
+  useChatConnection();
+  useFeedbackDelivery();
+  return <Notifications />;
 };
 
 /** What belongs to no screen. It mounts once the first screen has been drawn. */

@@ -1,109 +1,92 @@
-import { useCallback, useEffect, useReducer, useRef } from "react";
+import { bookingsOf, syncSeats, workshopsOf } from "@drinking-habit/core/services/workshops";
+import { useQuery } from "@tanstack/react-query";
 import { bookSeat, cancelSeat, fetchWorkshops } from "../api/workshops";
 import { useIsOnline } from "../device/connection";
-import { useNow } from "./clock";
 import { readSeats, replaceSeats } from "../storage/seats";
+import { useNow } from "./clock";
+import { useContent } from "./content";
 import { useLocale } from "./locale";
-import { withDataOf } from "./ownData";
 import { useProfile } from "./profile";
+import { commit, invalidate, queryClient, storedQuery } from "./queries";
 
-// The server lists a workshop only until it starts, so the phone keeps the link for those who join late.
-const LINK_KEPT_MS = 2 * 3_600_000;
+const MINUTE_MS = 60_000;
 
-const merge = (state, changes) => ({ ...state, ...changes });
-const startOf = ({ startsAt }) => Date.parse(startsAt);
-const isJoinable = (seat, now) => now < startOf(seat) + LINK_KEPT_MS;
+const useSeats = () => useQuery(storedQuery(["seats"], readSeats)).data ?? [];
 
-/** The user's started workshops, then the server's list; or all of the user's seats while there is no list. */
-const combined = (seats, listed, now) => {
-  const isListed = (seat) => listed?.some(({ id }) => id === seat.id);
-  const own = seats.filter((seat) => !listed || (startOf(seat) <= now && !isListed(seat)));
-  return [...own, ...(listed ?? [])].filter((workshop) =>
-    workshop.nickname === null ? now < startOf(workshop) : isJoinable(workshop, now),
-  );
+const changeSeats = (change) =>
+  commit(["seats"], async (db) => replaceSeats(db, change(await readSeats(db))));
+
+// The server's seats are the ones that count, so a failure to copy them fails no request.
+const copySeats = (change) => changeSeats(change).catch(() => {});
+
+const without = (seats, { id }) => seats.filter((seat) => seat.id !== id);
+
+/** The server's list. Each answer brings the phone's seats up to date. */
+const useList = (options) => {
+  const { pseudonym } = useProfile();
+  const { language } = useLocale();
+  const queryFn = async ({ signal }) => {
+    const listed = await fetchWorkshops(pseudonym, language);
+    if (!signal.aborted) await copySeats((seats) => syncSeats(seats, listed, Date.now()));
+    return listed;
+  };
+  return useQuery({
+    queryKey: ["workshops", language],
+    queryFn,
+    staleTime: 0,
+    gcTime: 0,
+    refetchOnReconnect: true,
+    ...options,
+  });
 };
 
-/** `status` is "loading", "loaded", "offline" or "failed". Bookings are never queued: a failure rejects. */
-export const useWorkshops = () => {
-  const { id: profileId, pseudonym } = useProfile();
-  const { language } = useLocale();
-  const isOnline = useIsOnline();
-  const now = useNow().getTime();
-  const [{ seats, listed, status }, update] = useReducer(merge, {
-    seats: [],
-    listed: null,
-    status: "loading",
-  });
-  const latestLoad = useRef(0);
+/** The booking to show on Home, if any. Only someone who has one asks the server for changes. */
+export const useNextBooking = () => {
+  const seats = useSeats();
+  useList({ enabled: seats.length > 0, refetchInterval: 5 * MINUTE_MS });
+  return bookingsOf(seats, useNow())[0];
+};
 
-  // The seats on the phone are a copy; the server's are the ones that count.
-  const changeSeats = useCallback(
-    (change) =>
-      withDataOf(profileId, async (db) => {
-        const changed = change(await readSeats(db));
-        await replaceSeats(db, changed);
-        update({ seats: changed });
-      }).catch(() => {}),
-    [profileId],
+/** The user has seen that this booked workshop was moved or removed. */
+export const dismissChange = (workshop) =>
+  changeSeats((seats) =>
+    without(seats, workshop).concat(workshop.isRemoved ? [] : { ...workshop, movedFrom: null }),
   );
 
-  const reload = useCallback(async () => {
-    const load = ++latestLoad.current;
-    update({ status: "loading" });
-    const fresh = await fetchWorkshops(pseudonym, language).catch(() => null);
-    if (load !== latestLoad.current) return;
-    if (!fresh) return update({ status: "failed" });
-    update({ listed: fresh, status: "loaded" });
-    await changeSeats((stored) =>
-      combined(stored, fresh, Date.now()).filter(({ nickname }) => nickname !== null),
-    );
-  }, [pseudonym, language, changeSeats]);
+/** `status` is "pending", "success", "error" or "offline". Bookings are never queued: a failure rejects. */
+export const useWorkshops = () => {
+  const { pseudonym } = useProfile();
+  const { language } = useLocale();
+  const content = useContent();
+  const list = useList({ refetchInterval: MINUTE_MS });
+  const status = useIsOnline() ? list.status : "offline";
 
-  useEffect(() => {
-    changeSeats((stored) => stored.filter((seat) => isJoinable(seat, Date.now())));
-  }, [changeSeats]);
+  /** The workshop as the server now has it, or as it was if the server is out of reach. */
+  const refresh = async (workshop) => {
+    await invalidate("workshops");
+    const { data, error } = queryClient.getQueryState(["workshops", language]) ?? {};
+    return error ? workshop : data?.find(({ id }) => id === workshop.id);
+  };
 
-  useEffect(() => {
-    if (isOnline) reload();
-  }, [reload, isOnline]);
-
-  const changeBooking = async (request) => {
+  // A request whose answer was lost may have counted, so the list has the last word.
+  const changeBooking = async (workshop, request) => {
     try {
-      const changed = await request;
-      // A list that is still on its way may be older than this answer.
-      latestLoad.current++;
-      update({
-        listed: listed?.map((workshop) => (workshop.id === changed.id ? changed : workshop)) ?? null,
-      });
-      changeSeats((stored) => [
-        ...stored.filter(({ id }) => id !== changed.id),
-        ...(changed.nickname === null ? [] : [changed]),
-      ]);
-      reload();
+      const held = syncSeats([], [(await request) ?? []].flat(), Date.now());
+      await copySeats((seats) => [...without(seats, workshop), ...held]);
+      await invalidate("workshops");
     } catch (error) {
-      if (error.code !== "stopped") reload();
-      throw error;
+      const current = await refresh(workshop);
+      if (!current || current.nickname === workshop.nickname) throw error;
     }
   };
 
   return {
-    status: isOnline ? status : "offline",
-    workshops: combined(seats, listed, now).map((workshop) => ({
-      ...workshop,
-      hasStarted: startOf(workshop) <= now,
-      freeSeats:
-        workshop.capacity === undefined ? null : Math.max(0, workshop.capacity - workshop.registered),
-    })),
-    reload,
-    register: ({ id }, nickname) => changeBooking(bookSeat(pseudonym, language, id, nickname)),
-    cancel: (workshop) =>
-      changeBooking(
-        cancelSeat(pseudonym, workshop).then(() => ({
-          ...workshop,
-          nickname: null,
-          link: null,
-          registered: workshop.registered - 1,
-        })),
-      ),
+    status,
+    workshops: workshopsOf(useSeats(), status === "success" ? list.data : content.workshops, useNow()),
+    reload: () => invalidate("workshops"),
+    refresh,
+    register: (workshop, nickname) =>
+      changeBooking(workshop, bookSeat(pseudonym, language, workshop.id, nickname)),
+    cancel: (workshop) => changeBooking(workshop, cancelSeat(pseudonym, workshop)),
   };
 };

@@ -1,6 +1,9 @@
 import { defineTable } from "./table";
 
-const table = defineTable("seats", { columns: ["id", "topic", "startsAt", "joinInfo", "nickname", "link"] });
+const table = defineTable("seats", {
+  columns: ["id", "topic", "startsAt", "joinInfo", "nickname", "link", "movedFrom", "isRemoved"],
+  flags: ["isRemoved"],
+});
 
 export const readSeats = (db) => table.select(db, "ORDER BY startsAt");
 

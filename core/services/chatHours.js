@@ -49,3 +49,19 @@ export const chatStatus = ({ chatHours, timeZone = DEFAULT_TIME_ZONE }, now) => 
     nextSlot: next ? { from: new Date(next.from), to: new Date(next.to) } : null,
   };
 };
+
+/** [{ first, last, times }]: neighbouring weekdays with the same hours share a line. */
+export const weeklyHours = (chatHours) => {
+  const lines = [];
+  for (let weekday = 1; weekday <= 7; weekday++) {
+    const times = chatHours
+      .filter((slot) => slot.weekday === weekday)
+      .map(({ from, to }) => `${from}–${to}`)
+      .sort()
+      .join(", ");
+    const line = lines.at(-1);
+    if (line?.times === times) line.last = weekday;
+    else lines.push({ first: weekday, last: weekday, times });
+  }
+  return lines.filter(({ times }) => times !== "");
+};

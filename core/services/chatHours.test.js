@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { chatStatus } from "./chatHours.js";
+import { chatStatus, weeklyHours } from "./chatHours.js";
 
 const slots = (weekdays, from, to) => weekdays.map((weekday) => ({ weekday, from, to }));
 const OFFICE = [...slots([1, 2, 3, 4, 5], "09:00", "12:00"), ...slots([1, 2, 3, 4, 5], "14:00", "17:00")];
@@ -75,4 +75,12 @@ test("the chat closes and opens exactly when it says", () => {
     assert.equal(statusAt(chatHours, change).isOpen, !isOpen);
   };
   fc.assert(fc.property(hours, instant, keepsItsWord), { seed: 1, numRuns: 100 });
+});
+
+test("neighbouring days with the same hours share a line, and a closed day splits it", () => {
+  const mornings = [1, 2, 4].map((weekday) => ({ weekday, from: "09:00", to: "12:00" }));
+  assert.deepEqual(weeklyHours([{ weekday: 4, from: "14:00", to: "17:00" }, ...mornings]), [
+    { first: 1, last: 2, times: "09:00–12:00" },
+    { first: 4, last: 4, times: "09:00–12:00, 14:00–17:00" },
+  ]);
 });

@@ -4,12 +4,20 @@ const KEPT_ON_SERVER_MS = 30 * 24 * 3_600_000;
 export const isSent = ({ status }) => status === "sent";
 
 // The phone's clock and the server's may differ, so unsent messages stay below the rest.
-const inOrder = (a, b) =>
+export const inOrder = (a, b) =>
   isSent(b) - isSent(a) || Date.parse(a.sentAt) - Date.parse(b.sentAt) || a.seq - b.seq;
 
 /** The thread in order, with these messages added or replacing those with the same id. */
 export const withMessages = (messages, changed) =>
   [...new Map([...messages, ...changed].map((message) => [message.id, message])).values()].sort(inOrder);
+
+/** An unsent message from { id, threadId, sender, body }. */
+export const newMessage = (fields, now) => ({
+  ...fields,
+  sentAt: now.toISOString(),
+  seq: null,
+  status: "sending",
+});
 
 const newlySent = (messages, arrived) => {
   const known = new Set(messages.filter(isSent).map(({ id }) => id));

@@ -4,22 +4,23 @@ import AppText from "../text/AppText";
 import Icon from "../text/Icon";
 import Touchable from "./Touchable";
 
-/** A tappable line with `icon` or `leading` before its text, and a chevron or `trailing` after it. */
-const ListRow = ({ title, subtitle, icon, leading, trailing, divided, style, ...props }) => (
+/** A tappable line with `icon` or `leading` before its text, and a chevron or `trailing` after it. `hasNews` adds a dot. */
+const ListRow = ({ title, subtitle, icon, leading, trailing, divided, hasNews, style, ...props }) => (
   <Touchable
     label={subtitle ? `${title}, ${subtitle}` : title}
-    style={[styles.row, divided && styles.divided, style]}
+    style={[styles.row, divided && styles.divided, hasNews, style]}
     {...props}
   >
     {icon ? <Icon name={icon} tone="accentLight" /> : leading}
     <View style={styles.text}>
       <AppText variant="strong">{title}</AppText>
       {subtitle ? (
-        <AppText variant="small" tone="muted">
+        <AppText variant="small" tone={hasNews ? "accentLight" : "muted"}>
           {subtitle}
         </AppText>
       ) : null}
     </View>
+    {hasNews && <View style={styles.dot} />}
     {trailing === undefined ? <Icon name="chevron-right" tone="muted" /> : trailing}
   </Touchable>
 );
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
   text: { flex: 1 },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accentLight },
 });
 
 export default ListRow;

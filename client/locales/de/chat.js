@@ -14,7 +14,15 @@ export default {
   closedShort: "Geschlossen",
   closedUntil: (day, from, to) => `Der Chat ist geschlossen. Nächste Chatzeit: ${day}, ${from}–${to} Uhr.`,
   empty: "Was möchtest du zum Trinken wissen? Die Antwort wartet hier auf dich.",
-  loadFailed: "Deine Nachrichten ließen sich nicht öffnen. Geh zurück und versuche es noch einmal.",
+  saveFailed:
+    "Dieses Gerät konnte die neuesten Nachrichten nicht speichern. Schaffe Platz und starte die App neu.",
+  unread: (count) => (count === 1 ? "1 neue Antwort" : `${count} neue Antworten`),
+  withdrawTitle: "Einwilligung zum Chat widerrufen?",
+  withdrawMessage:
+    "Dein Chat wird auf unserem Server gelöscht, offene Fragen werden nicht mehr beantwortet. Dieses Gerät behält seine Kopie.",
+  withdraw: "Widerrufen",
+  erasurePending:
+    "Dein Chat ist auf unserem Server noch nicht gelöscht. Die App holt das nach, sobald sie eine Verbindung hat.",
   messages: "Nachrichten",
   earlier: "Frühere Nachrichten zeigen",
   you: "Du",
@@ -22,13 +30,19 @@ export default {
   input: "Deine Frage",
   send: "Senden",
   resend: "Erneut senden",
-  status: { sending: "Wird gesendet …", sent: "Gesendet", failed: "Fehlgeschlagen" },
+  status: {
+    sending: "Wird gesendet …",
+    sent: "Gesendet",
+    failed: "Fehlgeschlagen",
+    withdrawn: "Zurückgezogen",
+  },
   refusal: {
     chatClosed: "Der Chat war schon geschlossen.",
     tooManyRequests: "Zu viele Nachrichten auf einmal. Bitte warte eine Minute.",
     unknownThread: "Dieses Gespräch wurde gelöscht.",
   },
   discardTitle: "Diese Nachricht verwerfen?",
+  mayHaveArrived: "Sie kann trotzdem angekommen sein. Dann wird sie gelesen und erscheint hier wieder.",
   textError: {
     tooLong: (max) => `Bitte kürze den Text auf ${max} Zeichen.`,
     badCharacters: () => "Der Text enthält unsichtbare Steuerzeichen. Bitte tippe den eingefügten Teil neu.",

@@ -13,7 +13,14 @@ export default {
   closedShort: "Chat closed",
   closedUntil: (day, from, to) => `The chat is closed. Next slot: ${day}, ${from}–${to}.`,
   empty: "What would you like to know about drinking? The answer will wait for you here.",
-  loadFailed: "Your messages could not be opened. Go back and try again.",
+  saveFailed: "This device could not save the latest messages. Free up some space and restart the app.",
+  unread: (count) => (count === 1 ? "1 new reply" : `${count} new replies`),
+  withdrawTitle: "Withdraw your consent to the chat?",
+  withdrawMessage:
+    "Your chat is erased on our server, and open questions will not be answered. This device keeps its copy.",
+  withdraw: "Withdraw",
+  erasurePending:
+    "Your chat is not yet erased on our server. The app does that as soon as it has a connection.",
   messages: "Messages",
   earlier: "Show earlier messages",
   you: "You",
@@ -21,13 +28,14 @@ export default {
   input: "Your question",
   send: "Send",
   resend: "Retry",
-  status: { sending: "Sending …", sent: "Sent", failed: "Failed" },
+  status: { sending: "Sending …", sent: "Sent", failed: "Failed", withdrawn: "Withdrawn" },
   refusal: {
     chatClosed: "The chat was already closed.",
     tooManyRequests: "Too many messages at once. Please wait a minute.",
     unknownThread: "This conversation has been erased.",
   },
   discardTitle: "Discard this message?",
+  mayHaveArrived: "It may have arrived all the same. If so, it can be read and will show here again.",
   textError: {
     tooLong: (max) => `Please shorten the text to ${max} characters.`,
     badCharacters: () =>

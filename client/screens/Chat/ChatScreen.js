@@ -1,17 +1,36 @@
-import { useState } from "react";
-import { AppText, Notice, Screen } from "../../components";
+import { dayOf, timeOf } from "@drinking-habit/core/days";
+import { chatStatus } from "@drinking-habit/core/services/chatHours";
+import { useMemo, useState } from "react";
+import { AppText, Button, Card, Note, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";
 import { useTextScale } from "../../device/textScale";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
-import { useChat } from "../../state/chat/ChatService";
-import { useChatStatus } from "../../state/chat/hours";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
+import { useChat } from "../../state/chat";
+import { useIsErasurePending } from "../../state/chatConsent";
+import { useNow } from "../../state/clock";
+import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import { useProfile } from "../../state/profile";
+import { updateProfile, useProfile } from "../../state/profile";
 import ChatFacts from "./components/ChatFacts";
-import ClosedNotice from "./components/ClosedNotice";
-import ConsentGate from "./components/ConsentGate";
 import MessageInput from "./components/MessageInput";
 import MessageList from "./components/MessageList";
+
+// Without the programme's hours the server's answer decides.
+const UNKNOWN_HOURS = { isOpen: true, nextSlot: null };
+
+const ConsentGate = () => {
+  const { t } = useLocale();
+  const agreeing = useGuardedMutation(() => updateProfile({ chatConsent: true }));
+  return (
+    <Card title={t.chat.consentTitle}>
+      <AppText>{t.consent.chatDescription}</AppText>
+      <Note>{t.chat.withdrawal}</Note>
+      {agreeing.error && <Notice isError>{t.common.saveFailed}</Notice>}
+      <Button label={t.chat.agree} busy={agreeing.isPending} onPress={agreeing.mutate} testID="chat-agree" />
+    </Card>
+  );
+};
 
 // The draft lives here, so that typing does not draw the thread again.
 const Composer = ({ isOpen, onSend }) => {
@@ -24,10 +43,16 @@ const Composer = ({ isOpen, onSend }) => {
 };
 
 const ChatScreen = () => {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { chatConsent } = useProfile();
-  const { conversation, messages, isLost, hasLoadFailed } = useChat();
-  const { isOpen, nextSlot } = useChatStatus();
+  const { messages, isLost, hasSaveFailed, send, discard } = useChat();
+  const { programme } = useContent();
+  const now = useNow();
+  const { isOpen, nextSlot } = useMemo(
+    () => (programme ? chatStatus(programme, now) : UNKNOWN_HOURS),
+    [programme, now],
+  );
+  const isErasurePending = useIsErasurePending();
   const isOnline = useIsOnline();
 
   // At the end of the thread, large text would push the latest message out of view.
@@ -38,13 +63,7 @@ const ChatScreen = () => {
     </AppText>
   );
 
-  if (messages === null) {
-    return (
-      <Screen title={t.home.chat}>
-        <Notice isError={hasLoadFailed}>{hasLoadFailed ? t.chat.loadFailed : t.common.loading}</Notice>
-      </Screen>
-    );
-  }
+  if (!messages) return <Screen title={t.home.chat} />;
 
   return (
     <Screen title={t.home.chat} scrolls={false}>
@@ -60,16 +79,32 @@ const ChatScreen = () => {
           </>
         }
         canRetry={chatConsent && isOpen}
-        onRetry={conversation.retry}
-        onDiscard={conversation.discard}
+        onRetry={send}
+        onDiscard={discard}
       >
+        {isErasurePending && (
+          <Notice icon="clock" testID="erasure-pending">
+            {t.chat.erasurePending}
+          </Notice>
+        )}
         {!chatConsent && messages.length > 0 && <ConsentGate />}
         {chatConsent && isOpen && messages.length === 0 && (
           <AppText tone="muted" centred>
             {t.chat.empty}
           </AppText>
         )}
-        {!isOpen && <ClosedNotice nextSlot={nextSlot} />}
+        {!isOpen && (
+          <Notice icon="moon" testID="chat-closed">
+            {nextSlot
+              ? t.chat.closedUntil(
+                  format.longDay(dayOf(nextSlot.from)),
+                  timeOf(nextSlot.from),
+                  timeOf(nextSlot.to),
+                )
+              : t.chat.closed}
+          </Notice>
+        )}
+        {hasSaveFailed && <Notice isError>{t.chat.saveFailed}</Notice>}
         {chatConsent && (isLost || !isOnline) && (
           <Notice icon="wifi-off" testID="no-connection">
             {t.common.noConnection}
@@ -77,7 +112,7 @@ const ChatScreen = () => {
         )}
         {!isLargeText && emergency}
       </MessageList>
-      {chatConsent && <Composer isOpen={isOpen} onSend={conversation.send} />}
+      {chatConsent && <Composer isOpen={isOpen} onSend={send} />}
     </Screen>
   );
 };

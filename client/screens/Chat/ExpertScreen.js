@@ -3,9 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState, IconButton, Notice, Screen, useAsk } from "../../components";
 import { colors } from "../../constants/theme";
 import { useTextScale } from "../../device/textScale";
-import useDiscardGuard from "../../hooks/useDiscardGuard";
-import { hasUnsentText } from "../../state/expert/desk";
-import useDesk from "../../state/expert/useDesk";
+import { hasUnsentText, useExpert } from "../../state/expert";
 import { useLocale } from "../../state/locale";
 import Queue from "./components/Queue";
 import SignInForm from "./components/SignInForm";
@@ -16,30 +14,29 @@ const TWO_PANES_WIDTH = 760;
 const ExpertScreen = () => {
   const { t } = useLocale();
   const ask = useAsk();
-  const desk = useDesk();
-  const { selected, threads } = desk;
+  const expert = useExpert();
+  const { selected, threads } = expert;
   const hasTwoPanes = useWindowDimensions().width / useTextScale() >= TWO_PANES_WIDTH;
   const isThreadAlone = Boolean(selected) && !hasTwoPanes;
   const hasUnsent = threads.some(hasUnsentText);
 
   // On a phone, going back leads from a thread to the queue.
-  usePreventRemove(isThreadAlone, () => desk.select(null));
-  useDiscardGuard(hasUnsent && !isThreadAlone);
+  usePreventRemove(isThreadAlone, () => expert.select(null));
 
   const signOut = async () => {
     const actions = [{ label: t.expert.signOut, value: true, kind: "danger", testID: "discard" }];
-    if (!hasUnsent || (await ask({ title: t.expert.unsentTitle, actions }))) desk.signOut();
+    if (!hasUnsent || (await ask({ title: t.expert.unsentTitle, actions }))) expert.signOut();
   };
 
-  if (!desk.isSignedIn) {
+  if (!expert.isSignedIn) {
     return (
       <Screen title={t.expert.title}>
-        <SignInForm error={desk.error} isBusy={desk.code !== null} onSignIn={desk.signIn} />
+        <SignInForm error={expert.error} isBusy={expert.code !== null} onSignIn={expert.signIn} />
       </Screen>
     );
   }
 
-  const lostNotice = desk.isLost && (
+  const lostNotice = expert.isLost && (
     <Notice icon="wifi-off" testID="no-connection">
       {t.expert.noConnection}
     </Notice>
@@ -59,16 +56,16 @@ const ExpertScreen = () => {
           <View style={[styles.queue, hasTwoPanes && styles.divided]}>
             <Queue
               threads={threads}
-              selectedId={desk.selectedId}
-              onSelect={desk.select}
-              notice={lostNotice || (desk.wasErased && <Notice>{t.expert.erased}</Notice>)}
+              selectedId={expert.selectedId}
+              onSelect={expert.select}
+              notice={lostNotice || (expert.notice === "erased" && <Notice>{t.expert.erased}</Notice>)}
             />
           </View>
         )}
         {(selected || hasTwoPanes) && (
           <View style={styles.thread}>
             {selected ? (
-              <ThreadPane key={selected.threadId} desk={desk} notice={isThreadAlone && lostNotice} />
+              <ThreadPane key={selected.threadId} expert={expert} notice={isThreadAlone && lostNotice} />
             ) : (
               <EmptyState icon="message-circle" title={t.expert.pick} />
             )}

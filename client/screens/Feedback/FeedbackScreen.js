@@ -5,7 +5,7 @@ import { AppText, Button, Card, EmptyState, Field, Notice, Screen } from "../../
 import { useIsOnline } from "../../device/connection";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
-import { useFeedback } from "../../state/FeedbackDelivery";
+import { queueFeedback, useFeedback, useFeedbackDelivery } from "../../state/feedback";
 import { useLocale } from "../../state/locale";
 import EarlierFeedback from "./components/EarlierFeedback";
 import RatingField from "./components/RatingField";
@@ -64,7 +64,8 @@ const FeedbackForm = ({ onSubmit }) => {
 
 const FeedbackScreen = ({ navigation }) => {
   const { t } = useLocale();
-  const { items, isStuck, queueFeedback } = useFeedback();
+  const items = useFeedback();
+  const { isStuck } = useFeedbackDelivery();
   const [submittedId, setSubmittedId] = useState(null);
   const status = items.find(({ id }) => id === submittedId)?.status;
   const outcome = status === "queued" && isStuck ? "stuck" : status;

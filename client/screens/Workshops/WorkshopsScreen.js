@@ -1,37 +1,62 @@
 import { AppText, Button, EmptyState, Notice, Screen } from "../../components";
+import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLocale } from "../../state/locale";
-import { useWorkshops } from "../../state/workshops";
-import WorkshopCard from "./components/WorkshopCard";
+import { dismissChange, useWorkshops } from "../../state/workshops";
+import Workshop from "./components/Workshop";
+
+const ChangeNotice = ({ workshop }) => {
+  const { t, format } = useLocale();
+  const { topic, startsAt, movedFrom, isRemoved } = workshop;
+  const dismissing = useGuardedMutation(() => dismissChange(workshop));
+  const [known, current] = [movedFrom ?? startsAt, startsAt].map(format.dateAndTime);
+  return (
+    <Notice
+      isError
+      icon="calendar"
+      action={
+        <Button kind="quiet" label={t.workshops.noted} onPress={dismissing.mutate} testID="dismiss-change" />
+      }
+      testID="workshop-change"
+    >
+      {isRemoved ? t.workshops.removed(topic, known) : t.workshops.moved(topic, known, current)}
+      {dismissing.error && `\n${t.common.saveFailed}`}
+    </Notice>
+  );
+};
 
 const WorkshopsScreen = () => {
   const { t } = useLocale();
-  const { workshops, status, reload, register, cancel } = useWorkshops();
-  const isEmpty = workshops.length === 0;
+  const { workshops, reload, ...shared } = useWorkshops();
+  const { status } = shared;
+  const offered = workshops.filter(({ isRemoved }) => !isRemoved);
 
   return (
     <Screen title={t.home.workshops}>
       <AppText tone="muted">{t.workshops.intro}</AppText>
-      {(status === "offline" || status === "failed") && (
+      {workshops
+        .filter(({ isRemoved, movedFrom }) => isRemoved || movedFrom)
+        .map((workshop) => (
+          <ChangeNotice key={workshop.id} workshop={workshop} />
+        ))}
+      {(status === "offline" || status === "error") && (
         <Notice
           icon="wifi-off"
-          action={status === "failed" && <Button kind="quiet" label={t.common.retry} onPress={reload} />}
+          action={
+            status === "error" && (
+              <Button kind="quiet" label={t.common.retry} onPress={reload} testID="reload-workshops" />
+            )
+          }
           testID="no-connection"
         >
           {t.workshops.noConnection}
         </Notice>
       )}
-      {isEmpty && status === "loading" && <EmptyState icon="users" title={t.common.loading} />}
-      {isEmpty && status === "loaded" && (
+      {offered.length === 0 && status === "pending" && <EmptyState icon="users" title={t.common.loading} />}
+      {offered.length === 0 && status === "success" && (
         <EmptyState icon="calendar" title={t.workshops.empty} message={t.workshops.emptyHint} />
       )}
-      {workshops.map((workshop) => (
-        <WorkshopCard
-          key={workshop.id}
-          workshop={workshop}
-          isOffline={status === "offline"}
-          onRegister={register}
-          onCancel={cancel}
-        />
+      {offered.map((workshop) => (
+        <Workshop key={workshop.id} workshop={workshop} {...shared} />
       ))}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { addDays } from "@drinking-habit/core/days";
+import { weeklyHours } from "@drinking-habit/core/services/chatHours";
 import { AppText, Card } from "../../../components";
-import { weeklyHours } from "../../../state/chat/hours";
 import { useContent } from "../../../state/content";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";

@@ -1,23 +1,23 @@
 import { timeOf } from "@drinking-habit/core/days";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Icon, Row, showToast, useAsk } from "../../../components";
+import { AppText, Button, Icon, Notice, Row, useAsk } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
+import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 
-const STATUS_ICONS = { sending: "clock", sent: "check", failed: "alert-circle" };
+const STATUS_ICONS = { sending: "clock", sent: "check", failed: "alert-circle", withdrawn: "x" };
 
 const FailedActions = ({ message, canRetry, onRetry, onDiscard }) => {
   const { t } = useLocale();
   const ask = useAsk();
   const reason = t.chat.refusal[message.error];
 
+  const saving = useGuardedMutation((action) => action(message));
+
   const discard = async () => {
     const actions = [{ label: t.common.discard, value: true, kind: "danger", testID: "discard" }];
-    try {
-      if (await ask({ title: t.chat.discardTitle, actions })) await onDiscard(message);
-    } catch {
-      showToast(t.common.saveFailed, { isError: true });
-    }
+    if (await ask({ title: t.chat.discardTitle, message: t.chat.mayHaveArrived, actions }))
+      saving.mutate(onDiscard);
   };
 
   return (
@@ -27,6 +27,7 @@ const FailedActions = ({ message, canRetry, onRetry, onDiscard }) => {
           {reason}
         </AppText>
       )}
+      {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
       <Row wrap gap="xs" style={styles.actions}>
         <Button kind="quiet" label={t.common.discard} onPress={discard} testID="discard-message" />
         <Button
@@ -34,7 +35,7 @@ const FailedActions = ({ message, canRetry, onRetry, onDiscard }) => {
           icon="refresh-cw"
           label={t.chat.resend}
           disabled={!canRetry}
-          onPress={() => onRetry(message)}
+          onPress={() => saving.mutate(onRetry)}
           testID="retry-message"
         />
       </Row>
@@ -44,7 +45,8 @@ const FailedActions = ({ message, canRetry, onRetry, onDiscard }) => {
 
 const MessageBubble = ({ message, isOwn, author, ...actions }) => {
   const { t } = useLocale();
-  const { body, sentAt, status } = message;
+  const { body, sentAt } = message;
+  const status = message.isWithdrawn ? "withdrawn" : message.status;
   const tone = status === "failed" ? "danger" : "muted";
   return (
     <View style={[styles.message, isOwn && styles.own]} testID="message">

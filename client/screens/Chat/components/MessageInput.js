@@ -9,7 +9,7 @@ import { useLocale } from "../../../state/locale";
 
 const IS_WEB = Platform.OS === "web";
 
-/** The composer. Its text comes back if `onSend(body)` fails. */
+/** The composer. Its text comes back if `onSend({ body })` fails. */
 const MessageInput = ({ label, value, onChange, onSend, disabled }) => {
   const { t, format } = useLocale();
   const body = readChatBody(value);
@@ -17,7 +17,7 @@ const MessageInput = ({ label, value, onChange, onSend, disabled }) => {
     // Emptied first, or what is typed during the save would be wiped with it.
     onChange("");
     try {
-      await onSend(body.value);
+      await onSend({ body: body.value });
     } catch (error) {
       onChange(value);
       throw error;

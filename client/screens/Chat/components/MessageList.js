@@ -19,10 +19,10 @@ const dayOfMessage = (message) => message && dayOf(new Date(message.sentAt));
 const MessageList = ({ messages, viewer, names, header, children, ...actions }) => {
   const { t, format } = useLocale();
   const today = useToday();
-  const [limit, setLimit] = useState(PAGE);
+  const [hiddenCount, setHiddenCount] = useState(Math.max(0, messages.length - PAGE));
   const scroller = useRef(null);
-  const place = useRef({ offset: 0, isNearEnd: true, lastId: null });
-  const shown = messages.slice(-limit);
+  const place = useRef({ offset: 0, height: 0, keptFromEnd: null, isNearEnd: true, lastId: null });
+  const shown = messages.slice(hiddenCount);
 
   const notePlace = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const isNearEnd = contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END;
@@ -39,6 +39,19 @@ const MessageList = ({ messages, viewer, names, header, children, ...actions }) 
     if (place.current.isNearEnd) scroller.current?.scrollToEnd({ animated: false });
   };
 
+  // Earlier messages appear above the reader, who keeps their distance from the end.
+  const showEarlier = () => {
+    place.current.keptFromEnd = place.current.height - place.current.offset;
+    setHiddenCount(Math.max(0, hiddenCount - PAGE));
+  };
+
+  const keepPlace = (width, height) => {
+    const { keptFromEnd } = place.current;
+    Object.assign(place.current, { height, keptFromEnd: null });
+    if (keptFromEnd === null) follow();
+    else scroller.current?.scrollTo({ y: height - keptFromEnd, animated: false });
+  };
+
   return (
     <ScrollView
       ref={scroller}
@@ -47,12 +60,12 @@ const MessageList = ({ messages, viewer, names, header, children, ...actions }) 
       scrollEventThrottle={100}
       onScroll={notePlace}
       onLayout={follow}
-      onContentSizeChange={follow}
+      onContentSizeChange={keepPlace}
       contentContainerStyle={styles.content}
     >
       {header}
-      {messages.length > limit && (
-        <Button kind="quiet" label={t.chat.earlier} onPress={() => setLimit(limit + PAGE)} />
+      {hiddenCount > 0 && (
+        <Button kind="quiet" label={t.chat.earlier} onPress={showEarlier} testID="earlier-messages" />
       )}
       <View role="log" aria-label={t.chat.messages} style={styles.messages}>
         {shown.map((message, index) => {
@@ -61,7 +74,7 @@ const MessageList = ({ messages, viewer, names, header, children, ...actions }) 
             <Fragment key={message.id}>
               {day !== dayOfMessage(shown[index - 1]) && (
                 <AppText variant="caption" tone="muted" centred>
-                  {day === today ? t.common.today : format.longDay(day)}
+                  {day === today ? t.common.today : format.fullDate(day)}
                 </AppText>
               )}
               <MessageBubble

@@ -3,7 +3,7 @@ import { AppText, EmptyState, ListRow } from "../../../components";
 import List from "../../../components/layout/List";
 import { colors, radius, space } from "../../../constants/theme";
 import { useNow } from "../../../state/clock";
-import { hasUnsentText, waitingOf } from "../../../state/expert/desk";
+import { hasUnsentText, waitingOf } from "../../../state/expert";
 import { useLocale } from "../../../state/locale";
 
 const Queue = ({ threads, selectedId, onSelect, notice }) => {
@@ -12,12 +12,10 @@ const Queue = ({ threads, selectedId, onSelect, notice }) => {
   const waiting = waitingOf(threads);
 
   const renderThread = ({ item: thread }) => {
-    const { threadId, pseudonym, isOpen, waitingSince, preview } = thread;
+    const { threadId, pseudonym, isOpen, waitingSince, preview, messages } = thread;
     const minutes = Math.max(0, Math.floor((now - Date.parse(waitingSince)) / 60_000));
-    const state = [
-      isOpen ? t.expert.waiting(minutes) : t.expert.answered,
-      hasUnsentText(thread) && t.expert.unsent,
-    ];
+    const outcome = messages?.at(-1)?.sender === "participant" ? t.expert.closed : t.expert.answered;
+    const state = [isOpen ? t.expert.waiting(minutes) : outcome, hasUnsentText(thread) && t.expert.unsent];
     return (
       <ListRow
         icon={isOpen ? "message-circle" : "check"}

@@ -11,7 +11,7 @@ const EarlierFeedback = ({ items }) => {
         <View key={id} testID="feedback-item">
           <AppText variant="label">
             {[
-              format.dayAndMonth(dayOf(new Date(createdAt))),
+              format.fullDate(dayOf(new Date(createdAt))),
               t.feedback.outOfFive(rating),
               t.feedback.status[status],
             ].join(" · ")}

@@ -1,4 +1,4 @@
-import { deskReducer, SIGNED_OUT, waitingOf } from "./desk";
+import { expertReducer, SIGNED_OUT, waitingOf } from "./expert";
 
 const summary = (threadId, time) => ({
   threadId,
@@ -18,7 +18,7 @@ const after = (...actions) =>
     { type: "history", threadId: "a", messages: [QUESTION] },
     { type: "type", threadId: "a", draft: "half an answer" },
     ...actions,
-  ].reduce(deskReducer, SIGNED_OUT);
+  ].reduce(expertReducer, SIGNED_OUT);
 
 const idsOf = (threads) => threads.map(({ threadId }) => threadId);
 
@@ -30,16 +30,23 @@ test("the queue is sorted by longest wait, and a colleague's answer spares only 
   expect(threads).toMatchObject([{ threadId: "a", isOpen: false, draft: "half an answer" }]);
 });
 
-test("a reconnect keeps the draft, but not a thread that was erased meanwhile", () => {
+test("a reconnect keeps an opened thread with its draft, unless it was erased meanwhile", () => {
   const reconnect = [
     { type: "lost", error: "unreachable" },
     { type: "queue", threads: [] },
   ];
-  expect(after(...reconnect).threads).toMatchObject([{ draft: "half an answer", preview: "", messages: [] }]);
+  expect(after(...reconnect).threads).toMatchObject([
+    { draft: "half an answer", messages: [QUESTION], isStale: true },
+  ]);
+  expect(idsOf(after({ type: "select", threadId: null }, ...reconnect).threads)).toEqual(["a"]);
+  const messages = [{ ...QUESTION, id: "begun-again", seq: 7 }];
+  expect(after(...reconnect, { type: "history", threadId: "a", messages }).threads).toMatchObject([
+    { messages },
+  ]);
   expect(after(...reconnect, { type: "history", threadId: "a", messages: [] })).toMatchObject({
     threads: [],
     selectedId: null,
-    wasErased: true,
+    notice: "erased",
   });
 });
 
@@ -48,7 +55,7 @@ test("a reply fails in its own thread while another is selected", () => {
   const { threads } = after(
     { type: "sending", message },
     { type: "select", threadId: "b" },
-    { type: "failed", id: "r", error: "timeout" },
+    { type: "failed", id: "r", threadId: "a", error: "timeout" },
   );
   expect(threads.map(({ messages }) => messages.map(({ status }) => status))).toEqual([
     ["sent", "failed"],
@@ -56,6 +63,12 @@ test("a reply fails in its own thread while another is selected", () => {
   ]);
 });
 
-test("a revoked code leaves nothing on the desk", () => {
+test("a revoked code leaves nothing behind", () => {
   expect(after({ type: "lost", error: "invalidCode" })).toEqual({ ...SIGNED_OUT, error: "revoked" });
+});
+
+test("closing leads back to the queue, unless a new message came first", () => {
+  const closed = (isClosed) => after({ type: "closed", threadId: "a", isClosed });
+  expect(closed(true).selectedId).toBeNull();
+  expect(closed(false)).toMatchObject({ selectedId: "a", notice: "stillOpen" });
 });

@@ -5,17 +5,32 @@ import { Button, Field } from "../../../components";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
 import { useLocale } from "../../../state/locale";
 
-const NicknameForm = ({ isBusy, onSubmit, onClose }) => {
-  const { t } = useLocale();
+const Registration = ({ workshop: { topic, startsAt, freeSeats }, isBusy, onSubmit }) => {
+  const { t, format } = useLocale();
+  const [wasOpened, setWasOpened] = useState(false);
   const [text, setText] = useState("");
   const [wasTried, setWasTried] = useState(false);
   const nickname = readNickname(text);
-  useDiscardGuard(text.trim() !== "");
+  const isOpen = wasOpened && freeSeats !== 0;
+  useDiscardGuard(isOpen && text.trim() !== "");
 
   const submit = () => {
     setWasTried(true);
-    if (!nickname.error) onSubmit(nickname.value);
+    if (!nickname.error) onSubmit({ nickname: nickname.value });
   };
+
+  if (!isOpen) {
+    return (
+      <Button
+        kind="secondary"
+        label={t.workshops.register}
+        aria-label={`${t.workshops.register}: ${topic}, ${format.dateAndTime(startsAt)}`}
+        disabled={!freeSeats}
+        onPress={() => setWasOpened(true)}
+        testID="register"
+      />
+    );
+  }
 
   return (
     <>
@@ -32,9 +47,9 @@ const NicknameForm = ({ isBusy, onSubmit, onClose }) => {
         testID="nickname"
       />
       <Button label={t.workshops.confirm} busy={isBusy} onPress={submit} testID="confirm-registration" />
-      <Button kind="quiet" label={t.common.cancel} onPress={onClose} />
+      <Button kind="quiet" label={t.common.cancel} onPress={() => setWasOpened(false)} />
     </>
   );
 };
 
-export default NicknameForm;
+export default Registration;
