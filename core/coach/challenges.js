@@ -1,6 +1,7 @@
 import { addDays, daysFrom } from "../days.js";
 import { groupBy, intakeOf } from "../drinks/intake.js";
 import { appliesTo, judgeDay, judgeWeek, meanOf, MEASURES, shortfallOf } from "./dayRules.js";
+import { isAsleep, myDayOn } from "./myDay.js";
 
 // A challenge is a day's rule (see dayRules.js) with an id, a title, a text and `daysToWin`.
 // A run is one attempt at it, with its own copy of the rule.
@@ -107,12 +108,13 @@ export const lastWeekBy = (challenge, log) => judgeWeek(challenge, addDays(log.t
 
 /**
  * The challenge that the last seven days fall furthest short of, or null if there is none to offer:
- * { challenge, week, reason: "gap" | "keep" | "start" }. The one just won makes way for another.
+ * { challenge, week, reason: "gap" | "keep" | "start" }. It is not the one just won, nor one due while the user sleeps.
  */
 export const proposeChallenge = (challenges, log, lastRun) => {
   const justWonId = lastRun && progressOf(lastRun, log).isWon && lastRun.challengeId;
+  const myDay = myDayOn(log.myDays, log.today);
   const candidates = safeToPropose(challenges, log)
-    .filter(({ id }) => id !== justWonId)
+    .filter(({ id, beforeTime }) => id !== justWonId && !(beforeTime && isAsleep(myDay, beforeTime)))
     .map((challenge) => {
       const week = lastWeekBy(challenge, log);
       if (week.judged.length === 0) return { challenge, week, reason: "start", gap: -1 };

@@ -8,6 +8,7 @@ import { anyAmount, anyDrink, drinkWith, entryOf, holds } from "../testing/drink
 import {
   challengesFor,
   heavyWeekG,
+  isLostToday,
   newRun,
   progressOf,
   proposeChallenge,
@@ -66,6 +67,35 @@ test("a limit is not won by today, nor by a day with less than half its target",
     "won unlogged unlogged missed open ahead ahead",
   );
   assert.equal(statuses(sugar, logOf("2027-03-29", entries)), "won unlogged unlogged missed won open ahead");
+});
+
+test("one glass of water wins no day by its score", () => {
+  const entries = [
+    on(0, [water, 250]),
+    on(1, [water, 700], [cola, 300]),
+    on(2, [cola, 250]),
+    on(3, [water, 900]),
+  ];
+  assert.match(statuses(ALL.at(-1), logOf("2027-03-27", entries)), /^unlogged won missed open/);
+});
+
+test("a start is put off when today's limit is passed or its hour is over", () => {
+  const log = logOf(START, on(0, [cola, 330]));
+  const lost = (time) => [sugar, morning, target].map((challenge) => isLostToday(challenge, log, time));
+  assert.deepEqual(
+    [lost("11:59"), lost("12:00")],
+    [
+      [true, false, false],
+      [true, true, false],
+    ],
+  );
+});
+
+test("someone who sleeps at noon is not proposed to drink before it", () => {
+  const proposed = (myDays) =>
+    proposeChallenge(ALL, logOf(START, daily("2027-03-19", 5, [water, 1500, "15:00"]), { myDays })).challenge
+      .id;
+  assert.deepEqual([proposed([]), proposed([{ fromDay: START, ...SHIFTS.night }])], ["morning", "target"]);
 });
 
 test("fractions that add up to the bound keep it", () => {

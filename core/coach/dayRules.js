@@ -48,14 +48,14 @@ const isInHours = ({ fromTime, beforeTime }, entry) => {
 const withoutTrace = (value) => Math.round(value * 1e6) / 1e6;
 
 const statusOf = ({ measure, bound }, { day, value, isHalfLogged, isLogged }, today) => {
+  const { isLimit, isMore } = MEASURES[measure];
+  const isKept = isLimit ? value <= bound : value >= bound;
   if (day > today) return "ahead";
-  if (MEASURES[measure].isLimit) {
-    if (value > bound) return "missed";
-    if (day === today) return "open";
-    return isHalfLogged ? "won" : "unlogged";
-  }
-  if (value >= bound) return "won";
+  // No further drink can undo either of these.
+  if (isMore && isKept) return "won";
+  if (isLimit && !isKept) return "missed";
   if (day === today) return "open";
+  if (isKept) return isHalfLogged ? "won" : "unlogged";
   return isLogged ? "missed" : "unlogged";
 };
 

@@ -10,6 +10,7 @@ import { alcoholFreeMl, appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayR
 
 export const weekPeriod = (startDate, week) => periodEnding(addDays(startDate, week * 7 - 1), 7);
 
+const NEAR_TARGET_PCT = 95;
 const COMPARED = ["amountMl", "score", "freeSugarG", "caffeineMg"];
 
 const meansOf = (period, log) => {
@@ -90,7 +91,7 @@ export const nextStepOf = (period, log) => {
     return { ...habit, value, gap: shortfallOf(habit, value, log.references) };
   });
   const { id, measure, value, gap } = steps.reduce((best, next) => (next.gap > best.gap ? next : best));
-  if (gap === 0) return { id: "keep" };
+  if (gap === 0 || (id === "amount" && value >= NEAR_TARGET_PCT)) return { id: "keep" };
   return { id, measure, value, ...(id === "sugar" && { source: topSources(entries, measure, 1)[0] }) };
 };
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { addDays, dayOf } from "../days.js";
-import { countDone, trainingOf } from "./training.js";
+import { checkNote, countDone, trainingOf } from "./training.js";
 
 process.env.TZ = "Europe/Berlin";
 
@@ -61,4 +61,10 @@ test("whatever the start date, a unit is open exactly from its date", () => {
     assert.equal(currentWeek, units.findLast(({ isLocked }) => !isLocked)?.week ?? 1);
   });
   fc.assert(property, { seed: 28 });
+});
+
+test("a note keeps its lines and signs, and holds 1,000 characters", () => {
+  assert.deepEqual(checkNote(' <b>"Tee"\r\nund\0Wasser \n'), { value: '<b>"Tee"\nund Wasser' });
+  assert.equal(checkNote("💧".repeat(1000)).value.length, 2000);
+  assert.deepEqual(checkNote("x".repeat(1001)), { error: "tooLong" });
 });

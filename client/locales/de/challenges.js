@@ -16,7 +16,7 @@ export default {
   },
   from: (time) => ` ab ${time} Uhr`,
   before: (time) => ` vor ${time} Uhr`,
-  onDays: (count) => (count === 7 ? ", an allen 7 Tagen" : `, an ${count} von 7 Tagen`),
+  onDays: (count) => (count === 7 ? "an allen 7 Tagen" : `an ${count} von 7 Tagen`),
   ofDays,
   progress: (won, needed) => `${won} ${wonOf(won, needed)}`,
   wonOf,

@@ -18,6 +18,7 @@ export default {
   yourTask: "Deine Aufgabe",
   todaysTask: "Aufgabe des Tages",
   openUnit: "Zur heutigen Einheit",
+  fluidLimit: "Deine ärztliche Vorgabe geht vor: Trink für diese Aufgabe nichts zusätzlich.",
   markDone: "Abhaken",
   done: "Erledigt",
   note: {

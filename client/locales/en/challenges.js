@@ -16,7 +16,7 @@ export default {
   },
   from: (time) => ` from ${time}`,
   before: (time) => ` before ${time}`,
-  onDays: (count) => (count === 7 ? ", on all 7 days" : `, on ${count} of 7 days`),
+  onDays: (count) => (count === 7 ? "on all 7 days" : `on ${count} of 7 days`),
   ofDays,
   progress: (won, needed) => `${won} ${wonOf(won, needed)}`,
   wonOf,

@@ -18,6 +18,7 @@ export default {
   yourTask: "Your task",
   todaysTask: "Today’s task",
   openUnit: "Open today’s unit",
+  fluidLimit: "Your doctor’s limit comes first: drink nothing extra for this task.",
   markDone: "Mark as done",
   done: "Done",
   note: {

@@ -1,5 +1,6 @@
 import { currentRun } from "@drinking-habit/core/coach/challenges";
 import { useNavigation } from "@react-navigation/native";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Card, ListRow } from "../../components";
 import { space } from "../../constants/theme";
@@ -10,12 +11,10 @@ import Badge from "./components/Badge";
 import DayStrip from "./components/DayStrip";
 import useMeasureText from "./components/useMeasureText";
 
-const RunSummary = ({ run }) => {
+const Summary = memo(function Summary({ run, progress }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { ruleText } = useMeasureText();
-  const progress = useProgress(run);
-  if (!progress) return null;
 
   return (
     <Card style={styles.card} testID="challenge-card">
@@ -32,12 +31,18 @@ const RunSummary = ({ run }) => {
       </AppText>
     </Card>
   );
+});
+
+const Run = ({ run }) => {
+  // The ring answers a tap on a chip first.
+  const progress = useDeferredValue(useProgress(run));
+  return progress && <Summary run={run} progress={progress} />;
 };
 
 /** The seven days of the challenge that runs or has just ended, for Home. */
 const ChallengeCard = () => {
   const run = currentRun(useRuns() ?? [], useToday());
-  return run && <RunSummary run={run} />;
+  return run && <Run key={run.id} run={run} />;
 };
 
 const styles = StyleSheet.create({ card: { gap: space.sm, paddingTop: space.xs } });

@@ -38,8 +38,7 @@ const ChallengeScreen = ({ navigation, route }) => {
         {measure === "lateCaffeineMg" && (
           <Note>{t.challenges.counting.late(lateHoursOf(myDayOn(log.myDays, log.today)).from)}</Note>
         )}
-        {MEASURES[measure].isLimit && <Note>{t.challenges.counting.limit}</Note>}
-        {MEASURES[measure].isMore && <Note>{t.challenges.counting.amount}</Note>}
+        <Note>{MEASURES[measure].isMore ? t.challenges.counting.amount : t.challenges.counting.limit}</Note>
         <StartButtons challenge={challenge} log={log} onStarted={showRun} />
       </Card>
       {week.judged.length > 0 && (

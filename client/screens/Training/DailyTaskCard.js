@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Card } from "../../components";
+import { AppText, Card, Note } from "../../components";
 import StepRow from "../../components/controls/StepRow";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
+import { useConditions } from "../../state/plan";
 import { useTraining } from "../../state/training";
 
 /** Today's task, for Home, where only its start is in view. There is none before the start or after the end. */
 const DailyTaskCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const { hasFluidLimit } = useConditions();
   const unit = useTraining()?.units.find(({ isToday }) => isToday);
   if (!unit) return null;
 
@@ -21,6 +23,7 @@ const DailyTaskCard = () => {
       <AppText testID="daily-task" style={styles.task}>
         {unit.task}
       </AppText>
+      {hasFluidLimit && <Note style={styles.task}>{t.training.fluidLimit}</Note>}
       <StepRow
         divided
         title={unit.title}

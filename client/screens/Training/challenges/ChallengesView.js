@@ -8,6 +8,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { AppText, Card, EmptyState, ListRow } from "../../../components";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
+import MissingContent from "../../../components/status/MissingContent";
 import { useRuns } from "../../../state/challenges";
 import { useRecentLog } from "../../../state/coachLog";
 import { useContent } from "../../../state/content";
@@ -51,6 +52,7 @@ const ChallengesView = () => {
   const content = useContent();
   const runs = useRuns();
   const log = useRecentLog();
+  if (!content.references) return <MissingContent />;
   if (!runs || !log) return null;
 
   const challenges = challengesFor(content.challenges, log);

@@ -26,6 +26,7 @@ const Running = ({ run, progress, challenge, today }) => {
   const { valueText } = useMeasureText();
   const ask = useAsk();
   const day = progress.days.find((judged) => judged.day === today);
+  const { isLimit, isMore } = MEASURES[run.measure];
   const hasUnlogged = progress.days.some(({ status }) => status === "unlogged");
 
   const givingUp = useGuardedMutation(async () => {
@@ -45,8 +46,8 @@ const Running = ({ run, progress, challenge, today }) => {
           {t.challenges.today[day.status](valueText(run, day.value))}
         </AppText>
       )}
-      {day?.status === "open" && run.bound > 0 && <ProgressBar share={day.value / run.bound} />}
-      {day?.status === "open" && MEASURES[run.measure].isLimit && <Note>{t.challenges.counting.limit}</Note>}
+      {day?.status === "open" && !isLimit && <ProgressBar share={day.value / run.bound} />}
+      {day?.status === "open" && !isMore && <Note>{t.challenges.counting.limit}</Note>}
       {hasUnlogged && <Note>{t.challenges.unloggedHint}</Note>}
       {progress.isWon && <AppText variant="small">{t.challenges.alreadyWon}</AppText>}
       {!progress.canBeWon && !hasUnlogged && <AppText variant="small">{t.challenges.outOfReach}</AppText>}

@@ -23,7 +23,7 @@ const useMeasureText = () => {
     t.challenges.rule[rule.measure](rule.bound > 0 ? valueText(rule, rule.bound) : null, rule.bound === 100) +
     (rule.fromTime ? t.challenges.from(rule.fromTime) : "") +
     (rule.beforeTime ? t.challenges.before(rule.beforeTime) : "") +
-    t.challenges.onDays(rule.daysToWin);
+    `\n${t.challenges.onDays(rule.daysToWin)}`;
 
   return { numberText, valueText, ruleText, unitOf: (measure) => UNITS[measure].trim() };
 };

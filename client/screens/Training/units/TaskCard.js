@@ -8,6 +8,7 @@ import { hapticSuccess } from "../../../device/haptics";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
+import { useConditions } from "../../../state/plan";
 import { setUnitDone, writeNote } from "../../../state/training";
 import ToolButton from "../components/ToolButton";
 import UnitFigure from "./UnitFigure";
@@ -43,6 +44,7 @@ const DoneControl = ({ isDone, isBusy, onPress }) => {
 /** A unit's task with its figure, tool and note. Marking it as done saves the note too. */
 const TaskCard = ({ unit, savedNote }) => {
   const { t, format } = useLocale();
+  const { hasFluidLimit } = useConditions();
   const [typed, setTyped] = useState(savedNote);
   const note = checkNote(typed);
   const isUnsaved = note.value !== savedNote;
@@ -61,6 +63,7 @@ const TaskCard = ({ unit, savedNote }) => {
   return (
     <Card hero title={t.training.yourTask}>
       <AppText testID="unit-task">{unit.task}</AppText>
+      {hasFluidLimit && <Notice>{t.training.fluidLimit}</Notice>}
       {FIGURES.includes(unit.figure) && <UnitFigure name={unit.figure} />}
       <ToolButton tool={unit.tool} />
       {unit.note && (

@@ -59,12 +59,14 @@ const UsualDrinks = ({ uses, t }) => {
   return uses.map(({ entry, count }) => {
     const drink = drinkOf(entry);
     const deciding = decidingIngredients(drink).map((ingredient) => t.quality.ingredient[ingredient]);
+    const subtitle = [t.figures.times(count), ...deciding].join(" · ");
     return (
       <ListRow
         key={drink.id}
         leading={<DrinkPicture drink={drink} />}
         title={drink.name}
-        subtitle={[t.figures.times(count), ...deciding].join(" · ")}
+        subtitle={subtitle}
+        label={`${drink.name}, ${subtitle}, ${t.quality.name[qualityOf(drink)]}`}
         trailing={<QualityBadge quality={qualityOf(drink)} />}
         onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: entry.amountMl })}
       />
@@ -97,6 +99,13 @@ const SugarSource = ({ source, t, format }) => {
   );
 };
 
+const Rated = ({ drink }) => (
+  <View style={styles.rated}>
+    <DrinkPicture drink={drink} size={56} />
+    <QualityBadge quality={qualityOf(drink)} />
+  </View>
+);
+
 const Lever = ({ lever, log, t }) => {
   const savingText = useSavingText();
   if (!lever) return <AppText>{t.figures.noLever}</AppText>;
@@ -106,9 +115,9 @@ const Lever = ({ lever, log, t }) => {
   return (
     <>
       <Row>
-        <DrinkPicture drink={drink} size={56} />
+        <Rated drink={drink} />
         <Icon name="arrow-right" tone="muted" />
-        <DrinkPicture drink={swap} size={56} />
+        <Rated drink={swap} />
       </Row>
       <AppText variant="strong">{t.figures.insteadOf(swap.name, drink.name)}</AppText>
       <Note>{t.figures.aWeek(savingText(saving, drink, swap))}</Note>
@@ -212,6 +221,7 @@ const UnitFigure = ({ name }) => {
 
 const styles = StyleSheet.create({
   figure: { gap: space.sm, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+  rated: { alignItems: "center" },
   beside: { flex: 1 },
 });
 
