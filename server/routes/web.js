@@ -13,7 +13,7 @@ const setHeaders = (res) =>
 export const addWebRoutes = (app, { settings }) => {
   // The app reads the code from its address, and says itself if it is unknown.
   app.get("/join/:code", (req, res, next) => {
-    req.url = "/";
+    req.url = "/index.html";
     next();
   });
 
