@@ -67,7 +67,7 @@ export default {
       facts: [
         [
           SENT,
-          "Deine Einwilligung und deine Nachrichten mit Uhrzeit, unter deinem Pseudonym. Die Fachkräfte lesen sie. Lass deinen Namen weg, wenn du unerkannt bleiben möchtest.",
+          "Deine Einwilligung und deine Nachrichten mit Uhrzeit, unter deinem Pseudonym. Die Fachkräfte lesen sie. Lass deinen Namen weg, wenn du unerkannt bleiben möchtest. Bis 30 Tage nach der letzten Nachricht bleibt die geöffnete App verbunden, um Antworten zu empfangen.",
         ],
         [
           KEPT,
@@ -80,7 +80,7 @@ export default {
       facts: [
         [
           SENT,
-          "Die Sprache, um die Liste zu laden, und dein Pseudonym, falls der Server es schon kennt, um deine Plätze zu zeigen. Beim Buchen der Workshop und dein selbst gewählter Spitzname, unter deinem Pseudonym. Der Link eines Workshops öffnet sich außerhalb der App; dort gelten die Regeln seines Anbieters.",
+          "Die Sprache, um die Liste zu laden, und dein Pseudonym, falls der Server es schon kennt, um deine Plätze zu zeigen. Solange du einen Platz hast, fragt die geöffnete App von selbst nach Änderungen. Beim Buchen der Workshop und dein selbst gewählter Spitzname, unter deinem Pseudonym. Der Link eines Workshops öffnet sich außerhalb der App; dort gelten die Regeln seines Anbieters.",
         ],
         [KEPT, "Bis 30 Tage nach Beginn des Workshops oder bis du dich abmeldest."],
       ],

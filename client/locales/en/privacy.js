@@ -64,7 +64,7 @@ export default {
       facts: [
         [
           SENT,
-          "Your consent and your messages, with their times, under your pseudonym. The health experts read them, so leave out your name if you want to stay unknown.",
+          "Your consent and your messages, with their times, under your pseudonym. The health experts read them, so leave out your name if you want to stay unknown. For 30 days after the last message, the open app stays connected to receive replies.",
         ],
         [
           KEPT,
@@ -77,7 +77,7 @@ export default {
       facts: [
         [
           SENT,
-          "The language, to load the list, and your pseudonym if the server already has it, to show your seats. When you book, the workshop and the nickname that you choose, under your pseudonym. A workshop’s link opens outside the app, where its provider’s terms apply.",
+          "The language, to load the list, and your pseudonym if the server already has it, to show your seats. While you hold a seat, the open app checks for changes by itself. When you book, the workshop and the nickname that you choose, under your pseudonym. A workshop’s link opens outside the app, where its provider’s terms apply.",
         ],
         [KEPT, "Until 30 days after the workshop starts, or until you cancel."],
       ],
