@@ -1,3 +1,4 @@
+import { LOOK_BACK_DAYS } from "@drinking-habit/core/coach/challenges";
 import { weeksToCompare, withAdjoiningDays, within } from "@drinking-habit/core/log/statistics";
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
@@ -7,23 +8,24 @@ import { logQuery } from "./log";
 import { useProfile } from "./profile";
 
 const readHistory = async (db, period, weeks) => {
-  const [nearbyEntries, nearestDays, firstWeek] = await Promise.all([
-    readEntries(db, withAdjoiningDays(period)),
-    readNearestDays(db, period),
-    weeks && readEntries(db, weeks.first),
-  ]);
+  const nearbyEntries = await readEntries(db, withAdjoiningDays(period));
   const entries = within(nearbyEntries, period);
   const comparison = weeks && {
-    firstWeek,
+    firstWeek: await readEntries(db, weeks.first),
     latestDays: within(entries, weeks.latest),
     dayCount: weeks.latest.length,
   };
-  return { period, entries, nearbyEntries, ...nearestDays, comparison };
+  const needsLookBack = period.length > 1 && entries.some(({ alcoholPct }) => alcoholPct > 0);
+  const lookBack = needsLookBack
+    ? await readEntries(db, periodEnding(period.lastDay, LOOK_BACK_DAYS + 1))
+    : [];
+  return { period, entries, nearbyEntries, lookBack, comparison, ...(await readNearestDays(db, period)) };
 };
 
 /**
- * { period, entries, nearbyEntries (with a day to either side), earlierDay, laterDay, comparison }. It keeps the
- * previous period until the next is read, and does no work while its screen is covered.
+ * { period, entries, nearbyEntries (with a day to either side), lookBack (the weeks that tell whether the period's
+ * alcohol is part of heavy drinking), comparison, earlierDay, laterDay }. It keeps the previous period until the next
+ * is read, and does no work while its screen is covered.
  */
 export const useHistory = (period) => {
   const { startDate } = useProfile();

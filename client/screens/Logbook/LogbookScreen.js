@@ -1,3 +1,4 @@
+import { heavyWeekG } from "@drinking-habit/core/coach/challenges";
 import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
 import { volumesOf } from "@drinking-habit/core/drinks/quality";
 import { biggestLever } from "@drinking-habit/core/log/lever";
@@ -52,7 +53,7 @@ const entryRow = (entry) => ({
 
 /** The logbook as one list, cards included, so that only what is in view gets drawn. */
 const rowsOf = ({ history, drinks, references, onOpenDay }) => {
-  const { period, entries, comparison } = history;
+  const { period, entries, lookBack, comparison } = history;
   const card = (key, Part, props) => ({
     key,
     type: key,
@@ -62,16 +63,21 @@ const rowsOf = ({ history, drinks, references, onOpenDay }) => {
   const summary = card("summary", SummaryCard);
   if (entries.length === 0) return [summary, card("empty", NoEntries, { onOpenDay })];
 
+  const heavyG =
+    references && lookBack.length > 0 && heavyWeekG({ entries: lookBack, today: period.lastDay, references });
   const analysis = references
     ? [
-        ...SUBSTANCES.map((substance) => card(substance, IntakeCard, { substance })),
+        ...SUBSTANCES.map((substance) => card(substance, IntakeCard, { substance, heavyG })),
         card("timing", TimingCard),
       ]
     : [];
   if (period.length === 1) return [summary, ...entries.map(entryRow), ...analysis];
 
+  // A sudden stop can be dangerous after heavy drinking. The alcohol card then points to a doctor.
+  const swappable = heavyG ? entries.filter(({ alcoholPct }) => alcoholPct === 0) : entries;
   const lever =
-    references && biggestLever({ entries, lastDay: period.lastDay, catalogue: drinks.catalogue, references });
+    references &&
+    biggestLever({ entries: swappable, lastDay: period.lastDay, catalogue: drinks.catalogue, references });
   return [
     summary,
     card("chart", AmountChart, { onOpenDay }),

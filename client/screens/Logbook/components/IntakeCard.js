@@ -9,7 +9,7 @@ import Sources from "./Sources";
 
 const SOURCES_SHOWN = 3;
 
-const WeeklyAlcohol = ({ history: { entries, period }, weeklyG }) => {
+const WeeklyAlcohol = ({ history: { entries, period }, weeklyG, heavyG }) => {
   const { t, format } = useLocale();
   const references = useReferences();
   const risk = alcoholRisk(weeklyG, references);
@@ -24,13 +24,13 @@ const WeeklyAlcohol = ({ history: { entries, period }, weeklyG }) => {
       <Note testID="alcohol-covers">{t.logbook.alcohol.covers(covered.join(", "))}</Note>
       <IntakeReference substance="alcoholG" />
       {!references.noAlcohol && <Note testID="alcohol-band">{t.logbook.alcohol.band[risk](...bounds)}</Note>}
-      {risk === "risky" && <AlcoholAdvice />}
+      {heavyG > 0 && <AlcoholAdvice heavyG={risk === "risky" ? null : heavyG} />}
     </>
   );
 };
 
 /** A substance on one day. Over several, sugar and caffeine are means per day, and alcohol is one per week. */
-const IntakeCard = ({ history, substance }) => {
+const IntakeCard = ({ history, substance, heavyG }) => {
   const { t, format } = useLocale();
   const references = useReferences();
   const { entries, period } = history;
@@ -53,7 +53,7 @@ const IntakeCard = ({ history, substance }) => {
       {amount > 0 && (
         <>
           {isWeekly ? (
-            <WeeklyAlcohol history={history} weeklyG={amount} />
+            <WeeklyAlcohol history={history} weeklyG={amount} heavyG={heavyG} />
           ) : (
             <IntakeReference substance={substance} intake={means} />
           )}
