@@ -37,6 +37,7 @@ const openUsedApp = async (t, options) => {
   await byId(page, "own-seat").waitFor();
   await tap(page, "back");
   await tap(page, "open-settings");
+  await tap(page, "open-language");
   await tap(page, "language-en");
   await restoreCsv(page, LOG);
   await exportCsv(page);

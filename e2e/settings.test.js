@@ -50,6 +50,7 @@ test("a new target counts from today, and an export restores the same log on ano
   await tap(page, "save-target");
   await expectShown(page, /Ab heute ist dein Tagesziel 2\.000/);
 
+  await tap(page, "open-language");
   await tap(page, "language-en");
   await expectShown(page, "Export log");
   const { name, text } = await exportCsv(page);
@@ -72,7 +73,7 @@ test("a new target counts from today, and an export restores the same log on ano
   });
   await tap(other, "open-settings");
   await pickCsv(other, text);
-  await expectShown(other, /Neu: 5 Einträge\s+Schon vorhanden: 0 Einträge/);
+  await expectText(other, "restore-summary", /Einträge\+5Eigene Getränke\+2/);
   await expectAccessible(other);
   await tap(other, "restore-confirm");
   await expectText(other, "restore-result", /5 Einträge wiederhergestellt/);
@@ -94,10 +95,14 @@ test("a faulty or cancelled restore adds nothing, and names row and cause", asyn
   await pickCsv(page, TWO_MET_DAYS.replace(",1000,", ",9000,"));
   await expectText(page, "restore-problem", /Row 3, column amount_ml, “9000”.*from 10 to 2,000/);
   await expectAccessible(page);
+  await pickCsv(page, TWO_MET_DAYS.slice(0, TWO_MET_DAYS.indexOf("custom-sum") + 8));
+  await expectText(page, "restore-problem", /Row 4.*cut off/);
   await pickCsv(page, "Something else");
+  await expectText(page, "restore-problem", /neither a backup nor a CSV export/);
+  await pickCsv(page, "date,steps\n2027-01-05,8000");
   await expectCount(page, "restore-problem", 5);
   await tap(page, "more-problems");
-  await expectCount(page, "restore-problem", 10);
+  await expectCount(page, "restore-problem", 9);
   await pickCsv(page, Buffer.from(TWO_MET_DAYS, "latin1"));
   await expectText(page, "restore-problem", /CSV UTF-8/);
   await pickCsv(page, TWO_MET_DAYS);
@@ -105,6 +110,9 @@ test("a faulty or cancelled restore adds nothing, and names row and cause", asyn
 
   await tap(page, "export-csv");
   await expectText(page, "export-result", /nothing to export/);
+
+  await restoreCsv(page, TWO_MET_DAYS);
+  await expectCount(page, "export-result", 0);
 });
 
 test("the privacy notice opens before joining and quotes the server's periods; credits and language", async (t) => {
@@ -123,6 +131,7 @@ test("the privacy notice opens before joining and quotes the server's periods; c
   await expectShown(page, "Max Rubner-Institut");
   await expectAccessible(page);
   await tap(page, "back");
+  await tap(page, "open-language");
   await tap(page, "language-de");
   await expectShown(page, "Einstellungen");
 

@@ -7,8 +7,14 @@ const EXPORT_FOLDER = "exports";
 const PICKER_FOLDER = "DocumentPicker";
 const PRINT_FOLDER = "Print";
 
-// Android's file providers give a CSV file any of these types.
-const CSV_TYPES = ["text/*", "application/csv", "application/vnd.ms-excel", "application/octet-stream"];
+// Android's file providers give a backup or a CSV file any of these types.
+const FILE_TYPES = [
+  "text/*",
+  "application/json",
+  "application/csv",
+  "application/vnd.ms-excel",
+  "application/octet-stream",
+];
 
 const removeFolder = (name) => {
   const folder = new Directory(Paths.cache, name);
@@ -29,7 +35,7 @@ export const shareFile = async (name, text, mimeType) => {
 export const pickFile = async () => {
   // iOS always hands over a copy, so on both systems `release` never touches the user's own file.
   const copyToCacheDirectory = Platform.OS === "android";
-  const { canceled, assets } = await getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory });
+  const { canceled, assets } = await getDocumentAsync({ type: FILE_TYPES, copyToCacheDirectory });
   if (canceled) return null;
   const copy = new File(assets[0].uri);
   return {

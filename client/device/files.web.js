@@ -16,7 +16,10 @@ export const shareFile = async (name, text, mimeType) => {
 
 export const pickFile = async () => {
   // With base64, the picker would read the whole file before its size is known.
-  const { canceled, assets } = await getDocumentAsync({ type: [".csv", ".tsv", ".txt"], base64: false });
+  const { canceled, assets } = await getDocumentAsync({
+    type: [".json", ".csv", ".tsv", ".txt"],
+    base64: false,
+  });
   if (canceled || assets.length === 0) return null;
   const [{ name, size, file, uri }] = assets;
   return {

@@ -9,6 +9,7 @@ export const TABS = {
 
 export const BEFORE_JOINING = {
   Onboarding: () => require("../screens/Onboarding/OnboardingScreen"),
+  RestoreCode: () => require("../screens/Onboarding/RestoreCodeScreen"),
   Consent: () => require("../screens/Onboarding/ConsentScreen"),
 };
 
@@ -50,6 +51,8 @@ export const AFTER_JOINING = {
   Certificate: () => require("../screens/Certificate/CertificateScreen"),
 
   Settings: () => require("../screens/Settings/SettingsScreen"),
+  StartDate: () => require("../screens/Settings/StartDateScreen"),
+  Backup: () => require("../screens/Settings/BackupScreen"),
   Install: () => require("../screens/Install/InstallScreen"),
   Credits: () => require("../screens/Settings/CreditsScreen"),
 };

@@ -25,12 +25,17 @@ export const useTargets = () => useQuery(profileQuery).data.targets;
 const saveTargetFromToday = async (db, targetMl) =>
   replaceTargets(db, withTarget(await readTargets(db), dayOf(new Date()), targetMl));
 
-export const joinProgramme = async ({ dailyTargetMl, ...choices }) => {
+export const newProfile = async (choices) => {
   // The iOS keychain outlives an uninstall, and a new profile must not inherit the old identity.
   await retireSession();
   const pseudonym = pseudonymFrom(getRandomValues(new Uint8Array(4)));
+  return { id: randomUUID(), pseudonym, pushTime: DEFAULT_PUSH_TIME, ...choices };
+};
+
+export const joinProgramme = async ({ dailyTargetMl, ...choices }) => {
+  const profile = await newProfile(choices);
   await commit(["profile"], async (db) => {
-    await saveProfile(db, { id: randomUUID(), pseudonym, pushTime: DEFAULT_PUSH_TIME, ...choices });
+    await saveProfile(db, profile);
     await saveTargetFromToday(db, dailyTargetMl);
   });
 };

@@ -26,6 +26,7 @@ export const storedQuery = (queryKey, read) => ({
   queryFn: () => withDatabase(read),
   gcTime: Infinity,
   throwOnError: true,
+  meta: { isStored: true },
 });
 
 /**
@@ -43,6 +44,10 @@ export const syncQuery = (queryKey, sync) => ({
 /** Reads the queries whose keys start with these names again. */
 export const invalidate = (...names) =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
+
+/** Reads everything in SQLite again. */
+export const invalidateStored = () =>
+  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.isStored) });
 
 /** Runs `write(db)` in a transaction. Resolves once it is committed and the queries of these names show it. */
 export const commit = async (names, write) => {

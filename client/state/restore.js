@@ -1,73 +1,82 @@
-import { planRestore } from "@drinking-habit/core/log/backup/planRestore";
-import { readLog, refusalForSize } from "@drinking-habit/core/log/backup/readLog";
 import { dayOf } from "@drinking-habit/core/days";
-import { readCustomDrinks, saveCustomDrinks } from "../storage/customDrinks";
+import { refusalForSize } from "@drinking-habit/core/log/backup/readLog";
+import { mergeFile, readRestoreFile, summaryOf } from "@drinking-habit/core/log/backup/restoreFile";
+import { readSchema, readTables, saveMerged } from "../storage/backup";
 import { withDatabase, withLargeTransaction } from "../storage/database";
-import { readTargets, replaceTargets } from "../storage/targets";
-import { forEachEntryPage, saveEntriesInPages } from "../storage/wholeLog";
+import { saveProfile } from "../storage/profile";
+import { noteBackup } from "./backup";
 import { useDrinks } from "./drinks";
-import { invalidate } from "./queries";
+import { newProfile } from "./profile";
+import { dismissPrompt } from "./prompts";
+import { invalidateStored } from "./queries";
 
-// Of the progress bar: the rest is for comparing with the log, and for the commit.
-const READING_SHARE = 0.7;
-const WRITING_SHARE = 0.8;
+/** Reports one step's progress as this part of the whole bar. */
+const part = (onProgress, from, to) => (share) => onProgress(from + share * (to - from));
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 
-const readFile = async (file, onProgress) => {
+const readPicked = async (picked, onProgress) => {
   try {
     return (
-      refusalForSize(file.size) ?? (await readLog(await file.readBytes(), { now: Date.now(), onProgress }))
+      refusalForSize(picked.size) ??
+      (await readRestoreFile(await picked.readBytes(), {
+        schema: await withDatabase(readSchema),
+        now: Date.now(),
+        onProgress: (share) => {
+          onProgress(share);
+          return letScreenDraw();
+        },
+      }))
     );
   } finally {
-    file.release();
+    picked.release();
   }
 };
 
-const planFor = async (db, log, drinks, onProgress) => {
-  const entries = [];
-  await forEachEntryPage(db, (page, shareDone) => {
-    entries.push(...page);
-    onProgress(shareDone);
-  });
-  const targets = await readTargets(db);
-  const customDrinkIds = (await readCustomDrinks(db)).map(({ id }) => id);
-  return planRestore(log, { entries, targets, customDrinkIds, drinks, today: dayOf(new Date()) });
-};
-
 /**
- * `check(file, onProgress)` takes a file from pickFile and resolves with { problems } or { log, preview }.
- * `restore(log, onProgress)` adds all of it or nothing, and resolves with the number of new entries.
+ * For a backup and a CSV file alike. Each function takes an `onProgress(share)` last.
+ * - `check(picked)` takes a result of pickFile, and resolves with { problems } or { file, summary }.
+ * - `restore(file)` adds all that the phone lacks, or nothing.
+ * - `joinWith(file, choices)` does so before joining, together with a new profile.
  */
 export const useRestore = () => {
-  const { catalogue, customDrinks } = useDrinks();
-  const drinks = [...catalogue, ...customDrinks];
+  const known = useDrinks();
+
+  const merge = async (db, file, onProgress) => {
+    const schema = await readSchema(db);
+    const phone = await readTables(db, schema, onProgress);
+    const today = dayOf(new Date());
+    const drinks = [...known.catalogue, ...known.customDrinks];
+    return { schema, today, merged: mergeFile(file, phone, { schema, today, drinks }) };
+  };
+
+  // Merged afresh, as the day or the log may have changed since the summary.
+  const write = async (db, file, onProgress) => {
+    const { schema, merged } = await merge(db, file, part(onProgress, 0, 0.2));
+    await saveMerged(db, schema, merged, part(onProgress, 0.2, 0.9));
+  };
 
   return {
-    check: async (file, onProgress) => {
-      const log = await readFile(file, (share) => {
-        onProgress(share * READING_SHARE);
-        return letScreenDraw();
-      });
-      if (log.problems) return log;
-      const onCompared = (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE));
-      const { preview } = await withDatabase((db) => planFor(db, log, drinks, onCompared));
-      return { log, preview };
+    check: async (picked, onProgress) => {
+      const file = await readPicked(picked, part(onProgress, 0, 0.7));
+      if (file.problems) return file;
+      const { merged, today } = await withDatabase((db) => merge(db, file, part(onProgress, 0.7, 1)));
+      return { file, summary: summaryOf(file, merged, today) };
     },
-    restore: async (log, onProgress) => {
-      const added = await withLargeTransaction(async (db) => {
-        // Planned afresh, as the day or the log may have changed since the preview.
-        const plan = await planFor(db, log, drinks, () => {});
-        await saveCustomDrinks(
-          db,
-          plan.customDrinks.map((drink) => ({ ...drink, archived: false })),
-        );
-        await saveEntriesInPages(db, plan.entries, (share) => onProgress(share * WRITING_SHARE));
-        await replaceTargets(db, plan.targets);
-        return plan.entries.length;
+    restore: async (file, onProgress) => {
+      await withLargeTransaction((db) => write(db, file, onProgress));
+      await invalidateStored();
+    },
+    joinWith: async (file, choices, onProgress) => {
+      const profile = await newProfile({ ...file.profile, ...choices });
+      await withLargeTransaction(async (db) => {
+        await saveProfile(db, profile);
+        await write(db, file, onProgress);
       });
-      await invalidate("entries", "profile", "customDrinks");
-      return added;
+      // The data is safe by now. Without these two, Home merely repeats a prompt.
+      if (!file.isLog)
+        await Promise.allSettled([noteBackup(file.madeOn), dismissPrompt(file.profile.closedPrompts)]);
+      await invalidateStored();
     },
   };
 };

@@ -1,4 +1,4 @@
-import { countEntries, readEntriesAfter, saveEntries } from "./entries";
+import { countEntries, readEntriesAfter } from "./entries";
 
 const PAGE_SIZE = 4000;
 
@@ -11,12 +11,4 @@ export const forEachEntryPage = async (db, visit) => {
     [page] = await Promise.all([readEntriesAfter(db, page.at(-1), PAGE_SIZE), visit(page, done / count)]);
   }
   return count;
-};
-
-/** Needs a transaction. */
-export const saveEntriesInPages = async (db, entries, onProgress) => {
-  for (let done = 0; done < entries.length; done += PAGE_SIZE) {
-    await saveEntries(db, entries.slice(done, done + PAGE_SIZE));
-    onProgress(Math.min(1, (done + PAGE_SIZE) / entries.length));
-  }
 };

@@ -59,7 +59,7 @@ const readRows = (text, header, columns, maxRows) => {
   const rows = [];
   const widths = new Set();
   let line = header.line - 1;
-  let firstWideLine, error;
+  let firstWideLine, lastWidth, error;
 
   const take = (record, quoteErrors) => {
     if (quoteErrors.length > 0) return { code: "brokenQuotes", line };
@@ -69,6 +69,7 @@ const readRows = (text, header, columns, maxRows) => {
     if (record.slice(namedWidth).some(isFilled)) return { code: "extraCells", line };
     if (record.length > keys.length) firstWideLine ??= line;
     widths.add(record.length);
+    lastWidth = record.length;
     const cells = { ...blankCells };
     for (let index = 0; index < columns.length; index++) {
       if (positions[index] >= 0) cells[columns[index]] = (record[positions[index]] ?? "").trim();
@@ -105,7 +106,10 @@ const readRows = (text, header, columns, maxRows) => {
   // Empty cells past the header are padding only if all rows have them. Otherwise a stray
   // separator has pushed an empty last cell out of its row.
   const isPadding = widths.size === 1 && rows.length > 1;
-  return firstWideLine && !isPadding ? { error: { code: "extraCells", line: firstWideLine } } : { rows };
+  if (firstWideLine && !isPadding) return { error: { code: "extraCells", line: firstWideLine } };
+  if (table.endsWith("\n") || rows.at(-1)?.line !== line) return { rows };
+  const column = columns[positions.indexOf(lastWidth - 1)];
+  return { rows, openEnd: { lacksCells: lastWidth < namedWidth, column } };
 };
 
 /**
@@ -114,6 +118,7 @@ const readRows = (text, header, columns, maxRows) => {
  *
  * Returns { rows: [{ line, cells: { column: trimmed text } }] } or { error: { code, line?, columns? } } with
  * notUtf8, emptyFile, missingColumns, duplicateColumns, brokenQuotes, extraCells, rowTooLong or tooManyRows.
+ * If no line break ends the last row, `openEnd` is { lacksCells, column }, with the column that it stops in.
  */
 export const readTable = (bytes, { required, optional = [], maxRows = Infinity }) => {
   const saved = decode(bytes);

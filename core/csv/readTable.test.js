@@ -18,7 +18,7 @@ const SAVED_FORMS = {
 
 for (const [form, [text, line]] of Object.entries(SAVED_FORMS)) {
   test(`reads a table with ${form}`, () => {
-    assert.deepEqual(read(text), { rows: [{ line, cells: { name: "Käfir", sugar_g: "4,1", note: "" } }] });
+    assert.deepEqual(read(text).rows, [{ line, cells: { name: "Käfir", sugar_g: "4,1", note: "" } }]);
   });
 }
 

@@ -4,14 +4,15 @@ import { useLocale } from "../../state/locale";
 import { useNotificationPermission, usePermissionRequest } from "../../state/push";
 
 /** The switch for one `kind` of notification, "tip" or "reminder". Switching it on asks for the system's permission. */
-const PushToggle = ({ kind = "tip", value, onChange }) => {
+const PushToggle = ({ kind = "tip", value, onChange, ...overrides }) => {
   const { t } = useLocale();
   const permission = useNotificationPermission();
   const asking = usePermissionRequest(kind);
-  const { description, ...toggle } = {
+  const usual = {
     tip: { label: t.consent.push, description: t.consent.pushDescription, testID: "consent-push" },
     reminder: { label: t.plan.reminders.toggle, description: t.plan.reminders.rule, testID: "reminders" },
   }[kind];
+  const { description, ...toggle } = { ...usual, ...overrides };
 
   const change = (isOn) => {
     // Browsers put the question only while the tap is being handled.

@@ -3,13 +3,14 @@ import { colors, radius, space } from "../../constants/theme";
 import { hapticSelection } from "../../device/haptics";
 import useAnimatedNumber from "../../hooks/useAnimatedNumber";
 import AppText from "../text/AppText";
+import Icon from "../text/Icon";
 import Touchable from "./Touchable";
 
 const TRAVEL = 26;
 const SLIDE_MS = 160;
 
 /** A switch with its label; the whole row can be tapped. */
-const Toggle = ({ label, description, value, onChange, ...props }) => {
+const Toggle = ({ icon, label, description, value, onChange, ...props }) => {
   const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE_MS);
 
   const flip = () => {
@@ -27,6 +28,7 @@ const Toggle = ({ label, description, value, onChange, ...props }) => {
         style={styles.row}
         {...props}
       >
+        {icon && <Icon name={icon} tone="accentLight" />}
         <AppText variant="strong" style={styles.label}>
           {label}
         </AppText>
@@ -45,7 +47,7 @@ const Toggle = ({ label, description, value, onChange, ...props }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  label: { flex: 1, paddingVertical: space.xs },
+  label: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   track: {
     width: 58,
     height: 32,

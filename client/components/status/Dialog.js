@@ -4,7 +4,7 @@ import AppText from "../text/AppText";
 import Button from "../controls/Button";
 
 /** `actions` is [{ label, value, kind?, testID? }]. Back and Escape answer with undefined. */
-const Dialog = ({ title, message, actions, onAnswer }) => (
+const Dialog = ({ title, message, details, actions, onAnswer }) => (
   <Modal
     transparent
     statusBarTranslucent
@@ -14,10 +14,11 @@ const Dialog = ({ title, message, actions, onAnswer }) => (
   >
     <View style={styles.scrim}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText variant="heading" style={!message && styles.message}>
+        <AppText variant="heading" style={!message && !details && styles.message}>
           {title}
         </AppText>
         {message && <AppText style={styles.message}>{message}</AppText>}
+        {details}
         {actions.map(({ value, ...button }) => (
           <Button key={button.label} {...button} onPress={() => onAnswer(value)} />
         ))}

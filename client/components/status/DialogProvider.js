@@ -6,7 +6,7 @@ const Ask = createContext(null);
 
 /**
  * `ask({ title, message, actions })` resolves with the chosen action's value. A cancel button is added, which
- * resolves with undefined; `cancelLabel` renames it.
+ * resolves with undefined; `cancelLabel` renames it. `details` is an element to show below the message.
  */
 export const useAsk = () => useContext(Ask);
 
@@ -27,6 +27,7 @@ const DialogProvider = ({ children }) => {
         <Dialog
           title={question.title}
           message={question.message}
+          details={question.details}
           actions={[
             ...question.actions,
             { label: question.cancelLabel ?? t.common.cancel, kind: "secondary", testID: "dialog-cancel" },

@@ -1,45 +1,107 @@
 export default {
   title: "Sicherung",
   intro:
-    "Dein Logbuch liegt nur auf diesem Gerät. Exportiere es als CSV-Datei: als Kopie, für ein neues Handy oder für eigene Tabellen.",
+    "Deine Daten liegen nur auf diesem Gerät. Eine Datei bewahrt sie und bringt sie auf ein neues Handy.",
+  last: (day) => `Zuletzt gesichert: ${day}`,
+  never: "Noch keine Sicherung",
+  contents: "Was gesichert wird",
+  includedTitle: "In der Datei",
+  included: [
+    "Logbuch und eigene Getränke",
+    "Ziele, Plan und Challenges",
+    "Einheiten, Notizen und Quiz",
+    "Code, Startdatum und Sprache",
+  ],
+  leftOutTitle: "Nicht in der Datei",
+  leftOut: ["Chat und Workshop-Plätze", "Einwilligungen und Schlüssel"],
+  leftOutReason:
+    "Sie gehören zu diesem Gerät. Auf einem neuen willigst du neu ein, und Erinnerungen sind zunächst aus.",
+  leftOutInShort: "Ohne Chat, Buchungen, Einwilligungen und Schlüssel",
+  prompt: "Dein Logbuch liegt nur auf diesem Gerät. Mit einer Sicherung geht es nicht verloren.",
+  promptAction: "Sicherung erstellen",
   entries: (count, format) => `${format.number(count)} ${count === 1 ? "Eintrag" : "Einträge"}`,
-  export: "Logbuch exportieren",
+  files: {
+    backup: {
+      action: "Jetzt sichern",
+      name: (day) => `trink-sicherung-${day}.json`,
+      ready: (entries) =>
+        `Die Sicherung ist fertig: ${entries}. Bewahre sie außerhalb dieses Geräts gut auf, sie ist nicht verschlüsselt.`,
+    },
+    csv: {
+      action: "Als CSV exportieren",
+      name: (day) => `trink-logbuch-${day}.csv`,
+      ready: (entries) =>
+        `Die Datei ist fertig: ${entries}. Sie ist nicht verschlüsselt, bewahre sie also gut auf.`,
+    },
+  },
   exporting: "Datei wird erstellt …",
-  fileName: (day) => `trink-logbuch-${day}.csv`,
-  exported: (entries) =>
-    `Die Datei ist fertig: ${entries}. Sie ist nicht verschlüsselt, bewahre sie also gut auf.`,
   nothingToExport: "Es gibt noch nichts zu exportieren. Trage zuerst ein Getränk ein.",
+  tooLargeToExport:
+    "Es wurde keine Datei erstellt: Mit über 200.000 Einträgen oder 40 MB ließe sie sich nicht einlesen.",
   exportFailed: "Die Datei ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es noch einmal.",
   restore: "Sicherung einlesen",
   checking: "Datei wird geprüft …",
   restoring: "Wird wiederhergestellt …",
-  preview: {
+  summary: {
     title: "Diese Datei einlesen?",
     nothingNew: "Nichts Neues in dieser Datei",
-    days: (first, last) => (first === last ? first : `${first} bis ${last}`),
-    added: (entries) => `Neu: ${entries}`,
-    existing: (entries) => `Schon vorhanden: ${entries}`,
-    keeps:
-      "Deine bisherigen Einträge bleiben, wie sie sind. Tage ohne Einträge übernehmen das Tagesziel aus der Datei.",
+    backup: (day) => `Sicherung vom ${day}`,
+    log: (first, last) => (first === last ? `Logbuch vom ${first}` : `Logbuch vom ${first} bis ${last}`),
+    counts: {
+      entries: "Einträge",
+      customDrinks: "Eigene Getränke",
+      unitProgress: "Erledigte Einheiten",
+      unitNotes: "Notizen",
+      challengeRuns: "Challenges",
+      quizAnswers: "Quiz-Antworten",
+      moments: "Momente",
+      glasses: "Gläser",
+    },
+    existing: "Schon vorhandene Einträge",
+    future: (entries) => `In der Zukunft datiert: ${entries}. Im Logbuch kannst du dorthin vorblättern.`,
+    leftOver: (count) => `Dein Plan ist voll. Gläser und Momente, die in der Datei bleiben: ${count}.`,
+    keeps: "Hier wird nichts entfernt. Tage ohne Einträge übernehmen das Tagesziel aus der Datei.",
     confirm: "Einlesen",
     done: "Fertig",
   },
+  code: {
+    retired: (code) =>
+      `Der Code in deiner Sicherung, ${code}, gilt nicht mehr. Bitte gib einen aktuellen ein.`,
+    notLoaded: "Deine Sicherung ist in Ordnung, aber ihr Programm ließ sich nicht laden.",
+    missing: "Diese Datei enthält dein Logbuch, aber keinen Programmcode. Bitte gib deinen ein.",
+    action: "Weiter",
+    kept: "Alles aus der Datei wird wiederhergestellt, egal mit welchem Code.",
+  },
+  consentIntro:
+    "Deine Datei ist bereit. Einwilligungen stehen nicht darin, wähle sie also bitte neu. Erinnerungen sind zunächst aus.",
   restored: (entries) => `${entries} wiederhergestellt.`,
-  nothingRestored: "Nichts hinzugefügt: Alle Einträge waren schon vorhanden.",
+  restoredOthers: "Wiederhergestellt. Alle Einträge waren schon vorhanden.",
+  nothingRestored: "Nichts hinzugefügt: Alles war schon vorhanden.",
+  takeStartDate: (day) => `Auch das Startdatum übernehmen: ${day}`,
   readFailed: "Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Gerät und versuche es noch einmal.",
   restoreFailed: "Es wurde nichts wiederhergestellt. Prüfe den freien Speicher und versuche es noch einmal.",
-  refused: "Es wurde nichts wiederhergestellt. Bitte korrigiere Folgendes und wähle die Datei erneut:",
+  refused: "Es wurde nichts wiederhergestellt und nichts verändert.",
   row: (line) => `Zeile ${line}`,
   column: (name) => `Spalte ${name}`,
   quoted: (value) => `„${value}“`,
   showMore: (count) => `${count} weitere zeigen`,
   furtherProblems: "Hier endete die Prüfung, es kann also noch mehr geben.",
   problem: {
+    foreign: () =>
+      "Das ist weder eine Sicherung noch ein CSV-Export aus dieser App. Wähle eine andere Datei.",
+    newer: () =>
+      "Diese Sicherung stammt aus einer neueren Version der App. Aktualisiere die App und wähle sie erneut.",
+    cutOff: () => "Die Sicherung ist abgeschnitten: Ihr Ende fehlt. Kopiere oder lade sie noch einmal.",
+    damaged: () =>
+      "Die Sicherung ist beschädigt oder wurde verändert. Nimm eine andere Kopie oder erstelle eine neue.",
+    rowCutOff: () =>
+      "Die Datei ist in dieser Zeile abgeschnitten. Kopiere sie noch einmal. Ist die Zeile vollständig, setze einen Zeilenumbruch dahinter.",
     fileTooLarge: ({ megabytes }) =>
-      `Die Datei ist größer als ${megabytes} MB. Teile sie in mehrere Dateien auf.`,
-    tooManyRows: ({ rows }) => `Die Datei hat mehr als ${rows} Zeilen. Teile sie in mehrere Dateien auf.`,
+      `Die Datei ist größer als ${megabytes} MB. Eine CSV-Datei kannst du aufteilen.`,
+    tooManyRows: ({ rows }) => `Die Datei hat mehr als ${rows} Zeilen. Eine CSV-Datei kannst du aufteilen.`,
     rowTooLong: () => "Diese Zeile ist viel zu lang für einen Eintrag. Lösche sie.",
-    notUtf8: () => "Das ist keine CSV-Datei in UTF-8. Speichere sie im Tabellenprogramm als „CSV UTF-8“.",
+    notUtf8: () =>
+      "Das ist weder eine Sicherung noch eine CSV-Datei in UTF-8. Speichere sie im Tabellenprogramm als „CSV UTF-8“.",
     emptyFile: () => "Die Datei ist leer.",
     noEntries: () => "Die Datei hat Überschriften, aber keine Einträge.",
     missingColumns: () => "Diese Spalte fehlt. Ist die Datei ein Export aus dieser App?",

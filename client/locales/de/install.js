@@ -12,7 +12,7 @@ export default {
     backUp: "Erstelle eine Sicherung und lege sie in „Dateien“ ab.",
     share: "Tippe auf „Teilen“, dann auf „Zum Home-Bildschirm“.",
     enterCode: "Öffne die App dort und gib deinen Code ein.",
-    restore: "Öffne die App dort, tippe auf „Sicherung wiederherstellen“ und wähle die Datei.",
+    restore: "Öffne die App dort, tippe auf „Sicherung einlesen“ und wähle die Datei.",
   },
   newVersion: "Eine neue Version ist bereit.",
   update: "Jetzt aktualisieren",

@@ -1,20 +1,36 @@
 export default {
   title: "Einstellungen",
-  target: "Dein Ziel",
-  targetFromToday: "Ein neues Tagesziel gilt ab heute. Frühere Tage behalten ihres.",
+  training: "Dein Training",
+  target: "Tagesziel",
+  targetFromDoctor:
+    "Bei einer Herz-, Nieren- oder Lebererkrankung gilt das Ziel deiner Ärztin oder deines Arztes.",
+  saveTarget: "Ab heute verwenden",
   targetSaved: (amount) => `Ab heute ist dein Tagesziel ${amount}.`,
-  consents: "Einwilligungen",
-  chatWithdrawal: "Beim Ausschalten wird dein Chat vom Server gelöscht.",
+  startDate: {
+    field: "Tag 1 deines Trainings",
+    upcoming: ({ daysToGo }) =>
+      daysToGo === 1 ? "Du startest morgen." : `Du startest in ${daysToGo} Tagen.`,
+    running: ({ dayNumber }) => `Heute ist Tag ${dayNumber} von 28.`,
+    completed: () => "Deine vier Wochen sind vorbei.",
+    kept: "Dein Logbuch, erledigte Einheiten und Notizen bleiben, wie sie sind.",
+    saved: (day) => `Dein Startdatum ist der ${day}.`,
+  },
   language: "Sprache",
   deviceLanguage: "Gerät",
+  consents: "Einwilligungen",
+  pushInShort: "Unser Server erhält einen Zufallsschlüssel und dein Pseudonym.",
+  chatInShort:
+    "Nachrichten, auch zur Gesundheit, bleiben bis 30 Tage nach der letzten pseudonym gespeichert.",
+  wording: "Worin du einwilligst",
+  withdrawal:
+    "Beides ist freiwillig und lässt sich jederzeit ausschalten. Der Chat wird dann auf unserem Server gelöscht.",
+  data: "Deine Daten",
+  app: "Diese App",
   deletion: {
-    title: "Daten löschen",
-    intro:
-      "Entfernt alles von diesem Gerät und löscht deinen Chat und deine Workshop-Plätze auf unserem Server.",
     button: "Alle Daten löschen",
     question: "Alle Daten löschen?",
     warning:
-      "Logbuch, eigene Getränke, Fortschritt und Chat sind danach endgültig weg. Exportiere dein Logbuch vorher, wenn du es behalten möchtest.\n\nBist du offline, wird der Teil auf dem Server gelöscht, sobald du die App wieder mit Verbindung öffnest.",
+      "Alles auf diesem Gerät ist danach endgültig weg, ebenso dein Chat und deine Workshop-Plätze auf unserem Server. Erstelle vorher eine Sicherung, wenn du dein Logbuch behalten möchtest.\n\nBist du offline, wird der Teil auf dem Server gelöscht, sobald du die App wieder mit Verbindung öffnest.",
     confirm: "Endgültig löschen",
   },
 };

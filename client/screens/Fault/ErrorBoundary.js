@@ -1,6 +1,6 @@
 import { Component } from "react";
 import { Button } from "../../components";
-import ExportButton from "../../components/controls/ExportButton";
+import ExportButton from "../../components/backup/ExportButton";
 import { Restart } from "../../state/startup";
 import FaultPage from "./FaultPage";
 
@@ -20,7 +20,8 @@ class ErrorBoundary extends Component {
       <FaultPage fault="crash">
         {(t) => (
           <>
-            <ExportButton />
+            <ExportButton file="backup" kind="secondary" />
+            <ExportButton file="csv" kind="secondary" />
             <Button label={t.common.retry} onPress={() => this.context()} />
           </>
         )}

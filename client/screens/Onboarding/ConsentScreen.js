@@ -8,6 +8,7 @@ import {
   Card,
   Choices,
   DateTimeField,
+  Note,
   Notice,
   Screen,
   TargetField,
@@ -18,6 +19,8 @@ import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { joinProgramme } from "../../state/profile";
+import { useRestore } from "../../state/restore";
+import Progress from "../../components/backup/Progress";
 import PushToggle from "../../components/controls/PushToggle";
 import FundedBy from "../../components/sponsor/FundedBy";
 import AccentTitle from "./components/AccentTitle";
@@ -25,7 +28,10 @@ import AccentTitle from "./components/AccentTitle";
 const readTarget = (text) =>
   text.trim() === "" ? { value: TARGET_ML.default } : readMillilitres(text, TARGET_ML);
 
-const ConsentScreen = () => {
+/** With a `file` to restore, target and start date come from that. */
+const ConsentScreen = ({ route }) => {
+  const file = route.params?.file;
+  const { joinWith } = useRestore();
   const { t, format } = useLocale();
   const content = useContent();
   const today = useToday();
@@ -34,6 +40,7 @@ const ConsentScreen = () => {
   const [targetText, setTargetText] = useState(String(TARGET_ML.default));
   const [pickedDate, setPickedDate] = useState(null);
   const [wasTried, setWasTried] = useState(false);
+  const [restoredShare, setRestoredShare] = useState(0);
 
   const target = readTarget(targetText);
   const startDate = pickedDate ?? today;
@@ -41,22 +48,18 @@ const ConsentScreen = () => {
   const isDateAllowed = isAllowedStartDate(startDate, today);
 
   const joining = useGuardedMutation(async () => {
+    const choices = { programmeCode: content.programme.code, pushConsent, chatConsent };
+    if (file) return joinWith(file, choices, setRestoredShare);
     setWasTried(true);
     if (target.error || !isDateAllowed) return;
-    await joinProgramme({
-      programmeCode: content.programme.code,
-      startDate,
-      dailyTargetMl: target.value,
-      pushConsent,
-      chatConsent,
-    });
+    await joinProgramme({ ...choices, startDate, dailyTargetMl: target.value });
   });
 
   return (
     <Screen title={t.onboarding.step(2, 2)}>
       {content.sponsor && <FundedBy sponsor={content.sponsor} />}
       <AccentTitle parts={t.consent.title} aria-level={2} />
-      <AppText tone="muted">{t.consent.intro}</AppText>
+      <AppText tone="muted">{file ? t.backup.consentIntro : t.consent.intro}</AppText>
       <Card>
         <PushToggle value={pushConsent} onChange={setPushConsent} />
         <Toggle
@@ -67,34 +70,41 @@ const ConsentScreen = () => {
           testID="consent-chat"
         />
       </Card>
-      <Card>
-        <TargetField value={targetText} onChangeText={setTargetText} error={wasTried && target.error} />
-        <AppText variant="label">{t.consent.start}</AppText>
-        <Choices
-          label={t.consent.start}
-          options={[
-            { value: false, label: t.common.today },
-            { value: true, label: t.consent.pickDate, testID: "pick-start-date" },
-          ]}
-          value={pickedDate !== null}
-          onChange={(picks) => setPickedDate(picks ? startDate : null)}
-        />
-        {pickedDate !== null && (
-          <DateTimeField
-            mode="date"
-            label={t.consent.startDate}
-            value={pickedDate}
-            onChange={setPickedDate}
-            {...range}
-            error={
-              wasTried &&
-              !isDateAllowed &&
-              t.consent.startDateError(format.fullDate(range.min), format.fullDate(range.max))
-            }
-            testID="start-date"
+      {file ? (
+        <Note>{t.settings.targetFromDoctor}</Note>
+      ) : (
+        <Card>
+          <TargetField value={targetText} onChangeText={setTargetText} error={wasTried && target.error} />
+          <AppText variant="label">{t.consent.start}</AppText>
+          <Choices
+            label={t.consent.start}
+            options={[
+              { value: false, label: t.common.today },
+              { value: true, label: t.consent.pickDate, testID: "pick-start-date" },
+            ]}
+            value={pickedDate !== null}
+            onChange={(picks) => setPickedDate(picks ? startDate : null)}
           />
-        )}
-      </Card>
+          {pickedDate !== null && (
+            <DateTimeField
+              mode="date"
+              label={t.consent.startDate}
+              value={pickedDate}
+              onChange={setPickedDate}
+              {...range}
+              error={
+                wasTried &&
+                !isDateAllowed &&
+                t.consent.startDateError(format.fullDate(range.min), format.fullDate(range.max))
+              }
+              testID="start-date"
+            />
+          )}
+        </Card>
+      )}
+      {file && joining.isPending && (
+        <Progress label={t.backup.restoring} share={restoredShare} testID="restore-progress" />
+      )}
       {joining.error && <Notice isError>{t.common.saveFailed}</Notice>}
       <Button
         label={t.consent.continue}

@@ -7,6 +7,7 @@ import { loadContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useJoinCode } from "../../state/programme";
 import IntroCards from "./components/IntroCards";
+import RestoreBackup from "./components/RestoreBackup";
 
 /** Holds its place while it loads, so that the button below does not move under a finger. */
 const Invitation = ({ invitation: { data, isLoading } }) => {
@@ -58,6 +59,7 @@ const OnboardingScreen = ({ navigation }) => {
           onSubmit={join}
           testID="join"
         />
+        <RestoreBackup />
         {wasInvited && <IntroCards />}
         <Notice icon="lock">{t.onboarding.privacy}</Notice>
         <Row wrap style={styles.links}>

@@ -14,6 +14,9 @@ const hashOf = (text, multiplier) => {
   return (hash >>> 0).toString(16).padStart(8, "0");
 };
 
+/** Shows accidental damage. Backups carry it, so the calculation must never change. */
+export const checksumOf = (text) => hashOf(text, MULTIPLIERS[0]);
+
 /** The same UUID for the same text. Restored entries keep it, so the calculation must never change. */
 export const derivedId = (text) => {
   const [a, b, c, d] = MULTIPLIERS.map((multiplier) => hashOf(text, multiplier));

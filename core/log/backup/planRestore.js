@@ -25,7 +25,7 @@ const withoutIdsOf = (entries, others) => {
 const hasDerivedId = ({ id }) => isDerivedId(id);
 
 /** Ids decide. Where one side has lost its id, in a file without that column, what the rows show decides. */
-const newEntriesOf = (fileEntries, phoneEntries) => {
+export const newEntriesOf = (fileEntries, phoneEntries) => {
   const inFile = withoutIdsOf(fileEntries, phoneEntries);
   const onPhone = withoutIdsOf(phoneEntries, fileEntries);
   const [derived, stillOnPhone] = withoutTwins(inFile.filter(hasDerivedId), onPhone);
@@ -68,7 +68,8 @@ const missingDrinksOf = (entries, customDrinkIds) => {
 
 const daysOf = (entries) => new Set(entries.map(({ day }) => day));
 
-const mergeTargets = (newEntries, dayTargets, { entries, targets, today }) => {
+/** The targets after days that gain their first entries have taken theirs from `dayTargets`. */
+export const mergeTargets = (newEntries, dayTargets, { entries, targets, today }) => {
   const ownDays = daysOf(entries);
   const changed = new Set(
     [...daysOf(newEntries)].filter(
@@ -95,19 +96,11 @@ const mergeTargets = (newEntries, dayTargets, { entries, targets, today }) => {
  * and optionally `drinks`, its catalogue and custom drinks, by which rows without a drink id find theirs.
  * Nothing on the phone is overwritten, and only days that have no entries there take the file's target.
  *
- * Returns { preview: { newCount, existingCount, firstDay, lastDay }, entries, customDrinks, targets }:
- * the entries and drinks to add, and the list that replaces the targets. The days span the whole file.
+ * Returns { entries, customDrinks, targets }: the entries and drinks to add, and the targets as they should be.
  */
 export const planRestore = (file, phone) => {
   const entries = linkDrinks(newEntriesOf(file.entries, phone.entries), phone.entries, phone.drinks ?? []);
-  const days = [...file.dayTargets.keys()].sort();
   return {
-    preview: {
-      newCount: entries.length,
-      existingCount: file.entries.length - entries.length,
-      firstDay: days[0],
-      lastDay: days[days.length - 1],
-    },
     entries,
     customDrinks: missingDrinksOf(entries, phone.customDrinkIds),
     targets: mergeTargets(entries, file.dayTargets, phone),

@@ -18,13 +18,26 @@ const TABLE = {
   maxRows: RESTORE_MAX.rows,
 };
 
-const refusal = ({ code, line = null, columns = [null] }) => ({
-  problems: columns.map((column) => ({ line, column, code, value: null })),
+const EXPORTED_LENGTHS = { entry_id: 36, taken_at: 15, created_at: 15 };
+
+export const refusal = ({ code, line = null, columns = [null], value = null }) => ({
+  problems: columns.map((column) => ({ line, column, code, value })),
 });
 
 /** { problems } for a file that is too large to be read, else null. */
 export const refusalForSize = (byteCount) =>
   byteCount > RESTORE_MAX.bytes ? refusal({ code: "fileTooLarge" }) : null;
+
+/** Whether a file without a last line break stops inside its last row. */
+const isCutOff = (rows, { lacksCells, column }) => {
+  if (lacksCells) return true;
+  const { cells } = rows.at(-1);
+  const fullLength = EXPORTED_LENGTHS[column];
+  if (!fullLength || rows.at(-2)?.cells[column].length < fullLength) return false;
+  // A row that a person has added leaves all of these cells empty.
+  if (cells[column] === "") return column === "created_at" && cells.taken_at !== "";
+  return cells[column].length < fullLength;
+};
 
 const exportedWallClock = (values) => values.taken_at + values.utc_offset * MINUTE_MS;
 
@@ -35,7 +48,7 @@ const takenAtOf = (values, midnight) => {
   return exact !== null && Math.floor(exact / MINUTE_MS) === Math.floor(shown / MINUTE_MS) ? exact : shown;
 };
 
-const entryOf = (values, day, midnight, now) => {
+const entryOf = (values, day, midnight) => {
   const takenAt = takenAtOf(values, midnight);
   return {
     id: values.entry_id,
@@ -50,7 +63,7 @@ const entryOf = (values, day, midnight, now) => {
     takenAt,
     utcOffsetMin: values.utc_offset,
     day,
-    createdAt: Math.min(values.created_at ?? takenAt, now),
+    createdAt: values.created_at ?? takenAt,
   };
 };
 
@@ -76,8 +89,9 @@ const createLog = (now, report) => {
 
   const add = (row, values, day) => {
     const midnight = utcMidnightOf(day);
-    const entry = entryOf(values, day, midnight, now);
-    if (entry.takenAt > now)
+    const entry = entryOf(values, day, midnight);
+    // A future date that a person typed is a slip. One that the app wrote, under a wrong clock, is part of the log.
+    if (entry.takenAt > now && entry.takenAt !== values.taken_at)
       return report(row, entry.takenAt - values.time > now ? "date" : "time", "inFuture");
     fillIds(entry);
     if (ids.has(entry.id)) return report(row, "entry_id", "duplicateId");
@@ -106,9 +120,12 @@ export const readLog = async (bytes, { now, onProgress = () => {} }) => {
   const tooLarge = refusalForSize(bytes.byteLength);
   if (tooLarge) return tooLarge;
   await onProgress(0);
-  const { rows, error } = readTable(bytes, TABLE);
+  const { rows, openEnd, error } = readTable(bytes, TABLE);
+  if (error?.code === "missingColumns" && error.columns.length === TABLE.required.length)
+    return refusal({ code: "foreign" });
   if (error) return refusal(error);
   if (rows.length === 0) return refusal({ code: "noEntries" });
+  if (openEnd && isCutOff(rows, openEnd)) return refusal({ code: "rowCutOff", line: rows.at(-1).line });
 
   const problems = [];
   const report = ({ line, cells }, column, code) => {

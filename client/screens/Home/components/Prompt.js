@@ -4,6 +4,7 @@ import { AppText, Button, Icon, IconButton, Row, showToast } from "../../../comp
 import { colors, radius, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { dismissPrompt, useDismissedPrompts } from "../../../state/prompts";
+import useBackupPrompt from "../../Settings/useBackupPrompt";
 import useFinishPrompt from "../../Training/useFinishPrompt";
 import useRecapPrompt from "../../Training/useRecapPrompt";
 import useWelcomeBackPrompt from "../../Training/useWelcomeBackPrompt";
@@ -14,7 +15,7 @@ import useWelcomeBackPrompt from "../../Training/useWelcomeBackPrompt";
  */
 const Prompt = () => {
   const { t } = useLocale();
-  const prompts = [useFinishPrompt(), useWelcomeBackPrompt(), useRecapPrompt()];
+  const prompts = [useFinishPrompt(), useWelcomeBackPrompt(), useRecapPrompt(), useBackupPrompt()];
   const dismissed = useDismissedPrompts();
   const { mutate: dismiss } = useMutation({
     mutationFn: dismissPrompt,

@@ -11,7 +11,7 @@ import { updateProfile, useProfile } from "../../../state/profile";
 import { useNotificationPermission, usePushSync } from "../../../state/push";
 import PushToggle from "../../../components/controls/PushToggle";
 
-/** The daily push's consent and time, for a card in Settings. Each change is saved at once. */
+/** The daily push's consent and time, for a row in Settings. Each change is saved at once. */
 const PushSettings = () => {
   const { t } = useLocale();
   const profile = useProfile();
@@ -30,7 +30,12 @@ const PushSettings = () => {
 
   return (
     <View style={styles.section}>
-      <PushToggle value={profile.pushConsent} onChange={(pushConsent) => save({ pushConsent })} />
+      <PushToggle
+        icon="bell"
+        description={t.settings.pushInShort}
+        value={profile.pushConsent}
+        onChange={(pushConsent) => save({ pushConsent })}
+      />
       {profile.pushConsent && permission === "granted" && (
         <>
           <DateTimeField
