@@ -18,6 +18,7 @@ const useInstallPrompt = () => {
     id: "install",
     icon: "smartphone",
     text: openDialog ? t.install.offer : t.install.offerIos,
+    staysOpen: true,
     actions: [{ ...action, testID: "install-app" }],
   };
 };

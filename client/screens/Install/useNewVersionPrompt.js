@@ -10,6 +10,7 @@ const useNewVersionPrompt = () => {
       id: `newVersion-${version.arrivedAt}`,
       icon: "refresh-cw",
       text: t.install.newVersion,
+      staysOpen: true,
       actions: [{ label: t.install.update, onPress: version.start, testID: "start-new-version" }],
     }
   );

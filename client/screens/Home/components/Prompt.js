@@ -4,6 +4,8 @@ import { AppText, Button, Icon, IconButton, Row, showToast } from "../../../comp
 import { colors, radius, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { dismissPrompt, useDismissedPrompts } from "../../../state/prompts";
+import useInstallPrompt from "../../Install/useInstallPrompt";
+import useNewVersionPrompt from "../../Install/useNewVersionPrompt";
 import useBackupPrompt from "../../Settings/useBackupPrompt";
 import useFinishPrompt from "../../Training/useFinishPrompt";
 import useRecapPrompt from "../../Training/useRecapPrompt";
@@ -15,7 +17,14 @@ import useWelcomeBackPrompt from "../../Training/useWelcomeBackPrompt";
  */
 const Prompt = () => {
   const { t } = useLocale();
-  const prompts = [useFinishPrompt(), useWelcomeBackPrompt(), useRecapPrompt(), useBackupPrompt()];
+  const prompts = [
+    useNewVersionPrompt(),
+    useFinishPrompt(),
+    useWelcomeBackPrompt(),
+    useRecapPrompt(),
+    useBackupPrompt(),
+    useInstallPrompt(),
+  ];
   const dismissed = useDismissedPrompts();
   const { mutate: dismiss } = useMutation({
     mutationFn: dismissPrompt,
