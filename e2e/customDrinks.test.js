@@ -11,6 +11,7 @@ import {
   expectText,
   fill,
   logDrink,
+  press,
   saveEntry,
   tap,
 } from "./support/steps.js";
@@ -153,4 +154,47 @@ test("a label's questions are asked afresh for each text, and it has no class wh
   await fill(page, "label-water", "7");
   await tap(page, "apply-figures");
   assert.deepEqual(await figures(page), ["8.5", "0", "0"]);
+});
+
+test("a rename leaves past ingredients alone, names stay distinct, and an archived drink comes back", async (t) => {
+  const { page } = await openJoinedApp(t);
+  const create = async (name) => {
+    await tap(page, "new-custom-drink");
+    await fill(page, "custom-name", name);
+    await fill(page, "custom-sugar", "0");
+    await tap(page, "vessel-mug");
+    await tap(page, "colour-pink");
+    await tap(page, "save-custom");
+  };
+  const edit = async (id, text, answer) => {
+    await tap(page, "edit-custom-drink");
+    await fill(page, id, text);
+    await tap(page, "save-custom");
+    await tap(page, answer);
+  };
+  await tap(page, "add-drink");
+  await create("Quorbel");
+  await saveEntry(page);
+  await chooseDrink(page, "quorbel");
+  await edit("custom-sugar", "9", "keep-past");
+  await edit("custom-name", "Grandma's", "correct-past");
+  await tap(page, "edit-custom-drink");
+  await tap(page, "archive-custom");
+
+  await tap(page, "new-custom-drink");
+  await tap(page, "open-archive");
+  await create("Grandma's");
+  await tap(page, "archived-drink");
+  await expectCount(page, "my-drink", 2);
+  await expectAccessible(page);
+  await press(byId(page, "my-drink").last());
+  await expectValue(page, "custom-name", "Grandma's (2)");
+  for (const id of ["vessel-mug", "colour-pink"]) assert.equal(await byId(page, id).isChecked(), true);
+  await fill(page, "custom-name", "grandma's");
+  await expectShown(page, "One of your drinks has this name already.");
+
+  await page.reload();
+  await expectText(page, "today-score", "100");
+  await tap(page, "tab-logbook");
+  await expectText(page, "entry-row", /Grandma's/);
 });

@@ -1,6 +1,7 @@
 import { readCustomDrink } from "@drinking-habit/core/drinks/customDrink";
 import { AMOUNT_ML, DRINK_NAME_MAX } from "@drinking-habit/core/limits";
 import { changedFields } from "@drinking-habit/core/log/entries";
+import { useNavigationState } from "@react-navigation/native";
 import { useState } from "react";
 import {
   Button,
@@ -50,8 +51,11 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   }));
   const [form, setForm] = useState({ ...initialForm, ...filled });
   const [hasOwnName, setHasOwnName] = useState(Boolean(original ?? name));
+  const isForSheet = useNavigationState(
+    ({ routes }) => routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name === "LogDrink",
+  );
   const [wasTried, setWasTried] = useState(false);
-  const { customDrinks } = useDrinks();
+  const { customDrinks, archivedDrinks } = useDrinks();
   const actions = useCustomDrinkActions();
   const draft = useDraft();
   const dispatchDraft = useDraftDispatch();
@@ -89,7 +93,6 @@ const CustomDrinkScreen = ({ navigation, route }) => {
     setWasTried(true);
     const saved = drink && (await actions.save(drink, original));
     if (!saved) return;
-    const isForSheet = navigation.getState().routes.at(-2)?.name === "LogDrink";
     if (original) {
       // The sheet may hold an entry with an older recipe, which takes over only what was changed.
       dispatchDraft({
@@ -160,6 +163,15 @@ const CustomDrinkScreen = ({ navigation, route }) => {
           )}
         </Deferred>
       </Card>
+      {isForSheet && !original && archivedDrinks.length > 0 && (
+        <Button
+          kind="quiet"
+          icon="archive"
+          label={t.custom.fromArchive}
+          onPress={() => navigation.replace("MyDrinks")}
+          testID="open-archive"
+        />
+      )}
       {original && (
         <>
           <Button

@@ -1,11 +1,20 @@
 import { INGREDIENT_MAX, qualityOf } from "@drinking-habit/core/drinks/quality";
-import { Button, Card, EmptyState, Icon, ListRow, Note, QualityBadge, Screen } from "../../components";
-import DrinkPicture from "../../components/drinks/DrinkPicture";
+import {
+  Button,
+  Card,
+  DrinkPicture,
+  EmptyState,
+  Icon,
+  ListRow,
+  Note,
+  QualityBadge,
+  Screen,
+} from "../../components";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import useCustomDrinkActions from "./useCustomDrinkActions";
 
-const DrinkRow = ({ drink, ...row }) => {
+const DrinkRow = ({ drink, action, ...row }) => {
   const { t, format } = useLocale();
   const contents = [
     ...Object.keys(INGREDIENT_MAX)
@@ -17,6 +26,7 @@ const DrinkRow = ({ drink, ...row }) => {
     <ListRow
       title={drink.name}
       subtitle={contents.join(" · ")}
+      label={[drink.name, ...contents, action].join(", ")}
       leading={<DrinkPicture drink={drink} />}
       {...row}
     />
@@ -43,7 +53,7 @@ const MyDrinksScreen = ({ navigation }) => {
               key={drink.id}
               drink={drink}
               divided={index > 0}
-              label={t.custom.edit(`${drink.name}, ${t.quality.name[qualityOf(drink)]}`)}
+              action={`${t.quality.name[qualityOf(drink)]}, ${t.custom.edit}`}
               trailing={<QualityBadge quality={qualityOf(drink)} />}
               onPress={() => openForm({ drink })}
               testID="my-drink"
@@ -59,7 +69,7 @@ const MyDrinksScreen = ({ navigation }) => {
               key={drink.id}
               drink={drink}
               divided={index > 0}
-              label={t.custom.bringBack(drink.name)}
+              action={t.custom.bringBack}
               trailing={<Icon name="rotate-ccw" tone="accentLight" />}
               onPress={() => bringBack(drink)}
               testID="archived-drink"

@@ -1,7 +1,6 @@
 import { COLOURS, pictureOf, VESSELS } from "@drinking-habit/core/drinks/pictures";
 import { StyleSheet, View } from "react-native";
-import { AppText, Touchable } from "../../../components";
-import DrinkPicture from "../../../components/drinks/DrinkPicture";
+import { AppText, DrinkPicture, Touchable } from "../../../components";
 import { colors, liquids, radius, space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 
