@@ -1,8 +1,8 @@
 import { PROBLEMS_MAX } from "@drinking-habit/core/log/backup/readLog";
 import { useState } from "react";
 import { View } from "react-native";
-import { AppText, Button } from "../../../components";
-import { useLocale } from "../../../state/locale";
+import { AppText, Button } from "..";
+import { useLocale } from "../../state/locale";
 import { describeProblem } from "./describeProblem";
 
 const SHOWN_AT_FIRST = 5;

@@ -13,7 +13,7 @@ import { expectText, joinFresh, startApp, tap } from "../../testing/app";
 import { disk, File } from "../../testing/fileSystem";
 import { centre } from "../../testing/notificationCentre";
 import { appDatabase } from "../../testing/sqlite";
-import { describeProblem } from "./components/describeProblem";
+import { describeProblem } from "../../components/backup/describeProblem";
 
 jest.mock("expo-file-system", () => require("../../testing/fileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -1,13 +1,14 @@
 import { View } from "react-native";
-import { AppText, Choices, Note, Notice, Screen, Toggle, useAsk } from "../../components";
+import { AppText, Choices, Note, Notice, Screen, useAsk } from "../../components";
 import ExportButton from "../../components/backup/ExportButton";
+import ChatConsentToggle from "../../components/controls/ChatConsentToggle";
 import { installsWithoutData, useInstallDialog } from "../../device/install";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLastBackup } from "../../state/backup";
 import { deleteAll } from "../../state/deleteAll";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
-import { updateProfile, useProfile } from "../../state/profile";
+import { useProfile } from "../../state/profile";
 import { useRestart } from "../../state/startup";
 import PushSettings from "./components/PushSettings";
 import RestoreRow from "./components/RestoreRow";
@@ -35,14 +36,6 @@ const LanguageRow = () => {
       {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
     </FoldingRow>
   );
-};
-
-const ChatConsentToggle = (props) => {
-  const { t } = useLocale();
-  const { chatConsent } = useProfile();
-  const saving = useGuardedMutation((isGiven) => updateProfile({ chatConsent: isGiven }));
-  const toggle = { label: t.consent.chat, value: chatConsent, onChange: saving.mutate };
-  return <Toggle {...toggle} testID="consent-chat" {...props} />;
 };
 
 const WordingRow = () => {
