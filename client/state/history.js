@@ -1,5 +1,5 @@
 import { LOOK_BACK_DAYS } from "@drinking-habit/core/coach/challenges";
-import { weeksToCompare, withAdjoiningDays, within } from "@drinking-habit/core/log/statistics";
+import { periodEnding, weeksToCompare, withAdjoiningDays, within } from "@drinking-habit/core/log/statistics";
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { readEntries, readNearestDays } from "../storage/entries";
