@@ -198,3 +198,26 @@ test("a rename leaves past ingredients alone, names stay distinct, and an archiv
   await tap(page, "tab-logbook");
   await expectText(page, "entry-row", /Grandma's/);
 });
+
+test("a brand starts from its kind's values, and a unit's label reader works with no sheet beneath", async (t) => {
+  const { page } = await openJoinedApp(t, { joining: { startDate: "2026-12-26" } });
+  await chooseDrink(page, "0,5 pepsi");
+  await tap(page, "enter-label");
+  await expectValue(page, "custom-name", "Pepsi");
+  await fill(page, "custom-sugar", "4,6");
+  await tap(page, "save-custom");
+  await expectText(page, "entry-class", "Yellow");
+  await expectValue(page, "amount", "500");
+  await saveEntry(page);
+
+  await tap(page, "tab-training");
+  await press(byId(page, "unit-row").filter({ hasText: "Reading labels" }));
+  await tap(page, "open-tool");
+  await fill(page, "label-text", "Zutaten: Wasser, Zucker. Je 100 ml: Zucker 8 g");
+  await tap(page, "apply-figures");
+  await expectValue(page, "custom-sugar", "8");
+  await fill(page, "custom-name", "Brause");
+  await tap(page, "save-custom");
+  await expectShown(page, "Brause saved");
+  await expectCount(page, "mark-done", 1);
+});
