@@ -1,4 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { AppRegistry } from "react-native";
+import { request } from "./api/http";
+import { ensureToken } from "./api/session";
 import { chooseDrink, expectText, fill, joinFresh, NOW, pickMoment, startApp, tap } from "./testing/app";
 import { appDatabase } from "./testing/sqlite";
 
@@ -74,4 +77,36 @@ test("a damaged content cache costs no entry, and is replaced from the server", 
   await startApp();
   await expectText("today-amount", "250 / 1,500 ml");
   expect(await screen.findByTestId("open-sponsor")).toBeVisible();
+});
+
+test("when Android recreates the activity, the registered root shows today's data", async () => {
+  const register = jest.spyOn(AppRegistry, "registerComponent").mockImplementation(() => {});
+  require("./index");
+  const Root = register.mock.lastCall[1]();
+  for (const total of [250, 500]) {
+    await tap("quick-log");
+    await expectText("today-amount", `${total} / 1,500 ml`);
+    screen.unmount();
+    render(<Root />);
+    await act(async () => {});
+    await expectText("today-amount", `${total} / 1,500 ml`);
+  }
+});
+
+test("a session that an earlier install left in the keychain is erased on the server", async () => {
+  const token = await ensureToken("Isar-4821");
+  screen.unmount();
+  await joinFresh();
+  await waitFor(() => expect(request("GET", "/workshops", { token })).rejects.toThrow("invalidToken"));
+});
+
+test("a failed read shows the fault page, from which the app starts again", async () => {
+  const silenced = jest.spyOn(console, "error").mockImplementation(() => {});
+  appDatabase.raw.exec("ALTER TABLE entries RENAME TO unreadable");
+  await tap("tab-logbook");
+  await screen.findByTestId("fault");
+  appDatabase.raw.exec("ALTER TABLE unreadable RENAME TO entries");
+  silenced.mockRestore();
+  await tap("restart");
+  await expectText("today-amount", "0 / 1,500 ml");
 });

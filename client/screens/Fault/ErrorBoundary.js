@@ -22,7 +22,7 @@ class ErrorBoundary extends Component {
           <>
             <ExportButton file="backup" kind="secondary" />
             <ExportButton file="csv" kind="secondary" />
-            <Button label={t.common.retry} onPress={() => this.context()} />
+            <Button label={t.common.retry} onPress={() => this.context()} testID="restart" />
           </>
         )}
       </FaultPage>
