@@ -64,3 +64,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // The real server answers and animations run outside act(), and React warns of each such update.
 const reportError = console.error;
 console.error = (...args) => /not wrapped in act/.test(args[0]) || reportError(...args);
+
+// The cache's timers would keep Jest from ending.
+afterAll(() => require("../state/queries").queryClient.clear());
