@@ -21,6 +21,7 @@ test("the week shows its score, scale, comparison, lever, intake and late caffei
   const { page } = await openJoinedApp(t, { joining: { startDate: "2026-12-26" } });
   await tap(page, "tab-logbook");
   await expectText(page, "logbook-empty", /still empty/);
+  await tap(page, "view-week");
   await expectText(page, "period-amount", "–");
   await logDrink(page, "cola", { amount: 1000, date: "2026-12-31", time: "19:00" });
   await logDrink(page, "still water", { amount: 1500, date: "2027-01-05", time: "09:00" });
@@ -37,7 +38,7 @@ test("the week shows its score, scale, comparison, lever, intake and late caffei
   await expectCards(page, { "chart-scale": "500 ml1,000 ml1,500 ml" });
   await expectCards(page, {
     comparison: /the last 5 days.*Quality score0.*100/,
-    lever: /instead of Cola.*Each week \d+ g less sugar/,
+    lever: /ColaRed.*Each week \d+ g less sugar/,
     "intake-freeSugarG": /54 g a day.*Above the reference value.*Cola1,000 ml107 g/,
   });
   await expectCards(page, { "late-caffeine": /110 mg of caffeine/, "entry-row": /Still water/ });

@@ -12,8 +12,7 @@ export default {
     sweetener: () => "Grün ohne, Gelb mit Süßstoff.",
   },
   swaps: "Probier stattdessen",
-  varies:
-    "Produkte dieser Art liegen mal über, mal unter einer Grenze. Es zählt, was auf deinem Etikett steht.",
+  varies: "Solche Produkte liegen mal über, mal unter einer Grenze. Es zählt dein Etikett.",
   logThis: "Eintragen",
   lookUp: "Getränk nachschlagen",
   compare: "Vergleichen",
@@ -27,7 +26,8 @@ export default {
   withSweetener: "mit Süßstoff",
   withoutSweetener: "ohne Süßstoff",
   ratesBetter: "die leichtere Wahl",
-  source: (source) => `Quelle der Werte: ${source}. Einzelne Produkte können abweichen.`,
+  source: (source) =>
+    `Quelle der Werte: ${source.replace("typ.", "typische Etikettangaben")}. Einzelne Produkte können abweichen.`,
   ownFigures: "Quelle der Werte: deine eigenen Angaben.",
   figuresAsLogged: "Das sind die Werte vom Tag des Eintrags. Der Katalog hat sich seitdem geändert.",
 };

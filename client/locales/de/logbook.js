@@ -29,7 +29,7 @@ export default {
   alcohol: {
     advice: (source) => `Am besten keinen Alkohol: Keine Menge ist ohne Risiko (${source}).`,
     none: (source) => `In Schwangerschaft und Stillzeit gilt: gar kein Alkohol (${source}).`,
-    covers: (days) => `Gerechnet über die Zeit mit Einträgen: ${days}`,
+    covers: (days) => `Schnitt der Wochen mit Einträgen:\n${days}`,
     band: {
       low: (low) => `Unter ${low} pro Woche ist das Risiko gering, aber nicht null.`,
       moderate: (low, risky) =>
@@ -67,7 +67,7 @@ export default {
   lateReference: (amount, source) => `${amount} kurz vor dem Schlafen können den Schlaf stören (${source}).`,
   comparison: "Woche 1 und jetzt",
   comparisonIntro: (days) =>
-    `Deine erste Woche gegen ${days === 1 ? "heute" : `die letzten ${days} Tage`}, Ø pro Tag mit Einträgen.`,
+    `Deine erste Woche gegen ${days === 1 ? "heute" : `die letzten ${days} Tage`}, Ø\u00a0pro Tag mit Einträgen.`,
   nothingToCompare: (days) =>
     `Für den Vergleich braucht es Einträge aus Woche 1 und ${days === 1 ? "von heute" : `aus den letzten ${days} Tagen`}.`,
   fromTo: (first, latest) => `von ${first} auf ${latest}`,

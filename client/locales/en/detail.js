@@ -26,7 +26,8 @@ export default {
   withSweetener: "with sweetener",
   withoutSweetener: "no sweetener",
   ratesBetter: "the lighter choice",
-  source: (source) => `Source of the figures: ${source}. Single products can differ.`,
+  source: (source) =>
+    `Source of the figures: ${source.replace("typ.", "typical label values")}. Single products can differ.`,
   ownFigures: "Source of the figures: what you entered.",
   figuresAsLogged: "These are the figures from the day of the entry. The catalogue has changed since.",
 };

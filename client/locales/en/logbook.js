@@ -28,7 +28,7 @@ export default {
   alcohol: {
     advice: (source) => `It is best to drink no alcohol: no amount is free of risk (${source}).`,
     none: (source) => `When pregnant or breastfeeding: none at all (${source}).`,
-    covers: (days) => `Worked out over the time with entries: ${days}`,
+    covers: (days) => `Average of the weeks with entries:\n${days}`,
     band: {
       low: (low) => `Under ${low} a week the risk is low, but not zero.`,
       moderate: (low, risky) =>

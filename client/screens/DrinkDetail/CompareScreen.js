@@ -61,7 +61,7 @@ const Line = ({ label, sides, testID }) => {
       testID={testID}
     >
       <Note centred>{label}</Note>
-      <Row gap="xs">
+      <Row gap="xl">
         {sides.map(({ value, text }, side) => (
           <View key={side} style={styles.half}>
             <AppText variant="strong" centred>

@@ -21,7 +21,7 @@ const WeeklyAlcohol = ({ history: { entries, period }, weeklyG, heavyG }) => {
   );
   return (
     <>
-      <Note testID="alcohol-covers">{t.logbook.alcohol.covers(covered.join(", "))}</Note>
+      {period.length > 7 && <Note>{t.logbook.alcohol.covers(covered.join(", "))}</Note>}
       <IntakeReference substance="alcoholG" />
       {!references.noAlcohol && <Note testID="alcohol-band">{t.logbook.alcohol.band[risk](...bounds)}</Note>}
       {heavyG > 0 && <AlcoholAdvice heavyG={risk === "risky" ? null : heavyG} />}

@@ -7,6 +7,7 @@ import { useConditions, useReferences } from "../../../state/plan";
 
 // The reference is a mark on the way and not the bar's end, which would read as a goal.
 const SCALE_BEYOND = 1.3;
+const LETTER_WIDTH = 7;
 
 const Gauge = ({ amount, bound, label }) => {
   const percent = (value) => `${(value * 100) / Math.max(amount, bound * SCALE_BEYOND)}%`;
@@ -17,7 +18,10 @@ const Gauge = ({ amount, bound, label }) => {
         <View style={{ width: percent(Math.max(0, amount - bound)), backgroundColor: colors.danger }} />
       </View>
       <View style={[styles.mark, { left: percent(bound) }]} />
-      <AppText variant="caption" style={[styles.bound, { minWidth: percent(bound) }]}>
+      <AppText
+        variant="caption"
+        style={[styles.bound, { minWidth: percent(bound), marginLeft: (label.length * LETTER_WIDTH) / 2 }]}
+      >
         {label}
       </AppText>
     </View>
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.hairline,
   },
   mark: { position: "absolute", top: -3, width: 2, height: 16, marginLeft: -1, backgroundColor: colors.text },
-  bound: { alignSelf: "flex-start", marginLeft: 14, paddingTop: 5, textAlign: "right" },
+  bound: { alignSelf: "flex-start", paddingTop: 5, textAlign: "right" },
   over: { flexShrink: 1 },
 });
 

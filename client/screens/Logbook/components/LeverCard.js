@@ -1,13 +1,24 @@
+import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { servingOf } from "@drinking-habit/core/log/draft";
 import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
-import { AppText, Button, Card, DrinkPicture, Icon, Note, Row } from "../../../components";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button, Card, DrinkPicture, Icon, Note, QualityBadge, Row } from "../../../components";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useMySwap } from "../../../state/plan";
+
+const Side = ({ drink }) => (
+  <View style={styles.side}>
+    <DrinkPicture drink={drink} size={72} />
+    <AppText variant="label" centred style={styles.name}>
+      {drink.name}
+    </AppText>
+    <QualityBadge quality={qualityOf(drink)} variant="small" />
+  </View>
+);
 
 const LeverCard = ({ history: { entries, period }, lever }) => {
   const { t, format } = useLocale();
@@ -20,13 +31,12 @@ const LeverCard = ({ history: { entries, period }, lever }) => {
 
   return (
     <Card title={t.logbook.lever} testID="lever">
-      <Row gap="lg" style={styles.pictures}>
-        <DrinkPicture drink={drink} size={72} />
+      <Row accessible role="img" aria-label={t.logbook.leverSwap(swap.name, drink.name)}>
+        <Side drink={drink} />
         <Icon name="arrow-right" tone="muted" />
-        <DrinkPicture drink={swap} size={72} />
+        <Side drink={swap} />
       </Row>
       <AppText centred>
-        {`${t.logbook.leverSwap(swap.name, drink.name)}\n`}
         <AppText variant="strong" tone="accentLight">
           {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
         </AppText>
@@ -48,6 +58,10 @@ const LeverCard = ({ history: { entries, period }, lever }) => {
   );
 };
 
-const styles = StyleSheet.create({ pictures: { justifyContent: "center" }, more: { marginVertical: -8 } });
+const styles = StyleSheet.create({
+  side: { flex: 1, alignSelf: "flex-start", alignItems: "center", gap: 2 },
+  name: { maxWidth: "100%" },
+  more: { marginVertical: -8 },
+});
 
 export default LeverCard;

@@ -59,8 +59,8 @@ const SummaryCard = ({ history: { entries, period } }) => {
       <Row wrap gap="md" style={styles.figures}>
         <Figure
           label={isDay ? t.logbook.amount : t.logbook.dailyMean}
-          value={means ? format.number(means.amountMl) : "–"}
-          unit={means && (isDay ? `/ ${format.ml(targetMl)}` : "ml")}
+          value={means || isDay ? format.number(means?.amountMl ?? 0) : "–"}
+          unit={isDay ? `/ ${format.ml(targetMl)}` : means && "ml"}
           style={[half, styles.amount]}
           testID="period-amount"
         />
