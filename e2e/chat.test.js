@@ -86,7 +86,8 @@ test("acceptance check 9: a message fails offline, is sent on retry and appears 
   await tap(page, "back");
   await tap(page, "open-settings");
   await page.route("**/chat/consent", (route) => route.abort());
-  await Promise.all([page.waitForEvent("requestfailed"), tap(page, "consent-chat")]);
+  await tap(page, "consent-chat");
+  await Promise.all([page.waitForEvent("requestfailed"), tap(page, "confirm-withdrawal")]);
   await page.goto("about:blank");
   await page.unrouteAll();
   assert.equal((await server.dump()).messages.length, 4);
@@ -130,3 +131,79 @@ test("an expert's draft stays with its thread, and signing out or a revoked code
   await expectShown(page, "Your code has been revoked.");
   await expectCount(page, "message", 0);
 });
+
+for (const locale of ["en-GB", "de-DE"]) {
+  const said = (en, de) => (locale === "de-DE" ? de : en);
+
+  test(`a reply shows on Home, a thank-you is closed, and a withdrawal says what it does (${locale})`, async (t) => {
+    const { page, server } = await openJoinedApp(t, { locale, joining: { chat: true } });
+    const { page: expert } = await openExpertView(t, { locale, server });
+    await tap(page, "open-chat");
+    await say(page, "Tea?");
+    await tap(expert, "queue-row");
+    await tap(page, "back");
+    await say(expert, "Yes.");
+    await expectText(page, "open-chat", said(/1 new reply/, /1 neue Antwort/));
+    await byId(page, "open-chat").scrollIntoViewIfNeeded();
+    await expectAccessible(page);
+
+    // Neither a reconnect nor leaving the view costs the expert the answered thread.
+    await expert.context().setOffline(true);
+    await expectCount(expert, "no-connection", 1);
+    await expert.context().setOffline(false);
+    await expectCount(expert, "no-connection", 0);
+    await expectThread(expert, ["Tea?", "Yes."]);
+    await tap(expert, "back");
+    await expectCount(expert, "answered-row", 1);
+    await expert.goBack();
+    await tap(expert, "open-expert");
+    await tap(expert, "answered-row");
+
+    await tap(page, "open-chat");
+    await say(page, "Danke");
+    await expectThread(expert, ["Tea?", "Yes.", "Danke"]);
+    await expectAccessible(expert);
+    await tap(expert, "close-thread");
+    await expectCount(expert, "queue-empty", 1);
+    await expectText(expert, "answered-row", said(/Closed/, /Geschlossen/));
+
+    await page.context().setOffline(true);
+    await say(page, "And milk?");
+    await tap(page, "discard-message");
+    await expectShown(page, said("It may have arrived", "Sie kann trotzdem angekommen sein"));
+    await expectAccessible(page);
+    await tap(page, "discard");
+    await tap(page, "back");
+    await expectText(page, "open-chat", /^\D+$/);
+    await tap(page, "open-settings");
+    await tap(page, "consent-chat");
+    await expectAccessible(page);
+    await tap(page, "confirm-withdrawal");
+    await expectText(page, "erasure-pending", said(/not yet erased/, /noch nicht gelöscht/));
+    await tap(page, "back");
+    await tap(page, "open-chat");
+    await expectThread(page, ["Tea?", "Yes.", "Danke"]);
+    const statuses = await byId(page, "message-status").allTextContents();
+    assert.deepEqual(statuses, said(["Sent", "Withdrawn"], ["Gesendet", "Zurückgezogen"]));
+    await expectCount(page, "erasure-pending", 1);
+    await expectAccessible(page);
+    await page.context().setOffline(false);
+    await expectCount(page, "erasure-pending", 0);
+    await expectOnServer(server, []);
+    await expectCount(expert, "answered-row", 0);
+
+    const talker = await server.newParticipant();
+    for (let number = 1; number <= 70; number++) await talker.say(talker.threadId, `Message ${number}`);
+    await talker.close();
+    await tap(expert, "queue-row");
+    const topOf = async (body) => (await expert.getByText(body, { exact: true }).boundingBox()).y;
+    await eventually(async () => assert.ok((await topOf("Message 21")) < 0));
+    await expert.mouse.move(150, 300);
+    await expert.mouse.wheel(0, -10_000);
+    await eventually(async () => assert.ok((await byId(expert, "earlier-messages").boundingBox()).y > 0));
+    const before = await topOf("Message 21");
+    await tap(expert, "earlier-messages");
+    await expectCount(expert, "message", 70);
+    await eventually(async () => assert.ok(Math.abs((await topOf("Message 21")) - before) < 2));
+  });
+}

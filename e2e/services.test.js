@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
+import { eventually } from "../server/testing/eventually.js";
+import { smallContent, WORKSHOP, writeYaml } from "../server/testing/smallContent.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import { byId, expectCount, expectShown, expectText, fill, tap, press } from "./support/steps.js";
@@ -108,3 +111,89 @@ test("feedback waits offline, counts once when an answer is lost, and is not hel
   assert.equal(tries, 2);
   assert.deepEqual(await texts(), [longest]);
 });
+
+for (const locale of ["en-GB", "de-DE"]) {
+  const said = (en, de) => (locale === "de-DE" ? de : en);
+
+  test(`a booking outlives lost answers and follows the editor's changes (${locale})`, async (t) => {
+    const sugar = { ...WORKSHOP, date: "2028-06-14" };
+    const sleep = { ...WORKSHOP, id: "sleep", topic: { de: "Schlaf", en: "Sleep" }, date: "2028-07-01" };
+    const env = { CONTENT_DIR: smallContent({ workshops: [sugar, sleep] }) };
+    const { page, server } = await openJoinedApp(t, { env, locale });
+    let capacity = WORKSHOP.capacity;
+    const edit = async (...workshops) => {
+      capacity += 1;
+      writeYaml(
+        env.CONTENT_DIR,
+        "workshops.yaml",
+        workshops.map((workshop) => ({ ...workshop, capacity })),
+      );
+      await eventually(async () => assert.equal((await listed(server)).at(-1).capacity, capacity));
+    };
+    const book = async () => {
+      await tap(page, "register");
+      await fill(page, "nickname", "Kim");
+      await tap(page, "confirm-registration");
+    };
+
+    await tap(page, "open-workshops");
+    await expectText(page, "workshop", said(/14 Jun 2028, 12:00/, /14\. Juni 2028, 12:00/));
+    await page.route("**/registrations?*", (route) => route.fetch().then(() => route.abort()));
+    await book();
+    await expectShown(page, said("Your seat is booked.", "Dein Platz ist gebucht."));
+    await expectCount(page, "booking-failure", 0);
+
+    // With the list out of reach too, the app says that it cannot know yet.
+    await page.route("**/workshops?*", (route) => route.abort());
+    await book();
+    await expectText(page, "booking-failure", said(/No answer came/, /Es kam keine Antwort/));
+    await page.unrouteAll();
+    await tap(page, "reload-workshops");
+    await expectCount(page, "own-seat", 2);
+    await expectCount(page, "booking-failure", 0);
+
+    const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "workshop-calendar")]);
+    assert.match(
+      await text(await download.createReadStream()),
+      /DTSTART:20280614T100000Z.*SUMMARY:Workshop\r/s,
+    );
+    await expectAccessible(page);
+
+    await page.reload();
+    await expectText(
+      page,
+      "open-workshops",
+      said(/Booked: Sugar .*2028, 12:00/, /Gebucht: Zucker .*2028, 12:00/),
+    );
+    await page.context().setOffline(true);
+    await tap(page, "open-workshops");
+    await expectText(page, "free-seats", said("No connection", "Keine Verbindung"));
+    await expectCount(page, "own-seat", 2);
+    await expectAccessible(page);
+    await page.context().setOffline(false);
+
+    const moved = { ...sugar, date: "2027-01-06", time: "11:00" };
+    await edit(moved);
+    await page.reload();
+    await expectText(
+      page,
+      "open-workshops",
+      said(/Moved: Sugar .*2027, 11:00/, /Verschoben: Zucker .*2027, 11:00/),
+    );
+    await byId(page, "open-workshops").scrollIntoViewIfNeeded();
+    await expectAccessible(page);
+    await tap(page, "open-workshops");
+    await expectText(page, "workshop-change", /2027, 11:00.*2028, 12:00/);
+    await expectShown(page, said(/Sleep.*has been cancelled/, /Schlaf.*fällt aus/));
+    await expectAccessible(page);
+    for (const left of [1, 0]) {
+      await tap(page, "dismiss-change");
+      await expectCount(page, "workshop-change", left);
+    }
+
+    server.setTime("2027-01-06T11:05:00+01:00");
+    await edit({ ...moved, link: "https://workshops.example/new" }, { ...sleep, id: "other" });
+    await tap(page, "workshop-link");
+    await expectText(page, "link-address", "https://workshops.example/new");
+  });
+}

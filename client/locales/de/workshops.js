@@ -3,7 +3,7 @@ export default {
   noConnection: "Keine Verbindung. Für freie Plätze, Anmeldung und Absage brauchst du Internet.",
   empty: "Zurzeit sind keine Workshops geplant",
   emptyHint: "Schau in ein paar Tagen wieder vorbei.",
-  state: { booked: "Gebucht", started: "Hat begonnen", moved: "Verschoben auf", removed: "Fällt aus" },
+  state: { booked: "Gebucht", started: "Hat begonnen", moved: "Verschoben", removed: "Fällt aus" },
   moved: (topic, from, to) =>
     `„${topic}“ wurde verschoben. Dein Platz bleibt dir.\nNeu: ${to}\nBisher: ${from}`,
   removed: (topic, when) => `„${topic}“ am ${when} fällt aus. Buche gern einen anderen Termin.`,

@@ -17,7 +17,7 @@ export default {
   unread: (count) => (count === 1 ? "1 new reply" : `${count} new replies`),
   withdrawTitle: "Withdraw your consent to the chat?",
   withdrawMessage:
-    "Your chat is erased on our server, and open questions will not be answered. This device keeps its copy.",
+    "Your chat will be erased on our server, and open questions will not be answered. This device keeps its copy.",
   withdraw: "Withdraw",
   erasurePending:
     "Your chat is not yet erased on our server. The app does that as soon as it has a connection.",

@@ -3,7 +3,7 @@ export default {
   noConnection: "No connection. You need the internet to see free seats, register or cancel.",
   empty: "No workshops are planned",
   emptyHint: "Have another look in a few days.",
-  state: { booked: "Booked", started: "Has started", moved: "Moved to", removed: "Cancelled" },
+  state: { booked: "Booked", started: "Has started", moved: "Moved", removed: "Cancelled" },
   moved: (topic, from, to) => `“${topic}” has been moved. You keep your seat.\nNow: ${to}\nWas: ${from}`,
   removed: (topic, when) => `“${topic}” on ${when} has been cancelled. You are welcome to book another date.`,
   noted: "Got it",

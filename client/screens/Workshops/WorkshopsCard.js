@@ -13,7 +13,7 @@ const WorkshopsCard = (props) => {
     <ListRow
       icon="users"
       title={t.home.workshops}
-      subtitle={topic && `${t.workshops.state[news || "booked"]}: ${format.dateAndTime(startsAt)}\n${topic}`}
+      subtitle={topic && `${t.workshops.state[news || "booked"]}: ${topic}\n${format.dateAndTime(startsAt)}`}
       hasNews={Boolean(news)}
       onPress={() => navigation.navigate("Workshops")}
       testID="open-workshops"

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { AppText, Button, EmptyState, Notice, Screen } from "../../components";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLocale } from "../../state/locale";
@@ -28,7 +29,11 @@ const WorkshopsScreen = () => {
   const { t } = useLocale();
   const { workshops, reload, ...shared } = useWorkshops();
   const { status } = shared;
-  const offered = workshops.filter(({ isRemoved }) => !isRemoved);
+  // Earlier bookings come first. A new one keeps its place, so that its card does not jump out of view.
+  const [bookedIds] = useState(() => workshops.filter(({ nickname }) => nickname).map(({ id }) => id));
+  const offered = workshops
+    .filter(({ isRemoved }) => !isRemoved)
+    .sort((a, b) => bookedIds.includes(b.id) - bookedIds.includes(a.id));
 
   return (
     <Screen title={t.home.workshops}>
