@@ -58,7 +58,7 @@ test("Home's figures lead to their drinks, a night counts whole, and pregnancy c
   await logDrink(page, "filter coffee", { amount: 200, date: "2027-01-05", time: "23:30" });
   await logDrink(page, "filter coffee", { amount: 200, time: "00:30" });
   await logDrink(page, "filter coffee", { amount: 245 });
-  await logDrink(page, "pils", { amount: 708 });
+  await logDrink(page, "pils", { amount: 680 });
   await tap(page, "today-caffeine");
   await expectText(page, "intake", /^Caffeine200 mg.*at most 400 mg/);
   await expectText(page, "intake-source", /^Filter coffee445 ml200 mg/);
