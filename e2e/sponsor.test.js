@@ -69,6 +69,17 @@ test("the whole page is there on its first opening without a server, and every l
   await expectText(page, "sponsor-privacy", /What your insurer sees.*Nothing\./);
   await expectText(page, "sponsor-contact", /Customer service.*Mon–Fri 8:00–20:00.*\+49 30 23125 100/);
   await expectCount(page, "sponsor-offer", 3);
+  await eventually(async () => {
+    const widths = await byId(page, "offer-picture")
+      .locator("img")
+      .evaluateAll((all) => all.map((one) => one.naturalWidth));
+    assert.deepEqual(widths, [800, 800, 800]);
+  });
+  await page.setViewportSize(SMALL_PHONE);
+  await eventually(async () => {
+    const { y, height } = await page.getByRole("heading", { name: "Your bottle for work" }).boundingBox();
+    assert.ok(y + height <= SMALL_PHONE.height, "the first offer needs scrolling");
+  });
   await tap(page, "sponsor-question");
   await expectText(page, "sponsor-answer", /are free for you/);
   await expectFitsAndAccessible(page);
@@ -141,7 +152,9 @@ test("a script tag, a javascript: link, a remote image and a hostile SVG do noth
     brandColor: `url(${ELSEWHERE}/colour)`,
     description: markdown,
     contactText: markdown.replaceAll(ELSEWHERE, ""),
-    offers: [{ title: "Offer", text: markdown, url: `javascript:${script}` }],
+    offers: [
+      { title: "Offer", text: markdown, pictureUrl: `${ELSEWHERE}/offer.png`, url: `javascript:${script}` },
+    ],
     questions: [{ question: "Why?", answer: markdown }],
     contacts: [{ label: "Service", url: `javascript:${script}` }],
     legalLinks: [{ label: "Small print", url: `javascript:${script}` }],

@@ -1,6 +1,6 @@
 export default {
   title: "Bescheinigung",
-  from: (count) => `Fürs Bonusprogramm, ab ${count} erledigten ${count === 1 ? "Einheit" : "Einheiten"}`,
+  from: (count) => `Fürs Bonusprogramm, nach ${count} ${count === 1 ? "Einheit" : "Einheiten"}`,
   missing: (count) => `Noch ${count} ${count === 1 ? "Einheit" : "Einheiten"} bis zu deiner Bescheinigung`,
   progress: (done, needed) => `${done} von ${needed} erledigt`,
   toTraining: "Zum Training",

@@ -2,14 +2,14 @@ const units = (count) => (count === 1 ? "unit" : "units");
 
 export default {
   title: "Certificate",
-  from: (count) => `For the bonus scheme, from ${count} done ${units(count)}`,
+  from: (count) => `For the bonus scheme, after ${count} ${units(count)}`,
   missing: (count) => `${count} more ${units(count)} to your certificate`,
   progress: (done, needed) => `${done} of ${needed} done`,
   toTraining: "Go to the training",
   notOffered: "Your programme offers no certificate",
   askSponsor: "Your health insurer can tell you what proof it accepts.",
   name: "Your name",
-  nameHint: "It goes into the PDF only. The app neither stores nor sends it.",
+  nameHint: "For the PDF only. It is never stored or sent.",
   nameError: {
     blank: () => "Please enter your name.",
     tooLong: (max) => `The certificate has room for ${max} characters.`,

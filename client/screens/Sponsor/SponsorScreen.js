@@ -23,7 +23,7 @@ const CertificateLink = () => {
     <Card flush>
       <ListRow
         icon="award"
-        title={texts.page.title}
+        title={texts.title}
         subtitle={texts.from(certificate.minUnits)}
         onPress={() => navigation.navigate("Certificate")}
         testID="open-certificate"

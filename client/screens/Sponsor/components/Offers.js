@@ -2,13 +2,16 @@ import { isAllowedLink } from "@drinking-habit/core/services/links";
 import { isEmbeddedPicture } from "@drinking-habit/core/services/sponsor";
 import { Image } from "expo-image";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Row } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 import LinkRow from "./LinkRow";
 import Section from "./Section";
+
+// In a narrower window, a word such as "Ernährungsberatung" does not fit beside a picture.
+const SIDE_BY_SIDE_WIDTH = 350;
 
 /** With `isLarge` the picture spans the card, and otherwise it stands beside the title. */
 const Offer = ({ offer: { title, text, pictureUrl, url, validUntil }, brand, isLarge }) => {
@@ -65,7 +68,7 @@ const Offer = ({ offer: { title, text, pictureUrl, url, validUntil }, brand, isL
 
 const Offers = ({ offers, brand }) => {
   const { t } = useLocale();
-  const needsFullWidth = useTextScale() > 1.3;
+  const needsFullWidth = useWindowDimensions().width / useTextScale() < SIDE_BY_SIDE_WIDTH;
   return (
     <Section title={t.sponsor.offers}>
       {offers.map((offer, index) => (
