@@ -6,6 +6,7 @@ const flag = (value) => typeof value === "boolean";
 const day = (value) => text(value) && isDay(value);
 const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem);
 const optional = (is) => (value) => value == null || is(value);
+const textOrNull = (value) => value === null || text(value);
 const recordOf = (fields) => {
   const checks = Object.entries(fields);
   return (value) =>
@@ -101,10 +102,10 @@ export const SECTION_SHAPES = {
   }),
   legal: optional(
     recordOf({
-      imprint: optional(text),
-      controller: optional(text),
-      dataProtectionOfficer: optional(text),
-      accessibility: optional(text),
+      imprint: textOrNull,
+      controller: textOrNull,
+      dataProtectionOfficer: textOrNull,
+      accessibility: textOrNull,
     }),
   ),
 };

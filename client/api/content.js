@@ -15,8 +15,6 @@ export const fetchContent = async ({ code, language, etag }) => {
 
 export const fetchLegal = async (language) => {
   const { status, data } = await request("GET", `/legal?lang=${language}`);
-  // Every text may be null, so the shape alone would let any JSON through.
-  if (data?.imprint === undefined || !SECTION_SHAPES.legal(data))
-    throw new RequestError("badResponse", status);
+  if (!data || !SECTION_SHAPES.legal(data)) throw new RequestError("badResponse", status);
   return data;
 };

@@ -5,7 +5,6 @@ import { Platform } from "react-native";
 
 const EXPORT_FOLDER = "exports";
 const PICKER_FOLDER = "DocumentPicker";
-const PRINT_FOLDER = "Print";
 
 // Android's file providers give a backup or a CSV file any of these types.
 const FILE_TYPES = [
@@ -46,4 +45,4 @@ export const pickFile = async () => {
   };
 };
 
-export const clearFiles = async () => [EXPORT_FOLDER, PICKER_FOLDER, PRINT_FOLDER].forEach(removeFolder);
+export const clearFiles = async () => [EXPORT_FOLDER, PICKER_FOLDER].forEach(removeFolder);

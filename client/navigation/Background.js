@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import ToastHost from "../components/status/ToastHost";
 import { forgetInvitation } from "../device/invitation";
 import { keepAvailableOffline } from "../device/offline";
+import { discardPrint } from "../device/print";
 import useQuickLog from "../hooks/useQuickLog";
 import { useChatConnection } from "../state/chat";
 import { useChatConsentSync } from "../state/chatConsent";
@@ -28,6 +29,7 @@ const Notifications = () => {
 const ParticipantWork = () => {
   useEffect(keepAvailableOffline, []);
   useEffect(forgetInvitation, []);
+  useEffect(discardPrint, []);
   useContentRefresh();
   useChatConsentSync();
   useChatConnection();

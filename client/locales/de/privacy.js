@@ -33,6 +33,16 @@ export default {
       ],
     },
     {
+      title: "Teilnahmebescheinigung",
+      facts: [
+        [
+          SENT,
+          "Nichts. Sie entsteht auf diesem Gerät. Wer sie von dir bekommt, erfährt, dass du teilgenommen hast.",
+        ],
+        [KEPT, "Die App behält weder den Namen, den du eintippst, noch das PDF."],
+      ],
+    },
+    {
       title: "Inhalte und Videos",
       facts: [
         [

@@ -30,6 +30,13 @@ export default {
       ],
     },
     {
+      title: "Certificate of participation",
+      facts: [
+        [SENT, "Nothing. It is made on this device. Whoever you hand it to learns that you took part."],
+        [KEPT, "The app keeps neither the name that you type nor the PDF."],
+      ],
+    },
+    {
       title: "Content and videos",
       facts: [
         [
