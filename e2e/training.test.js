@@ -6,6 +6,7 @@ import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import { restoreCsv } from "./support/backup.js";
 import {
+  byId,
   expectCount,
   expectShown,
   expectText,
@@ -97,7 +98,8 @@ test("29 days of an office worker who drinks too little and too much cola, of wh
   };
   const openYesterdaysEntry = async () => {
     await tap(page, "tab-logbook");
-    await tap(page, "view-week");
+    await byId(page, "period-title").waitFor();
+    if ((await byId(page, "period-today").count()) === 0) await tap(page, "period-earlier");
     await scrollTo(page, "entry-row");
     await tap(page, "entry-row");
   };
@@ -122,6 +124,7 @@ test("29 days of an office worker who drinks too little and too much cola, of wh
   await expectText(page, "run-row", /Ended early/);
 
   await goToDay(page, 22);
+  await tap(page, "tab-training");
   await tap(page, "open-recap");
   await expectText(page, "week-basis", "Nothing is logged in this week.");
 
