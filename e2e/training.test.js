@@ -126,7 +126,7 @@ test("29 days of an office worker who drinks too little and too much cola, of wh
   await goToDay(page, 22);
   await tap(page, "tab-training");
   await tap(page, "open-recap");
-  await expectText(page, "week-basis", "Nothing is logged in this week.");
+  await expectShown(page, "Nothing is logged in this week");
 
   await goToDay(page, 29);
   await logDays(page, 22, 27, { Water: 1500, Cola: 100 });

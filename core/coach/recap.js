@@ -31,8 +31,13 @@ export const compareWeeks = (earlier, later, log) => {
   const isBetter = (measure, change) => {
     if (measure !== "amountMl") return measure === "score" ? change > 0 : change < 0;
     const wasShort = before.alcoholFreeMl < targetOn(log.targets, earlier.lastDay);
+    const hasMoreAlcohol = after.alcoholG > before.alcoholG;
     return (
-      change > 0 && wasShort && after.alcoholFreeMl > before.alcoholFreeMl && !log.conditions.hasFluidLimit
+      change > 0 &&
+      wasShort &&
+      !hasMoreAlcohol &&
+      after.alcoholFreeMl > before.alcoholFreeMl &&
+      !log.conditions.hasFluidLimit
     );
   };
   const rows = COMPARED.map((measure) => {

@@ -73,7 +73,7 @@ export default {
   outcome: {
     running: "Läuft noch",
     won: "Geschafft",
-    ended: "Diesmal nicht ganz",
+    ended: "Diesmal nicht",
     stopped: "Vorzeitig beendet",
   },
   mean: "Im Schnitt pro Tag",

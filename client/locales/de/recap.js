@@ -11,7 +11,7 @@ export default {
   was: (value) => `vorher ${value}`,
   same: "wie vorher",
   tooFew: (days) => `Für einen Vergleich braucht es in beiden Wochen mindestens ${days} eingetragene Tage.`,
-  empty: "In dieser Woche ist nichts eingetragen.",
+  empty: "In dieser Woche ist nichts eingetragen",
   bestDay: "Dein bester Tag",
   bestDayFigures: (amount, score, hasAlcohol) =>
     `${amount}${hasAlcohol ? " ohne Alkohol" : ""} · Qualitätswert ${score}`,
@@ -40,8 +40,8 @@ export default {
     headline: "Vier Wochen geschafft",
     notYet: (date) => `Dein Abschluss öffnet am ${date}`,
     units: "Einheiten",
-    badges: "Abzeichen",
-    loggedDays: "Tage eingetragen",
+    badges: () => "Abzeichen",
+    loggedDays: "Tage im Logbuch",
     comparison: "Von Woche 1 zu Woche 4",
     habits: "Drei Gewohnheiten zum Behalten",
     habit: {

@@ -68,7 +68,7 @@ export default {
   giveUpHint: "You can start it again at any time.",
   carryOn: "Carry on",
 
-  outcome: { running: "Still running", won: "Won", ended: "Not quite this time", stopped: "Ended early" },
+  outcome: { running: "Still running", won: "Won", ended: "Not this time", stopped: "Ended early" },
   mean: "On an average day",
   weekBefore: (won) => `Week before (${won} of 7)`,
   during: (won) => `Challenge (${won} of 7)`,

@@ -11,7 +11,7 @@ export default {
   was: (value) => `was ${value}`,
   same: "as before",
   tooFew: (days) => `A comparison needs at least ${days} logged days in each of the two weeks.`,
-  empty: "Nothing is logged in this week.",
+  empty: "Nothing is logged in this week",
   bestDay: "Your best day",
   bestDayFigures: (amount, score, hasAlcohol) =>
     `${amount}${hasAlcohol ? " without alcohol" : ""} · quality score ${score}`,
@@ -38,7 +38,7 @@ export default {
     headline: "Four weeks done",
     notYet: (date) => `Your finish opens on ${date}`,
     units: "Units",
-    badges: "Badges",
+    badges: (count) => (count === 1 ? "Badge" : "Badges"),
     loggedDays: "Days logged",
     comparison: "From week 1 to week 4",
     habits: "Three habits to keep",

@@ -14,14 +14,14 @@ import useMeasureText from "./components/useMeasureText";
 const Summary = memo(function Summary({ run, progress }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { ruleText } = useMeasureText();
+  const { dayRuleText } = useMeasureText();
 
   return (
     <Card style={styles.card} testID="challenge-card">
       <ListRow
         leading={<Badge measure={run.measure} isWon={progress.isWon} />}
         title={run.title}
-        subtitle={progress.isRunning ? ruleText(run) : t.challenges.seeResult}
+        subtitle={progress.isRunning ? dayRuleText(run) : t.challenges.seeResult}
         onPress={() => navigation.navigate("Training", { view: "challenges" })}
         testID="open-challenge"
       />

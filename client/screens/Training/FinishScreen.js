@@ -7,6 +7,7 @@ import { certificateStatus } from "@drinking-habit/core/services/certificate";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, EmptyState, Note, Row, Screen } from "../../components";
 import { colors, space } from "../../constants/theme";
+import { useTextScale } from "../../device/textScale";
 import { useRuns } from "../../state/challenges";
 import { useCoachLog } from "../../state/coachLog";
 import { useContent } from "../../state/content";
@@ -20,7 +21,7 @@ import ToolButton from "./components/ToolButton";
 import WeekComparison from "./components/WeekComparison";
 
 const Count = ({ label, value, of, testID }) => (
-  <View accessible style={styles.count} testID={testID}>
+  <View accessible style={[styles.count, useTextScale() > 1.3 && styles.wide]} testID={testID}>
     <AppText variant="figure">
       {value}
       {of && <Note>/{of}</Note>}
@@ -88,12 +89,11 @@ const FinishScreen = ({ navigation }) => {
             of={PROGRAMME_DAYS}
             testID="finish-days"
           />
-          <Count label={texts.badges} value={finish.badges} testID="finish-badges" />
+          <Count label={texts.badges(finish.badges)} value={finish.badges} testID="finish-badges" />
         </Row>
         {programme && certificateStatus(programme, unitsDone) && (
           <Button
             kind="secondary"
-            icon="file-text"
             label={texts.certificate}
             onPress={() => navigation.navigate("Certificate")}
             testID="open-certificate"
@@ -128,7 +128,8 @@ const FinishScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   headline: { alignItems: "center", gap: space.xs },
   counts: { alignItems: "flex-start" },
-  count: { flexGrow: 1, alignItems: "center" },
+  wide: { flexBasis: "100%" },
+  count: { flexGrow: 1, flexBasis: 0, alignItems: "center" },
   note: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.accent },
 });
 

@@ -4,7 +4,7 @@ import { addDays } from "@drinking-habit/core/days";
 import { weeksOver } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, IconButton, Note, Row, Screen } from "../../components";
+import { AppText, Card, EmptyState, IconButton, Note, Row, Screen } from "../../components";
 import AlcoholAdvice from "../../components/status/AlcoholAdvice";
 import { useToday } from "../../state/clock";
 import { useCoachLog } from "../../state/coachLog";
@@ -82,7 +82,11 @@ const RecapScreen = () => {
       {recap && (
         <>
           <Card hero>
-            <WeekComparison comparison={recap.comparison} standsAlone={week === 1} />
+            {recap.comparison.daysAfter > 0 ? (
+              <WeekComparison comparison={recap.comparison} standsAlone={week === 1} />
+            ) : (
+              <EmptyState icon="calendar" title={t.recap.empty} />
+            )}
           </Card>
           {recap.bestDay && (
             <Card title={t.recap.bestDay}>

@@ -114,10 +114,12 @@ const RunCard = ({ run }) => {
         title={run.title}
         subtitle={ruleText(run)}
       />
-      <AppText variant="hero" testID="challenge-days-won">
-        {progress.daysWon}
-        <AppText tone="muted"> {t.challenges.wonOf(progress.daysWon, run.daysToWin)}</AppText>
-      </AppText>
+      <Row wrap accessible style={styles.count} testID="challenge-days-won">
+        <AppText variant="hero">{progress.daysWon}</AppText>
+        <AppText tone="muted" style={styles.words}>
+          {t.challenges.wonOf(progress.daysWon, run.daysToWin)}
+        </AppText>
+      </Row>
       <DayStrip days={progress.days} rule={run} />
       {progress.isRunning ? (
         <Running run={run} progress={progress} challenge={challenge} today={log.today} />
@@ -129,6 +131,8 @@ const RunCard = ({ run }) => {
 };
 
 const styles = StyleSheet.create({
+  count: { alignItems: "baseline", rowGap: 0 },
+  words: { flexShrink: 1 },
   foot: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 });
 

@@ -17,8 +17,10 @@ const Tile = ({ row }) => {
       <Figure label={t.recap.measure[measure]} value={format.number(after)} unit={unitOf(measure) || null} />
       {change !== null && (
         <>
-          <ProgressBar share={after / largest} />
-          <ProgressBar share={before / largest} tone="outline" />
+          <View style={styles.bars}>
+            <ProgressBar share={after / largest} />
+            <ProgressBar share={before / largest} tone="outline" />
+          </View>
           <AppText variant="caption" tone="muted">
             {t.recap.was(valueText(row, before))}
           </AppText>
@@ -34,7 +36,7 @@ const Tile = ({ row }) => {
 /** What compareWeeks gives. The first week `standsAlone`: nothing is missing before it. */
 const WeekComparison = ({ comparison: { rows, daysBefore, daysAfter, isComparable }, standsAlone }) => {
   const { t } = useLocale();
-  if (daysAfter === 0) return <Note testID="week-basis">{t.recap.empty}</Note>;
+  if (daysAfter === 0) return <Note testID="week-basis">{t.recap.tooFew(DAYS_TO_COMPARE)}</Note>;
   return (
     <>
       <Row wrap style={styles.tiles}>
@@ -57,10 +59,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: "45%",
     gap: space.xs,
-    padding: space.md,
+    paddingVertical: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.night,
   },
+  bars: { gap: space.xs, paddingRight: space.sm },
   wide: { flexBasis: "100%" },
 });
 

@@ -19,13 +19,13 @@ const useMeasureText = () => {
   const numberText = ({ bound }, value) => format.number(value, Math.round(value) === bound ? 2 : 0);
   const valueText = (rule, value) => numberText(rule, value) + UNITS[rule.measure];
 
-  const ruleText = (rule) =>
+  const dayRuleText = (rule) =>
     t.challenges.rule[rule.measure](rule.bound > 0 ? valueText(rule, rule.bound) : null, rule.bound === 100) +
     (rule.fromTime ? t.challenges.from(rule.fromTime) : "") +
-    (rule.beforeTime ? t.challenges.before(rule.beforeTime) : "") +
-    `\n${t.challenges.onDays(rule.daysToWin)}`;
+    (rule.beforeTime ? t.challenges.before(rule.beforeTime) : "");
+  const ruleText = (rule) => `${dayRuleText(rule)}\n${t.challenges.onDays(rule.daysToWin)}`;
 
-  return { numberText, valueText, ruleText, unitOf: (measure) => UNITS[measure].trim() };
+  return { numberText, valueText, dayRuleText, ruleText, unitOf: (measure) => UNITS[measure].trim() };
 };
 
 export default useMeasureText;

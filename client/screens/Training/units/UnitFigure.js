@@ -13,6 +13,7 @@ import {
   Note,
   ProgressBar,
   QualityBadge,
+  QualityMark,
   Row,
   SugarCubes,
 } from "../../../components";
@@ -59,15 +60,15 @@ const UsualDrinks = ({ uses, t }) => {
   return uses.map(({ entry, count }) => {
     const drink = drinkOf(entry);
     const deciding = decidingIngredients(drink).map((ingredient) => t.quality.ingredient[ingredient]);
-    const subtitle = [t.figures.times(count), ...deciding].join(" · ");
+    const quality = qualityOf(drink);
+    const verdict = [t.quality.name[quality], deciding.join(", ")].filter(Boolean).join(": ");
     return (
       <ListRow
         key={drink.id}
         leading={<DrinkPicture drink={drink} />}
         title={drink.name}
-        subtitle={subtitle}
-        label={`${drink.name}, ${subtitle}, ${t.quality.name[qualityOf(drink)]}`}
-        trailing={<QualityBadge quality={qualityOf(drink)} />}
+        subtitle={`${t.figures.times(count)} · ${verdict}`}
+        trailing={<QualityMark quality={quality} />}
         onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl: entry.amountMl })}
       />
     );
