@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { space } from "../../constants/theme";
 import Chip from "./Chip";
 import Row from "../layout/Row";
 
@@ -18,6 +19,6 @@ const Choices = ({ label, options, value, onChange }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1 } });
+const styles = StyleSheet.create({ choice: { flexGrow: 1, paddingHorizontal: space.sm } });
 
 export default Choices;
