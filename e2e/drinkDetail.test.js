@@ -10,15 +10,15 @@ const pick = async (page, search) => {
 
 test("a swap logs the amount that its saving is for, keeps the typed time, and never replaces an entry", async (t) => {
   const { page } = await openJoinedApp(t);
-  await chooseDrink(page, "espresso");
+  await chooseDrink(page, "vodka");
   await fill(page, "taken-time", "08:15");
   await tap(page, "open-drink-detail");
-  await expectText(page, "scale-caffeineMg100", /This decides the class/);
+  await expectText(page, "scale-alcoholPct", /This decides the class/);
   await expectAccessible(page);
   const swap = byId(page, "swap")
     .filter({ hasText: /\d{3}\sml/ })
     .first();
-  const [, promisedMl] = (await swap.textContent()).match(/(\d+)\sml.*less caffeine/);
+  const [, promisedMl] = (await swap.textContent()).match(/(\d+)\sml.*less alcohol/);
   await press(swap);
   await saveEntry(page);
   await expectText(page, "today-entry", new RegExp(`${promisedMl} ml`));

@@ -37,7 +37,7 @@ const Slot = ({ drink, onPress }) => {
       <DrinkPicture drink={drink ?? EMPTY_GLASS} size={88} fill={drink ? undefined : 0} />
       {drink && (
         <>
-          <AppText variant="strong" centred style={[styles.text, styles.name]}>
+          <AppText variant="label" centred style={[styles.text, styles.name]}>
             {drink.name}
           </AppText>
           <QualityBadge quality={qualityOf(drink)} />
@@ -120,11 +120,11 @@ const Figures = ({ drinks }) => {
           sides={sidesOf((drink) => ({ text: ingredientText(locale, drink, "sweetener") }))}
         />
       </Card>
-      <Row gap="md">
+      <Row gap="xs" style={styles.buttons}>
         {drinks.map((drink, side) => (
           <Button
             key={side}
-            kind="secondary"
+            kind="quiet"
             label={t.detail.logThis}
             aria-label={`${t.detail.logThis}: ${drink.name}`}
             onPress={() => logFromHere({ drink, amountMl: servingOf(drink) })}
@@ -179,6 +179,7 @@ const styles = StyleSheet.create({
   emptySlot: { justifyContent: "center", borderStyle: "dashed", borderColor: colors.outline },
   text: { maxWidth: "100%" },
   name: { flexGrow: 1 },
+  buttons: { marginHorizontal: -space.sm },
   half: { flex: 1, gap: space.xs },
   track: { height: 8, flexDirection: "row", borderRadius: radius.pill, backgroundColor: colors.hairline },
   mirrored: { flexDirection: "row-reverse" },

@@ -23,7 +23,8 @@ const KnowledgeScreen = ({ navigation }) => {
     <Button
       kind="quiet"
       icon="coffee"
-      label={t.detail.lookUp}
+      label={t.detail.drinks}
+      aria-label={t.detail.lookUp}
       onPress={() => navigation.navigate("LookUp")}
       style={styles.lookUp}
       testID="open-look-up"
@@ -48,7 +49,7 @@ const KnowledgeScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  lookUp: { maxWidth: "62%", marginRight: space.xs },
+  lookUp: { marginRight: space.xs },
   sections: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   page: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: 40 },
 });
