@@ -4,11 +4,11 @@ import AppText from "../text/AppText";
 import Icon from "../text/Icon";
 import Touchable from "./Touchable";
 
-/** A tappable line with `icon` or `leading` before its text, and a chevron or `trailing` after it. `hasNews` adds a dot. */
+/** A tappable line with `icon` or `leading` before its text, and a chevron or `trailing` after it. With `hasNews`, a dot. */
 const ListRow = ({ title, subtitle, icon, leading, trailing, divided, hasNews, style, ...props }) => (
   <Touchable
     label={subtitle ? `${title}, ${subtitle}` : title}
-    style={[styles.row, divided && styles.divided, hasNews, style]}
+    style={[styles.row, divided && styles.divided, style]}
     {...props}
   >
     {icon ? <Icon name={icon} tone="accentLight" /> : leading}
@@ -20,8 +20,13 @@ const ListRow = ({ title, subtitle, icon, leading, trailing, divided, hasNews, s
         </AppText>
       ) : null}
     </View>
-    {hasNews && <View style={styles.dot} />}
-    {trailing === undefined ? <Icon name="chevron-right" tone="muted" /> : trailing}
+    {hasNews ? (
+      <View style={styles.dot} />
+    ) : trailing === undefined ? (
+      <Icon name="chevron-right" tone="muted" />
+    ) : (
+      trailing
+    )}
   </Touchable>
 );
 
@@ -29,7 +34,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
   text: { flex: 1 },
-  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accentLight },
+  dot: { width: 10, height: 10, margin: 5, borderRadius: 5, backgroundColor: colors.accentLight },
 });
 
 export default ListRow;

@@ -37,7 +37,6 @@ const WorkshopsScreen = () => {
 
   return (
     <Screen title={t.home.workshops}>
-      <AppText tone="muted">{t.workshops.intro}</AppText>
       {workshops
         .filter(({ isRemoved, movedFrom }) => isRemoved || movedFrom)
         .map((workshop) => (
@@ -56,6 +55,7 @@ const WorkshopsScreen = () => {
           {t.workshops.noConnection}
         </Notice>
       )}
+      <AppText tone="muted">{t.workshops.intro}</AppText>
       {offered.length === 0 && status === "pending" && <EmptyState icon="users" title={t.common.loading} />}
       {offered.length === 0 && status === "success" && (
         <EmptyState icon="calendar" title={t.workshops.empty} message={t.workshops.emptyHint} />
