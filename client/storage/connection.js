@@ -1,6 +1,10 @@
+import { createQueue } from "@drinking-habit/core/queue";
+
 /** Plain queries on an expo-sqlite database. Statements stay prepared: on the web each step is a trip to a worker. */
 export const connect = (database) => {
   const statements = new Map();
+  // A statement has one cursor, so a second run must wait until the first has been read.
+  const inTurn = createQueue();
 
   const execute = async (sql, params, read) => {
     if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
@@ -16,9 +20,9 @@ export const connect = (database) => {
   };
 
   const connection = {
-    exec: (sql) => database.execAsync(sql),
-    run: (sql, params = []) => execute(sql, params, ({ changes }) => changes),
-    all: (sql, params = []) => execute(sql, params, (result) => result.getAllAsync()),
+    exec: (sql) => inTurn(() => database.execAsync(sql)),
+    run: (sql, params = []) => inTurn(() => execute(sql, params, ({ changes }) => changes)),
+    all: (sql, params = []) => inTurn(() => execute(sql, params, (result) => result.getAllAsync())),
     inTransaction: async (task) => {
       await connection.exec("BEGIN");
       try {

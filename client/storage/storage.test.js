@@ -76,3 +76,10 @@ test("a full disk refuses the write, keeps what is stored, and the next write wo
   await withDatabase((db) => saveEntries(db, [THREE[2]]));
   expect(await stored()).toEqual([THREE[0], THREE[2]]);
 });
+
+test("two reads of one statement, side by side, each get their own rows", async () => {
+  const db = connect(openTestDatabase());
+  const echo = (value) => db.all("SELECT ? AS value", [value]);
+  await echo(0);
+  expect(await Promise.all([echo(1), echo(2)])).toEqual([[{ value: 1 }], [{ value: 2 }]]);
+});

@@ -20,12 +20,14 @@ export const openTestDatabase = (file = ":memory:") => {
     prepareAsync: (sql) =>
       attempt(() => {
         const statement = raw.prepare(sql);
+        let rows;
         return {
           finalizeAsync: async () => {},
           executeAsync: (params) =>
             attempt(() => {
               if (!statement.reader) return statement.run(params.map(bindable));
-              const rows = statement.all(params.map(bindable)).map((row) => ({ ...row }));
+              // As in SQLite, a second run moves the one cursor.
+              rows = statement.all(params.map(bindable)).map((row) => ({ ...row }));
               return { getAllAsync: async () => rows };
             }),
         };
