@@ -71,9 +71,19 @@ export const SECTION_SHAPES = {
     ),
   ),
   glossary: listOf(recordOf({ id: text, term: text, letter: text, body: text, relatedIds: listOf(text) })),
-  videos: listOf(recordOf({ id: text, title: text, durationSec: amount, url: text })),
+  videos: listOf(
+    recordOf({ id: text, title: text, durationSec: amount, url: text, isSilent: optional(flag) }),
+  ),
   quizQuestions: listOf(
-    recordOf({ id: text, level: amount, text, options: listOf(text), correctIndex: amount, tip: text }),
+    recordOf({
+      id: text,
+      level: amount,
+      text,
+      options: listOf(text),
+      correctIndex: amount,
+      tip: text,
+      tipAlsoAnswers: optional(listOf(text)),
+    }),
   ),
   drinks: listOf(
     recordOf({

@@ -1,5 +1,4 @@
-import { highestUnlocked, levelsOf, pickDailyQuestion } from "@drinking-habit/core/learning/quiz";
-import { tipFor } from "@drinking-habit/core/learning/tips";
+import { dailyQuizOf, highestUnlocked, levelsOf } from "@drinking-habit/core/learning/quiz";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo } from "react";
@@ -16,22 +15,16 @@ const quizQuery = storedQuery(["quiz"], async (db) => ({
   dailyQuestions: await readDailyQuestions(db),
 }));
 
-const change = (write) => commit(["quiz"], write);
-
 // What is only remembered can be worked out again, so a failed write needs no message.
-const remember = (write) => void change(write).catch(() => {});
+const remember = (write) => void commit(["quiz"], write).catch(() => {});
 
-const saveAnswer = (db, question, chosenIndex) =>
-  saveQuizAnswer(db, {
-    id: randomUUID(),
-    questionId: question.id,
-    chosenIndex,
-    correct: chosenIndex === question.correctIndex,
-    answeredAt: Date.now(),
+/** With a `day`, it is the answer to that day's quiz. */
+export const answerQuestion = ({ id: questionId, correctIndex }, chosenIndex, day) =>
+  commit(["quiz"], async (db) => {
+    const correct = chosenIndex === correctIndex;
+    await saveQuizAnswer(db, { id: randomUUID(), questionId, chosenIndex, correct, answeredAt: Date.now() });
+    if (day) await saveDailyQuestion(db, { day, questionId, chosenIndex });
   });
-
-export const answerQuestion = (question, chosenIndex) =>
-  change((db) => saveAnswer(db, question, chosenIndex));
 
 /** { questions, answers, levels, dailyQuestions }; undefined until the answers are read. */
 export const useQuiz = () => {
@@ -51,38 +44,23 @@ export const useQuiz = () => {
   return quiz;
 };
 
-/** { day, tip, question (null without content), chosenIndex, isFixed, answer }. */
+/** Today's `dailyQuizOf`; undefined until the answers are read. Showing its question fixes it for the day. */
 export const useDailyQuiz = () => {
   const quiz = useQuiz();
   const day = useToday();
+  const daily = useMemo(() => quiz && dailyQuizOf(day, quiz), [day, quiz]);
 
-  return useMemo(() => {
-    if (!quiz) return null;
-    const { questions, answers, levels, dailyQuestions } = quiz;
-    const kept = dailyQuestions.find((row) => row.day === day);
-    // An editor may have removed the question since it was chosen.
-    const fixed = questions.find(({ id }) => id === kept?.questionId);
-    const question = fixed ?? pickDailyQuestion(questions, answers, highestUnlocked(levels));
-    const tips = questions.map(({ tip }) => tip);
-    return {
-      day,
-      question,
-      tip: tipFor(day, tips),
-      isFixed: Boolean(fixed),
-      chosenIndex: fixed ? kept.chosenIndex : null,
-      answer: (chosenIndex) =>
-        change(async (db) => {
-          await saveAnswer(db, question, chosenIndex);
-          await saveDailyQuestion(db, { day, questionId: question.id, chosenIndex });
-        }),
-    };
-  }, [quiz, day]);
+  const questionId = daily && !daily.isFixed ? daily.question.id : null;
+  useEffect(() => {
+    if (questionId) remember((db) => saveDailyQuestion(db, { day, questionId, chosenIndex: null }));
+  }, [day, questionId]);
+
+  return daily;
 };
 
-/** Fixes the question for its day once it has been shown. */
-export const useFixedQuestion = ({ day, question, isFixed }) => {
-  useEffect(() => {
-    if (!isFixed)
-      remember((db) => saveDailyQuestion(db, { day, questionId: question.id, chosenIndex: null }));
-  }, [day, question.id, isFixed]);
+/** Undefined until it is read. Home asks this, so it reads none of the answers. */
+export const useIsDailyQuizAnswered = () => {
+  const today = useToday();
+  const { data } = useQuery(storedQuery(["quiz", "daily"], readDailyQuestions));
+  return data?.some(({ day, chosenIndex }) => day === today && chosenIndex !== null);
 };

@@ -1,3 +1,6 @@
+import { wordsOf } from "../search.js";
+import { tipFor } from "./tips.js";
+
 // `answers` are [{ questionId, correct }], oldest first.
 
 export const UNLOCK_PERCENT = 80;
@@ -57,4 +60,29 @@ export const pickDailyQuestion = (questions, answers, highestLevel) => {
   if (unanswered.length > 0) return unanswered[0];
   const answered = longestAgoFirst(open, latest);
   return answered.find(({ id }) => !latest.get(id).correct) ?? answered[0] ?? null;
+};
+
+const quotes = (text, phrase) => ` ${wordsOf(text).join(" ")} `.includes(` ${wordsOf(phrase).join(" ")} `);
+
+/** Whether one question's tip tells the answer to another: it is the same tip, the editor says so, or it quotes it. */
+const givesAway = ({ tip, tipAlsoAnswers }, question) =>
+  tip === question.tip ||
+  tipAlsoAnswers?.includes(question.id) ||
+  quotes(tip, question.options[question.correctIndex]);
+
+/**
+ * { day, tip, question, isFixed, chosenIndex }, or null without questions. The tip is the date's and may have come
+ * as a notification, so the question steps aside. Where it cannot, `tip` is null until the question is answered.
+ */
+export const dailyQuizOf = (day, { questions, answers, levels, dailyQuestions }) => {
+  const source = tipFor(day, questions);
+  if (!source) return null;
+  const kept = dailyQuestions.find((row) => row.day === day);
+  // An editor may have removed the question since it was chosen.
+  const fixed = questions.find(({ id }) => id === kept?.questionId);
+  const pick = (choice) => pickDailyQuestion(choice, answers, highestUnlocked(levels));
+  const question = fixed ?? pick(questions.filter((other) => !givesAway(source, other))) ?? pick(questions);
+  const chosenIndex = fixed ? kept.chosenIndex : null;
+  const tip = chosenIndex === null && givesAway(source, question) ? null : source.tip;
+  return { day, tip, question, isFixed: Boolean(fixed), chosenIndex };
 };

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { highestUnlocked, levelsOf, pickDailyQuestion, roundOf } from "./quiz.js";
+import { daysFrom } from "../days.js";
+import { dailyQuizOf, highestUnlocked, levelsOf, pickDailyQuestion, roundOf } from "./quiz.js";
+import { tipFor } from "./tips.js";
 
 const levelOf = (level, count) =>
   Array.from({ length: count }, (_, index) => ({ id: `${level}.${index + 1}`, level }));
@@ -83,4 +85,61 @@ test("however the daily questions are answered, day 100 has one and no level clo
     }
   });
   fc.assert(property, { seed: 80, numRuns: 30 });
+});
+
+const worded = (question) => ({
+  options: ["yes", "no"],
+  correctIndex: 0,
+  tip: `Tip ${question.id}`,
+  ...question,
+});
+const dailyOn = (day, questions, answers = [], dailyQuestions = []) =>
+  dailyQuizOf(day, { questions, answers, levels: levelsOf(questions, answers), dailyQuestions });
+const DAY_OF_FIRST_TIP = "2024-01-01";
+
+test("from any start date and after any answers, the day has its own tip, which never answers its question", () => {
+  const questions = QUESTIONS.map((question, place) =>
+    worded({ ...question, tipAlsoAnswers: [QUESTIONS.at(place - 1).id] }),
+  );
+  const tips = questions.map(({ tip }) => tip);
+  // Null is a day without an answer.
+  const history = fc.array(fc.constantFrom(true, true, false, null), { minLength: 80, maxLength: 80 });
+  const property = fc.property(history, (outcomes) => {
+    for (const start of daysFrom("2027-01-01", questions.length)) {
+      const answers = [];
+      daysFrom(start, outcomes.length).forEach((day, place) => {
+        const { tip, question } = dailyOn(day, questions, answers);
+        assert.equal(tip, tipFor(day, tips));
+        const source = questions[tips.indexOf(tip)];
+        assert.ok(![source.id, ...source.tipAlsoAnswers].includes(question.id));
+        if (outcomes[place] !== null) answers.push({ questionId: question.id, correct: outcomes[place] });
+      });
+    }
+  });
+  fc.assert(property, { seed: 57, numRuns: 3 });
+});
+
+test("a question also steps aside for a tip that quotes its answer, but not for a part of a number", () => {
+  const questions = [
+    { tip: "Six glasses make 1.5 litres." },
+    { options: ["1.5 Litres"] },
+    { options: ["5 litres"] },
+  ].map((question, place) => worded({ ...QUESTIONS[place], ...question }));
+  assert.equal(dailyOn(DAY_OF_FIRST_TIP, questions).question, questions[2]);
+});
+
+test("the tip waits for the answer where no other question is open, or new content meets a fixed one", () => {
+  const [first, second] = QUESTIONS.map(worded);
+  const alone = dailyOn(DAY_OF_FIRST_TIP, [first, { ...second, level: 2 }]);
+  assert.deepEqual([alone.question, alone.tip], [first, null]);
+
+  const tipWith = (chosenIndex) =>
+    dailyOn(
+      DAY_OF_FIRST_TIP,
+      [first, second],
+      [],
+      [{ day: DAY_OF_FIRST_TIP, questionId: first.id, chosenIndex }],
+    ).tip;
+  assert.deepEqual([tipWith(null), tipWith(0)], [null, first.tip]);
+  assert.equal(dailyOn(DAY_OF_FIRST_TIP, []), null);
 });

@@ -12,10 +12,13 @@ export default {
   toResult: "Zum Ergebnis",
   unlocked: (level) => `Level ${level} ist offen.`,
   passed: "Du hast das letzte Level geschafft. Stark!",
+  staysPassed: "Das Level hast du schon geschafft, und dabei bleibt es.",
+  allSolved: "Du hast alle Fragen dieses Levels gelöst.",
   toGo: (count) =>
     `Noch ${count} richtige ${count === 1 ? "Antwort" : "Antworten"}, dann ist dieses Level geschafft.`,
   onTo: (level) => `Weiter zu Level ${level}`,
   retry: (count) => (count === 1 ? "1 Frage wiederholen" : `${count} Fragen wiederholen`),
+  again: "Noch einmal spielen",
   allLevels: "Alle Level",
   daily: "Tagesquiz",
   tip: "Tipp des Tages",

@@ -11,10 +11,13 @@ export default {
   toResult: "See the result",
   unlocked: (level) => `Level ${level} is open.`,
   passed: "You have passed the last level. Well done!",
+  staysPassed: "You have already passed this level, and it stays that way.",
+  allSolved: "You have solved every question of this level.",
   toGo: (count) =>
     `${count} more right ${count === 1 ? "answer" : "answers"}, and you have passed this level.`,
   onTo: (level) => `On to level ${level}`,
   retry: (count) => (count === 1 ? "Retry 1 question" : `Retry ${count} questions`),
+  again: "Play again",
   allLevels: "All levels",
   daily: "Daily quiz",
   tip: "Tip of the day",

@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "../../components";
 import StepRow from "../../components/controls/StepRow";
+import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import { useDailyQuiz } from "../../state/quiz";
+import { useIsDailyQuizAnswered } from "../../state/quiz";
 
 /** The way from Home to the daily quiz. */
 const DailyQuizCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const daily = useDailyQuiz();
-  if (!daily?.question) return null;
-  const isAnswered = daily.chosenIndex !== null;
+  const { quizQuestions } = useContent();
+  const isAnswered = useIsDailyQuizAnswered();
+  if (isAnswered === undefined || quizQuestions.length === 0) return null;
 
   return (
     <Card flush>

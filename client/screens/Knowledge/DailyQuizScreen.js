@@ -2,27 +2,28 @@ import { AppText, Card, Screen } from "../../components";
 import MissingContent from "../../components/status/MissingContent";
 import ReviewNote from "../../components/status/ReviewNote";
 import { useLocale } from "../../state/locale";
-import { useDailyQuiz, useFixedQuestion } from "../../state/quiz";
+import { answerQuestion, useDailyQuiz } from "../../state/quiz";
 import Question from "./components/Question";
 
-const TipAndQuestion = ({ daily }) => {
+const TipAndQuestion = ({ day, tip, question, chosenIndex }) => {
   const { t } = useLocale();
-  useFixedQuestion(daily);
   return (
     <>
-      <Card hero>
-        <AppText variant="overline" tone="accentLight" role="heading" aria-level={2}>
-          {t.quiz.tip}
-        </AppText>
-        <AppText testID="daily-tip">{daily.tip}</AppText>
-      </Card>
+      {tip && (
+        <Card hero>
+          <AppText variant="overline" tone="accentLight" role="heading" aria-level={2}>
+            {t.quiz.tip}
+          </AppText>
+          <AppText testID="daily-tip">{tip}</AppText>
+        </Card>
+      )}
       <Question
-        key={daily.day}
-        question={daily.question}
-        chosenIndex={daily.chosenIndex}
-        onAnswer={daily.answer}
+        key={day}
+        question={question}
+        chosenIndex={chosenIndex}
+        onAnswer={(index) => answerQuestion(question, index, day)}
       />
-      {daily.chosenIndex !== null && (
+      {chosenIndex !== null && (
         <AppText variant="small" centred>
           {t.quiz.tomorrow}
         </AppText>
@@ -37,7 +38,8 @@ const DailyQuizScreen = () => {
   const daily = useDailyQuiz();
   return (
     <Screen title={t.quiz.daily}>
-      {daily && (daily.question ? <TipAndQuestion daily={daily} /> : <MissingContent />)}
+      {daily && <TipAndQuestion {...daily} />}
+      {daily === null && <MissingContent />}
     </Screen>
   );
 };

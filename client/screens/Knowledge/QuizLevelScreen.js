@@ -12,18 +12,20 @@ const Rounds = ({ quiz, standing, title }) => {
   // A round keeps its questions, while answers are saved and the content may be refreshed.
   const newRound = () => ({
     questions: roundOf(quiz.questions, quiz.answers, standing.level),
-    place: 0,
+    wasPassed: standing.solved >= standing.needed,
+    outcomes: [],
     chosenIndex: null,
   });
   const [round, setRound] = useState(newRound);
-  const { questions, place, chosenIndex } = round;
+  const { questions, outcomes, chosenIndex } = round;
+  const place = outcomes.length;
   const question = questions[place];
 
   if (!question) {
     const next = quiz.levels.find(({ level }) => level > standing.level);
     return (
       <Screen title={title}>
-        <RoundResult standing={standing} next={next} onRepeat={() => setRound(newRound())} />
+        <RoundResult round={round} standing={standing} next={next} onRepeat={() => setRound(newRound())} />
       </Screen>
     );
   }
@@ -32,6 +34,8 @@ const Rounds = ({ quiz, standing, title }) => {
     await answerQuestion(question, index);
     setRound({ ...round, chosenIndex: index });
   };
+  const goOn = () =>
+    setRound({ ...round, outcomes: [...outcomes, chosenIndex === question.correctIndex], chosenIndex: null });
 
   // The key scrolls each question to its top.
   return (
@@ -44,7 +48,7 @@ const Rounds = ({ quiz, standing, title }) => {
       {chosenIndex !== null && (
         <Button
           label={place + 1 < questions.length ? t.quiz.next : t.quiz.toResult}
-          onPress={() => setRound({ questions, place: place + 1, chosenIndex: null })}
+          onPress={goOn}
           testID="quiz-next"
         />
       )}

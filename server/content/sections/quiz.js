@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { quoted } from "../problems.js";
 import { checkIds } from "../reading/crossChecks.js";
 import * as fields from "../reading/fields.js";
 import { readYamlList } from "../reading/yamlFile.js";
@@ -25,12 +26,17 @@ const question = fields.group({
       fields.fault("must have exactly one correct answer", 'Give "correct: true" to one answer only.'),
     ),
   tip: fields.translated,
+  tipAlsoAnswers: fields.optionalList(fields.id),
 });
 
 export const readQuiz = (folder) => {
   const entries = readYamlList(folder, FILE);
   if (entries === null) return [];
-  checkIds(entries);
+  const ids = checkIds(entries);
+  for (const place of entries.flatMap((entry) => entry.at("tipAlsoAnswers").items())) {
+    if (!ids.has(place.text))
+      place.warn(`There is no question with the id ${quoted(place.text)}.`, "Correct it, or remove it here.");
+  }
   const levels = new Set(entries.map((entry) => Number(entry.at("level").text)));
   const empty = LEVELS.filter((level) => !levels.has(level));
   if (empty.length > 0) {
@@ -40,11 +46,12 @@ export const readQuiz = (folder) => {
 };
 
 export const quizIn = (language, questions) =>
-  questions.map(({ id, level, text, options, tip }) => ({
+  questions.map(({ id, level, text, options, tip, tipAlsoAnswers }) => ({
     id,
     level,
     text: text[language],
     options: options.map((answer) => answer.text[language]),
     correctIndex: options.findIndex(({ correct }) => correct),
     tip: tip[language],
+    tipAlsoAnswers,
   }));
