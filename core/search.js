@@ -52,6 +52,8 @@ const EXACT_NAME_BONUS = 4;
 const EXACT_ALIAS_BONUS = 2;
 const BODY_SCORE = 0.1;
 const TITLE_BONUS = 1000;
+// Fewer letters start a word in nearly every text.
+const BODY_FROM_LETTERS = 3;
 
 /** `spellings` has, for each typed word, the words that it may stand for. */
 const scoreOf = ({ name, aliases, body }, spellings) => {
@@ -84,10 +86,10 @@ export const createSearch = (items, nameOf, bodyOf = () => "") => {
   }));
   const titleWords = [...new Set(index.flatMap(({ name, aliases }) => (name + aliases).split(/[ |]+/)))];
 
-  const find = (spellings) =>
+  const find = (spellings, scoreAbove) =>
     index
       .map((indexed, position) => ({ item: indexed.item, position, score: scoreOf(indexed, spellings) }))
-      .filter(({ score }) => score > 0)
+      .filter(({ score }) => score > scoreAbove)
       .sort((a, b) => b.score - a.score || a.position - b.position)
       .map(({ item }) => item);
 
@@ -97,6 +99,7 @@ export const createSearch = (items, nameOf, bodyOf = () => "") => {
   return (query) => {
     const words = wordsOf(query);
     if (words.length === 0) return items;
-    return find(words.map((word) => (isKnown(word) ? [word] : correctionsOf(word, titleWords))));
+    const spellings = words.map((word) => (isKnown(word) ? [word] : correctionsOf(word, titleWords)));
+    return find(spellings, query.trim().length < BODY_FROM_LETTERS ? TITLE_BONUS : 0);
   };
 };

@@ -54,14 +54,29 @@ export const loadContent = async (code, language, signal) => {
   await commit(["content"], (db) => replaceContentCache(db, Object.fromEntries(cache)));
 };
 
-/** Refreshes the cache behind the screens: at start, each new day, and when language or connection change. */
+const useIsOtherLanguage = () => {
+  const cached = useContent().language;
+  return useLocale().language !== cached && cached !== null;
+};
+
+/**
+ * Refreshes the cache behind the screens: at start, each new day, and when language or connection change. Only a
+ * missing language is worth asking for until the server answers.
+ */
 export const useContentRefresh = () => {
   const { programmeCode } = useProfile();
   const { language } = useLocale();
+  const isOtherLanguage = useIsOtherLanguage();
   const key = ["contentRefresh", programmeCode, language, useToday()];
   return useQuery({
     ...syncQuery(key, (signal) => loadContent(programmeCode, language, signal)),
-    retry: false,
+    retry: (_, { status }) => isOtherLanguage && status !== 404,
     refetchOnReconnect: "always",
   });
+};
+
+/** Whether the content in the chosen language was asked for and has not come. */
+export const useIsLanguageAwaited = () => {
+  const { failureCount } = useContentRefresh();
+  return useIsOtherLanguage() && failureCount > 0;
 };

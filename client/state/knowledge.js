@@ -1,39 +1,22 @@
-import { createSearch } from "@drinking-habit/core/search";
+import { createGlossarySearch } from "@drinking-habit/core/learning/glossary";
 import { useEffect, useMemo } from "react";
 import { serverUrl } from "../api/serverUrl";
 import { useContent } from "./content";
 
 const INDEXING_DELAY_MS = 200;
 
-const searches = new WeakMap();
-
-const searchOf = (glossary) => {
-  if (!searches.has(glossary)) {
-    searches.set(
-      glossary,
-      createSearch(glossary, ({ term }) => term),
-    );
-  }
-  return searches.get(glossary);
-};
-
 /** { keywords, letters, search }. The index is built after the list is drawn and before anyone types. */
 export const useGlossary = () => {
-  const { glossary } = useContent();
+  const keywords = useContent().glossary;
+  const letters = useMemo(() => [...new Set(keywords.map(({ letter }) => letter))], [keywords]);
+  const search = useMemo(() => createGlossarySearch(keywords), [keywords]);
 
   useEffect(() => {
-    const timer = setTimeout(searchOf, INDEXING_DELAY_MS, glossary);
+    const timer = setTimeout(search, INDEXING_DELAY_MS, "");
     return () => clearTimeout(timer);
-  }, [glossary]);
+  }, [search]);
 
-  return useMemo(
-    () => ({
-      keywords: glossary,
-      letters: [...new Set(glossary.map(({ letter }) => letter))],
-      search: (query) => searchOf(glossary)(query),
-    }),
-    [glossary],
-  );
+  return { keywords, letters, search };
 };
 
 /** The videos, with their full addresses on our server. */

@@ -84,6 +84,7 @@ test("serves the content file in the language asked for", async (t) => {
       durationSec: 10,
       url: "/media/intro.en.mp4",
       thumbUrl: "/media/intro.en.jpg",
+      isSilent: true,
       captions: [
         { fromSec: 0, toSec: 4, text: "Hello" },
         { fromSec: 4, toSec: 9.5, text: "Ende" },
@@ -105,6 +106,7 @@ test("serves the content file in the language asked for", async (t) => {
     options: ["Null", "Eins"],
     correctIndex: 1,
     tip: "Tipp 1",
+    tipAlsoAnswers: [],
   });
   assert.deepEqual(content.tips("en"), ["Tip 1", "Tip 2", "Tip 3", "Tip 4", "Tip 5"]);
   assert.deepEqual(content.programmes()[1], { code: "BETA", timeZone: "Europe/Berlin", chatHours: [] });

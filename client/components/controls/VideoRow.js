@@ -9,7 +9,8 @@ import { useLocale } from "../../state/locale";
  * Opens a video. Only a list of all videos sets `hasPicture`, as fetching a single one would tell the server which
  * unit is open. Without a connection the picture stays a play symbol, and `onUnreachable` is called.
  */
-const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, hasPicture, divided, onUnreachable }) => {
+const VideoRow = ({ video, hasPicture, divided, onUnreachable }) => {
+  const { id, title, durationSec, isSilent, thumbUrl } = video;
   const { t } = useLocale();
   const navigation = useNavigation();
   const isLargeText = useTextScale() > 1.3;
@@ -26,7 +27,7 @@ const VideoRow = ({ video: { id, title, durationSec, thumbUrl }, hasPicture, div
   return (
     <ListRow
       title={title}
-      subtitle={t.knowledge.videoLength(Math.round(durationSec))}
+      subtitle={t.knowledge.videoFacts(Math.round(durationSec), isSilent)}
       leading={isLargeText ? null : thumbnail}
       trailing={isNarrow && !isLargeText ? null : <Icon name="play-circle" size={24} tone="accentLight" />}
       divided={divided}

@@ -8,7 +8,7 @@ export default {
   noMatch: "Kein Stichwort gefunden",
   noMatchHint: "Versuche ein kürzeres oder anderes Wort, oder wähle einen Buchstaben.",
   related: "Verwandte Stichwörter",
-  videoLength: (seconds) => `Video · ${seconds}\u00a0Sekunden`,
+  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? " · ohne\u00a0Ton" : ""}`,
   transcript: "Das Video als Text",
   videosOffline: "Du kannst jedes Video trotzdem öffnen und seinen Text lesen.",
   fullScreen: "Vollbild",
@@ -16,6 +16,7 @@ export default {
   videoOffline: "Das Video lässt sich gerade nicht laden. Seinen Text kannst du unten lesen.",
   notReviewed: "Diese Inhalte wurden nicht von einer Fachkraft geprüft.",
   reviewed: (by, on) => `Inhalte zuletzt geprüft am ${on} von ${by}.`,
+  languagePending: "Die Inhalte folgen auf Deutsch, sobald du wieder online bist.",
   missing: "Dieser Inhalt fehlt gerade",
   missingHint: "Geh online und lade ihn neu. Dein Fortschritt bleibt erhalten.",
 };

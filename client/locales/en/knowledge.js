@@ -8,7 +8,7 @@ export default {
   noMatch: "No keyword found",
   noMatchHint: "Try a shorter or a different word, or choose a letter.",
   related: "Related keywords",
-  videoLength: (seconds) => `Video · ${seconds}\u00a0seconds`,
+  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? " · no\u00a0sound" : ""}`,
   transcript: "The video as text",
   videosOffline: "You can still open each video and read its text.",
   fullScreen: "Full screen",
@@ -16,6 +16,7 @@ export default {
   videoOffline: "The video cannot be loaded right now. You can read its text below.",
   notReviewed: "This content has not been reviewed by an expert.",
   reviewed: (by, on) => `Content last reviewed on ${on} by ${by}.`,
+  languagePending: "The content will follow in English once you are online again.",
   missing: "This content is not here right now",
   missingHint: "Go online and load it again. Your progress is kept.",
 };

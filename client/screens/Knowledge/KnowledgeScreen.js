@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Button, Choices, Screen } from "../../components";
+import LanguageNotice from "../../components/status/LanguageNotice";
 import ReviewNote from "../../components/status/ReviewNote";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
@@ -35,6 +36,7 @@ const KnowledgeScreen = ({ navigation }) => {
     <Screen isTab scrolls={false} title={t.common.tabs.Knowledge} action={lookUpButton}>
       <View style={styles.sections}>
         <Choices label={t.knowledge.sections} options={options} value={section} onChange={setSection} />
+        <LanguageNotice />
       </View>
       {section === "glossary" ? (
         <Glossary />
@@ -50,7 +52,7 @@ const KnowledgeScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   lookUp: { marginRight: space.xs },
-  sections: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  sections: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   page: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: 40 },
 });
 

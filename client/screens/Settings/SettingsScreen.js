@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { AppText, Choices, Note, Notice, Screen, useAsk } from "../../components";
 import ExportButton from "../../components/backup/ExportButton";
 import ChatConsentToggle from "../../components/controls/ChatConsentToggle";
+import LanguageNotice from "../../components/status/LanguageNotice";
 import { installsWithoutData, useInstallDialog } from "../../device/install";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLastBackup } from "../../state/backup";
@@ -33,6 +34,7 @@ const LanguageRow = () => {
         value={chosenLanguage}
         onChange={saving.mutate}
       />
+      <LanguageNotice />
       {saving.error && <Notice isError>{t.common.saveFailed}</Notice>}
     </FoldingRow>
   );

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Choices, Screen } from "../../components";
+import LanguageNotice from "../../components/status/LanguageNotice";
 import { space } from "../../constants/theme";
 import { useRuns } from "../../state/challenges";
 import { useLocale } from "../../state/locale";
@@ -31,6 +32,7 @@ const TrainingScreen = ({ navigation, route }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <LanguageNotice />
         {view === "units" && <UnitsView />}
         {view === "plan" && <PlanView />}
         {view === "challenges" && <ChallengesView />}

@@ -6,6 +6,7 @@ const CONTAINERS = new Set(["moov", "trak", "mdia", "minf", "stbl"]);
 const NEEDED = ["ftyp", "stbl", "mdat"];
 // A download that stopped early can leave a file of full length that ends in zeros.
 const TAIL_BYTES = 4096;
+const SOUND_HEADER = "smhd";
 
 /** Adds the names of the boxes from `start` to `end`, and returns whether they fill that range exactly. */
 const walk = (read, names, start, end, depth = 0) => {
@@ -25,8 +26,8 @@ const walk = (read, names, start, end, depth = 0) => {
   return at === end;
 };
 
-/** Whether the file has the whole structure of an MP4 video. It reads a few KB, and decodes no picture. */
-export const isWholeMp4 = (file) => {
+/** { isWhole, hasSound }, from the structure of an MP4 video. It reads a few KB, and decodes no picture. */
+export const inspectMp4 = (file) => {
   const descriptor = openSync(file);
   const read = (position, length) => {
     const bytes = Buffer.alloc(length);
@@ -36,11 +37,11 @@ export const isWholeMp4 = (file) => {
   try {
     const { size } = fstatSync(descriptor);
     const names = new Set();
-    return (
+    const isWhole =
       walk(read, names, 0, size) &&
       NEEDED.every((name) => names.has(name)) &&
-      read(Math.max(0, size - TAIL_BYTES), TAIL_BYTES).some(Boolean)
-    );
+      read(Math.max(0, size - TAIL_BYTES), TAIL_BYTES).some(Boolean);
+    return { isWhole, hasSound: names.has(SOUND_HEADER) };
   } finally {
     closeSync(descriptor);
   }

@@ -4,7 +4,7 @@ import { rasterOf } from "../pictures/readPicture.js";
 import { checkIds } from "../reading/crossChecks.js";
 import { fault, group, ID, id, optional, positiveNumber, text, translated } from "../reading/fields.js";
 import { versionOf } from "../reading/folder.js";
-import { isWholeMp4 } from "../reading/mp4.js";
+import { inspectMp4 } from "../reading/mp4.js";
 import { readYamlList } from "../reading/yamlFile.js";
 
 export const VIDEO_FOLDER = "videos";
@@ -39,14 +39,17 @@ const findFiles = (folder, place, extension, what) => {
 export const readVideos = (folder) => {
   const entries = readYamlList(folder, `${VIDEO_FOLDER}/videos.yaml`);
   if (entries === null) return { videos: [], videoIds: null };
+  const isSilent = (name) => folder.attempt(`${VIDEO_FOLDER}/${name}`, inspectMp4)?.hasSound === false;
   const videos = entries.map((entry) => {
     const place = entry.at("id");
+    const parsed = { ...entry.parse(video) };
+    if (!ID.pattern.test(place.text)) return parsed;
+    const file = findFiles(folder, place, "mp4", "video");
     return {
-      ...entry.parse(video),
-      ...(ID.pattern.test(place.text) && {
-        file: findFiles(folder, place, "mp4", "video"),
-        thumbnail: findFiles(folder, place, "jpg", "thumbnail"),
-      }),
+      ...parsed,
+      file,
+      thumbnail: findFiles(folder, place, "jpg", "thumbnail"),
+      isSilent: { de: isSilent(file.de), en: isSilent(file.en) },
     };
   });
   return { videos, videoIds: checkIds(entries) };
@@ -58,7 +61,7 @@ export const mediaFilesOf = (videos) =>
 const checkMedia = (folder, file) => {
   const report = folder.at(file);
   if (file.endsWith(".mp4")) {
-    if (folder.attempt(file, isWholeMp4) !== false) return;
+    if (folder.attempt(file, inspectMp4)?.isWhole !== false) return;
     report.error(
       "The video is cut short, damaged or not an MP4 file.",
       "Copy it again, or export it again as MP4 (H.264).",
@@ -91,7 +94,7 @@ const captionsIn = (language, scenes) => {
 };
 
 export const videosIn = (language, videos) =>
-  videos.map(({ id, title, scenes, file, thumbnail }) => {
+  videos.map(({ id, title, scenes, file, thumbnail, isSilent }) => {
     const captions = captionsIn(language, scenes);
     return {
       id,
@@ -99,6 +102,7 @@ export const videosIn = (language, videos) =>
       durationSec: Math.round(captions.at(-1).toSec),
       url: `/media/${file[language]}`,
       thumbUrl: `/media/${thumbnail[language]}`,
+      isSilent: isSilent?.[language] ?? false,
       captions,
     };
   });

@@ -23,10 +23,13 @@ const box = (name, inside = "") => {
 };
 
 /** The structure of an MP4 file, which ends in `pictures`. */
-export const mp4 = (pictures) =>
+export const mp4 = (pictures, { hasSound } = {}) =>
   Buffer.concat([
     box("ftyp", "isom"),
-    ["stbl", "minf", "mdia", "trak", "moov"].reduce((inside, name) => box(name, inside), ""),
+    ["minf", "mdia", "trak", "moov"].reduce(
+      (inside, name) => box(name, inside),
+      Buffer.concat([box(hasSound ? "smhd" : "vmhd"), box("stbl")]),
+    ),
     box("mdat", pictures),
   ]);
 

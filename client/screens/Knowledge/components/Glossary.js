@@ -1,3 +1,4 @@
+import { whyFound } from "@drinking-habit/core/learning/glossary";
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,20 +13,20 @@ import { useLocale } from "../../../state/locale";
 
 const ALL = "all";
 
-const KeywordRow = memo(function KeywordRow({ keyword: { id, term } }) {
+const KeywordRow = memo(function KeywordRow({ keyword: { id, term }, alias, excerpt }) {
+  const { t } = useLocale();
   const navigation = useNavigation();
   return (
     <ListRow
       divided
       title={term}
+      subtitle={alias ? t.log.alsoCalled(alias) : excerpt}
       onPress={() => navigation.navigate("Keyword", { id })}
       style={styles.inset}
       testID="glossary-row"
     />
   );
 });
-
-const renderRow = ({ item }) => <KeywordRow keyword={item} />;
 
 const NoMatch = () => {
   const { t } = useLocale();
@@ -38,7 +39,7 @@ const NoMatch = () => {
 
 const Footer = () => <ReviewNote style={styles.note} />;
 
-const Keywords = memo(function Keywords({ rows }) {
+const Keywords = memo(function Keywords({ rows, query }) {
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -47,7 +48,7 @@ const Keywords = memo(function Keywords({ rows }) {
     <List
       ref={list}
       data={rows}
-      renderItem={renderRow}
+      renderItem={({ item }) => <KeywordRow keyword={item} {...whyFound(item, query)} />}
       ListEmptyComponent={NoMatch}
       ListFooterComponent={Footer}
     />
@@ -94,7 +95,7 @@ const Glossary = () => {
         onChange={chooseLetter}
         chipTestID="glossary-letter"
       />
-      <Keywords rows={rows} />
+      <Keywords rows={rows} query={wanted} />
     </View>
   );
 };
