@@ -84,8 +84,8 @@
     de: Eine Woche ohne Alkohol
     en: A week without alcohol
   text:
-    de: Stell dir für den Feierabend etwas kalt, auf das du dich freust. Auch „alkoholfreies“ Bier zählt mit, wenn es Restalkohol hat.
-    en: Chill something that you look forward to after work. Even “alcohol-free” beer counts if it has a trace of alcohol.
+    de: Stell dir für den Feierabend etwas kalt, auf das du dich freust. Auch „alkoholfreies“ Bier gilt hier als Alkohol, außer es hat 0,0 % vol.
+    en: Chill something that you look forward to after work. Even “alcohol-free” beer counts as alcohol here, unless it is 0.0%.
   measure: alcoholG
   atMost: 0
   days: 7

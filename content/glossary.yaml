@@ -4,23 +4,37 @@
 #   id          lower-case English with hyphens, unique
 #   term        the keyword, unique in each language
 #   aliases     other words that people search for, in either language
-#   body        40-80 words of Markdown; the lines under ">-" are joined into one paragraph
+#   body        about 40-80 words of Markdown; the lines under ">-" are joined, and two blank lines start a paragraph
 #   relatedIds  the ids of 2-4 other entries
 
 - id: alcohol
   term: { de: Alkohol, en: Alcohol }
-  aliases: [Ethanol, alkoholische Getränke, booze]
+  aliases: [Ethanol, alkoholische Getränke, booze, Sucht, Suchtberatung, Rausch, addiction, binge drinking]
   body:
     de: >-
-      Eine risikofreie Menge Alkohol gibt es laut DGE nicht. Weniger als 27 g pro Woche gelten als
-      risikoarm, 27 bis 81 g als moderates Risiko, mehr als 81 g als riskant. Die früheren Tagesgrenzen sind
-      überholt. In der App ist jedes Getränk mit Alkohol rot. Fällt es dir schwer, weniger zu trinken,
-      sprich vertraulich mit deiner Ärztin oder deinem Arzt.
+      Die DGE rät, **keinen Alkohol zu trinken**. Keine Menge ist frei von Risiko, und Alkohol erhöht das
+      Risiko für mehrere Krebsarten. Gar kein Alkohol gilt für Kinder und Jugendliche, in Schwangerschaft und
+      Stillzeit, bei der Einnahme von Medikamenten und bei Krankheiten, die er verschlimmert.
+
+
+      Wer trotzdem trinkt, sollte große Mengen und jeden Rausch meiden. Unter 27 g pro Woche ist das Risiko
+      gering, von 27 bis 81 g moderat, mehr ist riskant. Eine erlaubte Menge ist das nicht.
+
+
+      Fällt dir der Verzicht schwer, berät dich das Bundesinstitut für Öffentliche Gesundheit (BIÖG) anonym
+      unter [0221 892031](tel:+49221892031). Trinkst du täglich viel, hör nur mit ärztlicher Begleitung auf.
     en: >-
-      No amount of alcohol is free of risk, says the German Nutrition Society (DGE). Under 27 g a week is
-      low risk, 27 to 81 g moderate, and above 81 g risky. The older daily limits have been superseded. In
-      the app, every drink with alcohol is red. If you find it hard to cut down, talk to your doctor in
-      confidence.
+      The German Nutrition Society (DGE) advises **drinking no alcohol**. No amount is free of risk, and
+      alcohol raises the risk of several cancers. It is none at all for children and adolescents, in pregnancy
+      and while breastfeeding, with medication, and with an illness that alcohol makes worse.
+
+
+      Those who drink anyway should avoid large amounts and binges. Under 27 g a week the risk is low, from 27
+      to 81 g it is moderate, and more is risky. This is not an allowance.
+
+
+      If going without is hard, Germany's Federal Institute of Public Health (BIÖG) gives anonymous advice on
+      [0221 892031](tel:+49221892031). If you drink heavily every day, stop only with a doctor's support.
   relatedIds: [standard-glass, abv, alcohol-free-beer, saying-no]
 
 - id: alcohol-free-beer
@@ -30,13 +44,13 @@
     de: >-
       „Alkoholfrei“ heißt nicht immer null: Solches Bier darf bis zu 0,5 % vol enthalten. Weil in der App
       jeder Alkohol zu Rot führt, ist auch eine Sorte mit 0,3 % vol rot, obwohl sie viel weniger enthält als
-      normales Bier. Bei 0,0 % vol entscheidet der Zucker, meist ergibt das Gelb. Achte auf „0,0“, wenn du
-      Alkohol meiden möchtest.
+      normales Bier. Bei 0,0 % vol entscheidet der Zucker, meist ergibt das Gelb. Achte auf „0,0“, erst recht
+      in Schwangerschaft und Stillzeit oder wenn du Medikamente nimmst.
     en: >-
       "Alcohol-free" does not always mean zero: in Germany such beer may hold up to 0.5% alcohol. As any
       alcohol means red in the app, a 0.3% beer is red too, although it has far less than ordinary beer. At
-      0.0%, sugar decides the class, which usually gives yellow. Look for "0.0" if you want to avoid
-      alcohol.
+      0.0%, sugar decides the class, which usually gives yellow. Look for "0.0", above all if you are
+      pregnant, breastfeeding or on medication.
   relatedIds: [beer, abv, red, after-work-drink]
 
 - id: older-age
@@ -58,17 +72,18 @@
 
 - id: anchor
   term: { de: Anker, en: Anchor }
-  aliases: [Auslöser, Trinkanker, Erinnerung, cue, trigger, reminder]
+  aliases: [Auslöser, Trinkanker, Erinnerung, cue, trigger, reminder, Moment]
   body:
     de: >-
       Ein Anker ist etwas, das du ohnehin jeden Tag tust und an das du das Trinken hängst: Zähne putzen, den
       Rechner starten, die Arbeitsschuhe anziehen. Anders als ein Wecker meldet er sich genau dann, wenn es
-      passt. Such dir zunächst einen einzigen aus und stell dort ein Glas bereit. Läuft er von selbst, nimm
-      den nächsten dazu.
+      passt. Such dir zunächst einen einzigen aus, stell dort ein Glas bereit und leg ihn unter „Mein Plan“
+      als Moment an. Läuft er von selbst, nimm den nächsten dazu.
     en: >-
       An anchor is something you do every day anyway, to which you attach a drink: brushing your teeth,
       starting the computer, lacing your work boots. Unlike an alarm, it comes round just when the moment
-      suits. Pick a single one to begin with and leave a glass there. Once it runs by itself, add another.
+      suits. Pick a single one to begin with, leave a glass there, and add it to My plan as a moment. Once it
+      runs by itself, add another.
   relatedIds: [habit, if-then-plan, morning-glass]
 
 - id: fluid-restriction
@@ -79,12 +94,13 @@
       Bei Herzschwäche, fortgeschrittener Nierenerkrankung, Dialyse oder einer Lebererkrankung gibt es keine
       allgemeine Trinkempfehlung. Was anderen guttut, kann dann zu viel sein. Deine Menge legt deine Ärztin
       oder dein Arzt fest, und diese Vorgabe geht jedem Tipp in der App vor. Das Tagesziel ist als
-      Mindestmenge gedacht und warnt nicht vor einer Obergrenze. Frag also nach, bevor du etwas änderst.
+      Mindestmenge gedacht und warnt nicht vor einer Obergrenze. Schalte unter „Mein Plan“ „Trinkmenge
+      ärztlich begrenzt“ ein, dann regt dich die App nicht mehr zum Trinken an.
     en: >-
       With heart failure, advanced kidney disease, dialysis or liver disease, there is no general advice on
-      how much to drink. What suits others may be too much. Your doctor sets the amount, and that comes
-      before every tip in this app. The daily target is meant as a minimum and does not warn you of an upper
-      limit. Ask your doctor before you change anything.
+      how much to drink. What suits others may be too much. Your doctor sets the amount, and that comes before
+      every tip in this app. The daily target is meant as a minimum and does not warn you of an upper limit.
+      Switch on "My doctor limits my fluids" in My plan, and the app stops urging you to drink.
   relatedIds: [daily-target, kidneys, expert-chat]
 
 - id: aspartame
@@ -126,13 +142,13 @@
     de: >-
       Bier fühlt sich wie ein Durstlöscher an, doch ein halber Liter mit 5 % vol enthält knapp 20 g Alkohol.
       Auch Radler ist rot: Es hat weniger Alkohol, dafür meist Zucker. Die App rechnet jedes Getränk zur
-      Menge, die DGE zählt alkoholische dagegen nicht mit. Trink gegen den Durst zuerst Wasser und
-      entscheide dann, ob du noch ein Bier möchtest.
+      Menge, die DGE zählt alkoholische dagegen nicht mit. Sie rät, keinen Alkohol zu trinken. Lösch den Durst
+      mit Wasser, und nimm für den Geschmack ein Bier mit 0,0 % vol.
     en: >-
       Beer feels like a thirst quencher, but half a litre at 5% holds nearly 20 g of alcohol. Shandy is red
       too: it has less alcohol, and usually sugar instead. The app adds every drink to your amount, whereas
-      the German Nutrition Society (DGE) leaves alcoholic ones out. Have water for your thirst first, then
-      decide whether you still want a beer.
+      the German Nutrition Society (DGE) leaves alcoholic ones out. It advises drinking no alcohol. Have water
+      for your thirst, and a 0.0% beer for the taste.
   relatedIds: [alcohol-free-beer, standard-glass, after-work-drink]
 
 - id: desk-work
@@ -235,14 +251,15 @@
   body:
     de: >-
       Fehlt dein Getränk im Katalog, legst du es selbst an. Du brauchst einen Namen, Zucker und Koffein pro
-      100 ml, den Alkoholgehalt und die Angabe, ob Süßungsmittel enthalten sind. Die Klasse siehst du schon
-      beim Eintippen. Ein eigenes Getränk lohnt sich auch für deine Lieblingsmarke, denn Rezepturen
-      unterscheiden sich. Nimm bei Sirup und Pulver die Werte des fertig gemischten Getränks.
+      100 ml, den Alkoholgehalt und die Angabe, ob Süßungsmittel enthalten sind. Die App kann die Werte auch
+      aus dem Text des Etiketts lesen oder für eine Mischung ausrechnen. Ein eigenes Getränk lohnt sich auch
+      für deine Lieblingsmarke, denn Rezepturen unterscheiden sich. Nimm bei Sirup und Pulver die Werte des
+      fertig gemischten Getränks.
     en: >-
       If your drink is missing from the catalogue, add it yourself. You need a name, the sugar and caffeine
-      per 100 ml, the alcohol content and whether it has sweeteners. The class appears as you type. It is
-      worth doing for your favourite brand too, since recipes differ. For syrups and powders, use the values
-      of the drink once mixed.
+      per 100 ml, the alcohol content and whether it has sweeteners. The app can also read the values from a
+      label's text, or work them out for a mix. A custom drink is worth it for your favourite brand too, since
+      recipes differ. For syrups and powders, use the values of the drink once mixed.
   relatedIds: [nutrition-table, ingredient-list, quality-class]
 
 - id: iced-tea
@@ -282,15 +299,15 @@
   aliases: [Energy-Drink, Taurin, Booster, taurine]
   body:
     de: >-
-      Energydrinks enthalten meist 32 mg Koffein pro 100 ml, das Höchste, was in Deutschland für
-      Erfrischungsgetränke erlaubt ist. Genau 32 mg sind noch gelb; rot werden die üblichen Sorten durch
-      ihren Zucker. Eine 250-ml-Dose liefert 80 mg Koffein, eine 500-ml-Dose 160 mg. Wenn du einen trinkst,
-      nimm die kleine Dose, misch ihn nicht mit Alkohol und trink gegen den Durst Wasser.
+      Energydrinks sind **nichts für Kinder, Schwangere und Stillende**; davor warnt auch die Dose. Sie
+      enthalten meist 32 mg Koffein pro 100 ml, das Höchste, was in Deutschland für Erfrischungsgetränke
+      erlaubt ist. Das ist noch gelb; rot werden die üblichen Sorten durch ihren Zucker. 250 ml liefern 80 mg
+      Koffein, 500 ml schon 160 mg. Wenn du einen trinkst, nimm die kleine Dose und misch ihn nie mit Alkohol.
     en: >-
-      Most energy drinks have 32 mg of caffeine per 100 ml, the most that Germany allows in a soft drink.
-      Exactly 32 mg is still yellow; it is sugar that turns the regular kinds red. A 250 ml can supplies
-      80 mg of caffeine, a 500 ml can 160 mg. If you have one, pick the small can, keep it apart from
-      alcohol, and drink water for thirst.
+      Energy drinks are **not for children, or in pregnancy and while breastfeeding**, as the warning on the
+      can says. Most have 32 mg of caffeine per 100 ml, the most that Germany allows in a soft drink. That is
+      still yellow; sugar turns the regular kinds red. 250 ml supplies 80 mg of caffeine, and 500 ml 160 mg.
+      If you have one, pick the small can and never mix it with alcohol.
   relatedIds: [caffeine, caffeine-warning, guarana, night-shift]
 
 - id: decaf
@@ -314,16 +331,17 @@
   aliases: [Warnhinweis, Höchstmenge, warning label]
   body:
     de: >-
-      Den Warnhinweis „Erhöhter Koffeingehalt“ tragen Getränke in der EU, wenn sie mehr als 15 mg Koffein
-      pro 100 ml enthalten. Kaffee und Tee sind ausgenommen, obwohl sie stärker sein können.
-      Erfrischungsgetränke dürfen in Deutschland höchstens 32 mg pro 100 ml enthalten. Steht in der
-      Zutatenliste „0,032 %“, sind genau diese 32 mg gemeint. Die Zahl fürs eigene Getränk findest du meist
-      direkt beim Hinweis.
+      Den Warnhinweis „Erhöhter Koffeingehalt“ tragen Getränke in der EU, wenn sie mehr als 15 mg Koffein pro
+      100 ml enthalten. Er sagt auch, dass sie für Kinder, Schwangere und Stillende nicht empfohlen sind.
+      Kaffee und Tee sind ausgenommen, obwohl sie stärker sein können. Erfrischungsgetränke dürfen in
+      Deutschland höchstens 32 mg pro 100 ml enthalten. Steht in der Zutatenliste „0,032 %“, sind genau diese
+      32 mg gemeint. Die Zahl fürs eigene Getränk findest du meist direkt beim Hinweis.
     en: >-
       Drinks in the EU carry the warning "High caffeine content" when they have more than 15 mg of caffeine
-      per 100 ml. Coffee and tea are exempt, although they can be stronger. In Germany, soft drinks may hold
-      at most 32 mg per 100 ml, and "0.032%" among the ingredients means exactly that. For a custom drink,
-      you will usually find the figure next to the warning.
+      per 100 ml. It adds that they are not for children, or in pregnancy and breastfeeding. Coffee and tea
+      are exempt, although they can be stronger. In Germany, soft drinks may hold at most 32 mg per 100 ml,
+      and "0.032%" among the ingredients means exactly that. For a custom drink, you will usually find the
+      figure next to the warning.
   relatedIds: [caffeine, energy-drink, ingredient-list]
 
 - id: espresso
@@ -347,14 +365,14 @@
   aliases: [Feierabend, Afterwork, Abschalten, unwinding]
   body:
     de: >-
-      Das Feierabendbier ist oft vor allem ein Signal: Die Arbeit ist geschafft. Als tägliches Ritual
-      summiert es sich allerdings. Fünf halbe Liter mit 5 % vol ergeben knapp 99 g Alkohol pro Woche; mehr
-      als 81 g stuft die DGE als riskant ein. Behalte das Ritual und wechsle den Inhalt: derselbe
+      Das Feierabendbier ist oft vor allem ein Signal: Die Arbeit ist geschafft. Als tägliches Ritual summiert
+      es sich allerdings. Fünf halbe Liter mit 5 % vol ergeben knapp 99 g Alkohol pro Woche. Das stuft die DGE
+      als riskant ein; sie rät, keinen Alkohol zu trinken. Behalte das Ritual und wechsle den Inhalt: derselbe
       Lieblingsplatz, ein schönes Glas, etwas Kaltes ohne Alkohol.
     en: >-
-      An after-work drink is often mainly a signal that the day is done. As a daily ritual it adds up,
-      though. Five half-litres of 5% beer make nearly 99 g of alcohol a week, and the DGE rates more than
-      81 g as risky. Keep the ritual and change the contents: the same favourite seat, a good glass,
+      An after-work drink is often mainly a signal that the day is done. As a daily ritual it adds up, though.
+      Five half-litres of 5% beer make nearly 99 g of alcohol a week. The DGE rates that as risky, and advises
+      drinking no alcohol. Keep the ritual and change the contents: the same favourite seat, a good glass,
       something cold without alcohol.
   relatedIds: [habit, alcohol-free-beer, sleep]
 
@@ -430,12 +448,12 @@
       Freier Zucker ist zugesetzter Zucker plus der Zucker in Honig, Sirup und Saft. Ganzes Obst und
       Milchzucker gehören nicht dazu. WHO und DGE raten zu höchstens 10 Prozent der Energie, bei 2.000 kcal
       also 50 g am Tag; besser sind laut WHO unter 25 g. Das gilt für Essen und Trinken zusammen. Bei
-      Getränken lässt sich oft am leichtesten sparen.
+      Getränken lässt sich oft am leichtesten sparen. Hast du Diabetes, geht der ärztliche Rat vor.
     en: >-
-      Free sugar is added sugar plus the sugar in honey, syrup and juice. Whole fruit and milk's own sugar
-      do not count. The WHO and DGE advise at most 10 per cent of energy, or 50 g a day at 2,000 kcal; under
-      25 g is better, says the WHO. That covers food and drink together. Drinks are often the easiest place
-      to cut back.
+      Free sugar is added sugar plus the sugar in honey, syrup and juice. Whole fruit and milk's own sugar do
+      not count. The WHO and DGE advise at most 10 per cent of energy, or 50 g a day at 2,000 kcal; under 25 g
+      is better, says the WHO. That covers food and drink together. Drinks are often the easiest place to cut
+      back. If you have diabetes, your doctor's advice comes first.
   relatedIds: [sugar, juice, milk-sugar, honey]
 
 - id: fruit-tea
@@ -506,14 +524,14 @@
   aliases: [Tomatensaft, Karottensaft, Möhrensaft, tomato juice, carrot juice]
   body:
     de: >-
-      Auch Gemüse enthält von Natur aus Zucker, nur sehr unterschiedlich viel. Tomatensaft bleibt meist
-      unter 5 g pro 100 ml und ist dann gelb; Rote-Bete-Saft liegt meist darüber und ist rot. Oft werden
-      außerdem Salz, Honig oder Fruchtsaft zugesetzt. Vergleich die Etiketten und nimm ein kleines Glas als
-      herzhafte Abwechslung.
+      Auch Gemüse enthält von Natur aus Zucker, nur sehr unterschiedlich viel. Tomatensaft bleibt meist unter
+      5 g pro 100 ml und ist dann gelb; Karottensaft und Rote-Bete-Saft liegen meist darüber und sind rot. Oft
+      werden außerdem Salz, Honig oder Fruchtsaft zugesetzt. Vergleich die Etiketten und nimm ein kleines Glas
+      als herzhafte Abwechslung.
     en: >-
       Vegetables contain natural sugar too, in very different amounts. Tomato juice usually stays below 5 g
-      per 100 ml and is then yellow; beetroot juice is usually above that and red. Salt, honey or fruit
-      juice is often added as well. Compare the labels, and have a small glass as a savoury change.
+      per 100 ml and is then yellow; carrot and beetroot juice are usually above that and red. Salt, honey or
+      fruit juice is often added as well. Compare the labels, and have a small glass as a savoury change.
   relatedIds: [juice, nutrition-table, yellow]
 
 - id: total-water
@@ -534,18 +552,18 @@
 
 - id: swap
   term: { de: Getränketausch, en: Swapping drinks }
-  aliases: [Alternative, Ersatz, Umsteigen, swap, substitute]
+  aliases: [Alternative, Ersatz, Umsteigen, swap, substitute, Hebel, lever]
   body:
     de: >-
-      Ersetzen fällt leichter als Weglassen. Überleg, was du an einem Getränk eigentlich magst: das
-      Prickeln, die Wärme, die Frucht oder die Pause? Such dann etwas, das genau das bietet, etwa Sprudel
-      statt Limonade oder Früchtetee statt Saft. Auch der Schritt von Rot zu Gelb lohnt sich, selbst wenn
-      dein Qualitätswert gleich bleibt. Fang mit einem Glas am Tag an.
+      Ersetzen fällt leichter als Weglassen. Überleg, was du an einem Getränk eigentlich magst: das Prickeln,
+      die Wärme, die Frucht oder die Pause? Such dann etwas, das genau das bietet, etwa Sprudel statt Limonade
+      oder Früchtetee statt Saft. Auch der Schritt von Rot zu Gelb lohnt sich, selbst wenn dein Qualitätswert
+      gleich bleibt. Fang mit einem Glas am Tag an. Unter „Mein Plan“ siehst du, wie dein Tausch läuft.
     en: >-
       Replacing is easier than going without. Ask what you really like about a drink: the fizz, the warmth,
-      the fruit or the break? Then find something that offers just that, such as sparkling water for
-      lemonade or fruit tea for juice. Moving from red to yellow is worthwhile too, even though your quality
-      score stays the same. Start with one glass a day.
+      the fruit or the break? Then find something that offers just that, such as sparkling water for lemonade
+      or fruit tea for juice. Moving from red to yellow is worthwhile too, even though your quality score
+      stays the same. Start with one glass a day. My plan shows how your swap is going.
   relatedIds: [sweet-tooth, spritzer, quality-score]
 
 - id: habit
@@ -899,31 +917,30 @@
   aliases: [Limo, Softdrink, Brause, Tonic, Erfrischungsgetränk, lemonade, soft drinks, pop]
   body:
     de: >-
-      Limonade besteht vor allem aus Wasser, Zucker, Säure und Aroma. Säure und Kälte überdecken, wie süß
-      sie ist, und auch herbes Tonic enthält viel Zucker. Stehen 9 g pro 100 ml auf dem Etikett, ist sie
-      rot, und ein halber Liter liefert 45 g. Nimm die kleine Flasche und lösch den ersten Durst vorher mit
-      Wasser.
+      Limonade besteht vor allem aus Wasser, Zucker, Säure und Aroma. Säure und Kälte überdecken, wie süß sie
+      ist, und auch herbes Tonic enthält viel Zucker. Orangenlimonade ist mit 8,6 g pro 100 ml rot, und ein
+      halber Liter liefert 43 g. Nimm die kleine Flasche und lösch den ersten Durst vorher mit Wasser.
     en: >-
-      Fizzy drinks are mainly water, sugar, acid and flavouring. Acidity and cold hide how sweet they are,
-      and even bitter tonic holds a lot of sugar. If the label says 9 g per 100 ml, the drink is red and
-      half a litre supplies 45 g. Choose the small bottle, and take the edge off your thirst with water
-      first.
+      Fizzy drinks are mainly water, sugar, acid and flavouring. Acidity and cold hide how sweet they are, and
+      even bitter tonic holds a lot of sugar. At 8.6 g per 100 ml, fizzy orange is red, and half a litre
+      supplies 43 g. Choose the small bottle, and take the edge off your thirst with water first.
   relatedIds: [sugar-cube, cola, teeth, swap]
 
 - id: logbook
   term: { de: Logbuch, en: Logbook }
-  aliases: [Trinktagebuch, Trinkprotokoll, Statistik, Nachtragen, diary, statistics]
+  aliases: [Trinktagebuch, Trinkprotokoll, Statistik, Nachtragen, diary, statistics, Sicherung, backup, Export]
   body:
     de: >-
       Im Logbuch siehst du Menge und Qualität für einen Tag, eine Woche oder vier Wochen. Einträge kannst du
       ändern, löschen und bis zu sieben Tage rückwirkend ergänzen. Sie bleiben auf deinem Gerät; weder
-      Krankenkasse noch Arbeitgeber sehen sie. Muster sagen mehr als einzelne Tage. Schau einmal pro Woche
-      nach, wann du regelmäßig lange nichts trinkst, und setz dort an.
+      Krankenkasse noch Arbeitgeber sehen sie. Erstelle deshalb ab und zu in den Einstellungen eine Sicherung;
+      mit ihr ziehst du auch auf ein neues Handy um. Schau einmal pro Woche nach, wann du regelmäßig lange
+      nichts trinkst, und setz dort an.
     en: >-
       The logbook shows your amount and quality for a day, a week or four weeks. You can edit and delete
       entries, and add them up to seven days back. They stay on your device, unseen by your insurer or
-      employer. Patterns say more than single days. Once a week, look for times when you regularly go
-      without a drink, and start there.
+      employer. So make a backup in Settings now and then; it also takes your data to a new phone. Once a
+      week, look for times when you regularly go without a drink, and start there.
   relatedIds: [quality-score, streak, serving-size]
 
 - id: sweet-tooth
@@ -1011,14 +1028,15 @@
   body:
     de: >-
       Nachts ist Koffein besonders verlockend, doch die letzte Tasse kann den Schlaf am Morgen stören. Leg
-      Kaffee deshalb eher an den Anfang der Schicht und wechsle später zu Wasser oder Kräutertee. Die App
-      zählt nach Kalendertagen: Was du nach Mitternacht trinkst, gehört zum neuen Tag. Schau in
+      Kaffee deshalb eher an den Anfang der Schicht und wechsle später zu Wasser oder Kräutertee. Stell unter
+      „Mein Plan“ deine Schlafenszeit ein, dann richten sich Hinweise und Erinnerungen danach. Die Menge zählt
+      weiter nach Kalendertagen: Was du nach Mitternacht trinkst, gehört zum neuen Tag. Schau in
       Nachtdienstwochen also lieber auf die Wochenansicht als auf einzelne Tage.
     en: >-
       Caffeine is especially tempting at night, but the last cup can disturb your sleep in the morning. Have
-      coffee early in the shift and move on to water or herbal tea later. The app counts by calendar day, so
-      anything after midnight belongs to the new one. When you work nights, the week view tells you more
-      than single days.
+      coffee early in the shift and move on to water or herbal tea later. Set your bedtime in My plan, and
+      hints and reminders follow it. The amount still counts by calendar day, so anything after midnight
+      belongs to the new one. When you work nights, the week view tells you more than single days.
   relatedIds: [shift-work, sleep, caffeine, streak]
 
 - id: nutrition-table
@@ -1139,13 +1157,13 @@
     de: >-
       Die Portion auf dem Etikett ist oft kleiner als die Flasche, die du austrinkst. Für einen halben Liter
       musst du die Werte pro 100 ml mit fünf malnehmen. Auch bei Gläsern und Tassen verschätzt man sich
-      leicht. Füll deine Lieblingsgefäße einmal mit Wasser und gieß es in einen Messbecher. Danach stimmen
-      deine Einträge, ohne dass du raten musst.
+      leicht. Füll deine Lieblingsgefäße einmal mit Wasser und gieß es in einen Messbecher. Leg sie unter
+      „Mein Plan“ als deine Gläser an, dann stimmen deine Einträge, ohne dass du raten musst.
     en: >-
-      The serving on a label is often smaller than the bottle that you finish. For half a litre, multiply
-      the values per 100 ml by five. Glasses and mugs are easy to misjudge too. Fill your favourites with
-      water once and tip it into a measuring jug. After that, your entries will be right without any
-      guessing.
+      The serving on a label is often smaller than the bottle that you finish. For half a litre, multiply the
+      values per 100 ml by five. Glasses and mugs are easy to misjudge too. Fill your favourites with water
+      once and tip it into a measuring jug. Add them to My plan as your glasses, and your entries will be
+      right without any guessing.
   relatedIds: [nutrition-table, bottle, logbook]
 
 - id: quality-class
@@ -1203,14 +1221,14 @@
     de: >-
       Die Richtwerte in dieser App stammen vor allem von der Deutschen Gesellschaft für Ernährung (DGE), der
       Europäischen Behörde für Lebensmittelsicherheit (EFSA) und der Weltgesundheitsorganisation (WHO). Sie
-      beschreiben, was für gesunde Erwachsene im Allgemeinen gilt, und ändern weder Klasse noch
-      Qualitätswert. Nutz sie, um deine Woche einzuordnen. Eine persönliche ärztliche Empfehlung hat immer
-      Vorrang.
+      beschreiben, was für gesunde Erwachsene im Allgemeinen gilt, und ändern weder Klasse noch Qualitätswert.
+      Für Alkohol gibt es keine empfohlene Menge: Die DGE rät, keinen zu trinken. Eine persönliche ärztliche
+      Empfehlung hat immer Vorrang.
     en: >-
-      The reference values in this app come mainly from the German Nutrition Society (DGE), the European
-      Food Safety Authority (EFSA) and the World Health Organization (WHO). They describe what holds for
-      healthy adults in general, and they change neither a drink's class nor your score. Use them to put
-      your week in context. Your own doctor's advice always comes first.
+      The reference values in this app come mainly from the German Nutrition Society (DGE), the European Food
+      Safety Authority (EFSA) and the World Health Organization (WHO). They describe what holds for healthy
+      adults in general, and they change neither a drink's class nor your score. For alcohol there is no
+      recommended amount: the DGE advises drinking none. Your own doctor's advice always comes first.
   relatedIds: [drinking-amount, free-sugar, caffeine, alcohol]
 
 - id: rooibos
@@ -1236,13 +1254,14 @@
     de: >-
       Rot ist ein Getränk, wenn es Alkohol enthält oder pro 100 ml mehr als 5 g Zucker oder mehr als 32 mg
       Koffein. Ein Grund genügt. So landen sehr verschiedene Getränke in einer Klasse: Bier, Apfelsaft und
-      auch schwarzer Filterkaffee. Rot ist kein Verbot und heißt nicht, dass sie alle gleich wirken. Trag
-      sie ein wie jedes andere Getränk und lösch den Durst mit grünen.
+      auch schwarzer Filterkaffee. Rot ist kein Verbot und heißt nicht, dass sie alle gleich wirken: Bei
+      Kaffee und Saft kommt es auf die Menge an, Alkohol lässt du laut DGE am besten ganz weg. Lösch den Durst
+      mit grünen Getränken.
     en: >-
       A drink is red if it contains alcohol, or more than 5 g of sugar or more than 32 mg of caffeine per
       100 ml. One reason is enough. Very different drinks therefore share the class: beer, apple juice and
-      even black filter coffee. Red is no ban, nor does it mean that they all have the same effect. Log them
-      like any other drink, and quench your thirst with green ones.
+      even black filter coffee. Red is no ban, and their effects differ: with coffee and juice the amount
+      matters, while the DGE advises drinking no alcohol. Quench your thirst with green drinks.
   relatedIds: [quality-class, filter-coffee, juice, alcohol]
 
 - id: setback
@@ -1284,13 +1303,13 @@
     de: >-
       Was du abends trinkst, wirkt in die Nacht hinein. Laut EFSA können schon 100 mg Koffein kurz vor dem
       Zubettgehen den Schlaf stören; so viel steckt in gut 220 ml Filterkaffee. Eine feste Stundenzahl als
-      Abstand nennt sie nicht. Alkohol macht zwar müde, den Schlaf aber unruhiger. Probier eine Woche lang
-      aus, wie du schläfst, wenn du deinen letzten Kaffee vorverlegst.
+      Abstand nennt sie nicht; die App nimmt sechs Stunden als Faustregel. Alkohol macht zwar müde, den Schlaf
+      aber unruhiger. Probier eine Woche lang aus, wie du schläfst, wenn du deinen letzten Kaffee vorverlegst.
     en: >-
       What you drink in the evening carries into the night. According to EFSA, 100 mg of caffeine close to
-      bedtime can disturb sleep; just over 220 ml of filter coffee holds that much. It names no set number
-      of hours to leave. Alcohol makes you drowsy, but your sleep more restless. Try having your last coffee
-      earlier for a week and see how you sleep.
+      bedtime can disturb sleep; just over 220 ml of filter coffee holds that much. It names no set number of
+      hours to leave; the app takes six as a rule of thumb. Alcohol makes you drowsy, but your sleep more
+      restless. Try having your last coffee earlier for a week and see how you sleep.
   relatedIds: [caffeine, night-shift, rooibos, alcohol]
 
 - id: spritzer
@@ -1299,14 +1318,14 @@
   body:
     de: >-
       Die DGE empfiehlt für Schorle einen Teil Saft auf drei Teile Wasser. So bleibt pro Schluck ein Viertel
-      des Zuckers: Aus Saft mit 10 g pro 100 ml wird eine gelbe Schorle mit 2,5 g. Gekaufte Apfelschorle
+      des Zuckers: Aus Apfelsaft mit 10 g pro 100 ml wird eine gelbe Schorle mit 2,5 g. Gekaufte Apfelschorle
       enthält meist viel mehr Saft und ist oft rot. Misch selbst: Für einen halben Liter brauchst du 125 ml
       Saft und 375 ml Wasser.
     en: >-
-      For a spritzer, the German Nutrition Society (DGE) recommends one part juice to three parts water.
-      Each sip then has a quarter of the sugar: juice with 10 g per 100 ml becomes a yellow drink with
-      2.5 g. Bottled apple spritzer usually has far more juice and is often red. Mix your own: half a litre
-      takes 125 ml of juice and 375 ml of water.
+      For a spritzer, the German Nutrition Society (DGE) recommends one part juice to three parts water. Each
+      sip then has a quarter of the sugar: apple juice with 10 g per 100 ml becomes a yellow drink with 2.5 g.
+      Bottled apple spritzer usually has far more juice and is often red. Mix your own: half a litre takes
+      125 ml of juice and 375 ml of water.
   relatedIds: [juice, sparkling-water, sweet-tooth]
 
 - id: protective-clothing
@@ -1330,16 +1349,17 @@
   aliases: [schwanger, pregnant, expecting]
   body:
     de: >-
-      In der Schwangerschaft setzt die EFSA 300 ml mehr Wasser am Tag an, aus Getränken und Essen zusammen.
-      Für Koffein nennt sie höchstens 200 mg täglich, halb so viel wie sonst; Tee und Cola zählen mit. Eine
-      risikofreie Menge Alkohol gibt es nicht, in dieser Zeit erst recht nicht. Was für dich passt, auch bei
-      Kräutertees, besprichst du am besten in deiner Arztpraxis oder mit deiner Hebamme.
+      In der Schwangerschaft gilt laut DGE: **gar kein Alkohol**. Für Koffein nennt die EFSA höchstens 200 mg
+      am Tag; Tee und Cola zählen mit, und Energydrinks sind jetzt nichts für dich. An Wasser kommen täglich
+      300 ml dazu, aus Getränken und Essen zusammen. Schalte unter „Mein Plan“ „Schwanger oder stillend“ ein,
+      dann passt die App die Hinweise zu Koffein und Alkohol an. Persönliche Fragen, auch zu Kräutertees,
+      klärst du mit deiner Hebamme oder in der Arztpraxis.
     en: >-
-      In pregnancy, EFSA allows for an extra 300 ml of water a day, from drinks and food together. For
-      caffeine it gives at most 200 mg a day, half the usual figure, and tea and cola count too. No amount
-      of alcohol is free of risk, least of all now. Ask your doctor or midwife what suits you, including
-      which herbal teas.
-  relatedIds: [breastfeeding, caffeine, total-water]
+      In pregnancy it is **no alcohol at all**, says the DGE. For caffeine, EFSA gives at most 200 mg a day;
+      tea and cola count, and energy drinks are not for you now. Water goes up by 300 ml a day, from drinks
+      and food together. Switch on "Pregnant or breastfeeding" in My plan, and the app adjusts what it says
+      about caffeine and alcohol. Take personal questions, about herbal teas too, to your midwife or doctor.
+  relatedIds: [breastfeeding, alcohol, caffeine, total-water]
 
 - id: black-tea
   term: { de: Schwarzer Tee, en: Black tea }
@@ -1394,13 +1414,14 @@
   body:
     de: >-
       Sirup ist im Wesentlichen Zucker mit Geschmack, auch der selbst gemachte aus Holunderblüten.
-      Entscheidend ist, wie stark du verdünnst: Enthält er 60 g Zucker pro 100 ml, ergeben 10 ml Sirup, auf
-      250 ml aufgefüllt, ein gelbes Getränk mit 2,4 g pro 100 ml. Miss deinen üblichen Schuss einmal ab und
-      trag die Werte des fertigen Getränks ein.
+      Entscheidend ist, wie stark du verdünnst: Üblich gemischt hat das Getränk etwa 8 g Zucker pro 100 ml und
+      ist rot. Mit halb so viel Sirup im selben Glas sind es 4 g, und es wird gelb. Miss deinen Schuss einmal
+      ab und leg die Mischung als eigenes Getränk an.
     en: >-
       Syrup is essentially flavoured sugar, even homemade elderflower cordial. What matters is how far you
-      dilute it. If it has 60 g of sugar per 100 ml, then 10 ml topped up to 250 ml makes a yellow drink
-      with 2.4 g per 100 ml. Measure your usual splash once, and log the values of the finished drink.
+      dilute it. Mixed as usual, the drink has about 8 g of sugar per 100 ml and is red. With half the syrup
+      in the same glass it has 4 g and turns yellow. Measure your splash once, and save the mix as a custom
+      drink.
   relatedIds: [free-sugar, custom-drink, milky-coffee]
 
 - id: smoothie
@@ -1423,14 +1444,15 @@
   aliases: [Schnaps, Likör, Longdrink, Wodka, Gin, vodka, whisky, liqueur]
   body:
     de: >-
-      Kleines Glas, viel Alkohol: 40 ml einer Spirituose mit 40 % vol enthalten knapp 13 g. In Cocktails
+      Kleines Glas, viel Alkohol: 40 ml Whisky oder Gin mit rund 40 % vol enthalten knapp 13 g. In Cocktails
       stecken oft mehrere solcher Portionen, und Saft oder Sirup überdecken den Geschmack. Der Schnaps nach
-      dem Essen hilft übrigens nicht beim Verdauen. Miss zu Hause ab, statt frei einzuschenken, und frag an
-      der Bar nach einer Variante ohne Alkohol.
+      dem Essen hilft übrigens nicht beim Verdauen. Die DGE rät, keinen Alkohol zu trinken; wer es trotzdem
+      tut, sollte große Mengen und jeden Rausch meiden. Frag an der Bar nach einer Variante ohne.
     en: >-
-      Small glass, lots of alcohol: 40 ml of a 40% spirit holds nearly 13 g. Cocktails often contain several
-      such measures, with juice or syrup hiding the taste. A shot after dinner does not help digestion, by
-      the way. At home, measure instead of pouring freely, and at the bar ask for a version without alcohol.
+      Small glass, lots of alcohol: 40 ml of whisky or gin at about 40% holds nearly 13 g. Cocktails often
+      contain several such measures, with juice or syrup hiding the taste. A shot after dinner does not help
+      digestion, by the way. The DGE advises drinking no alcohol; those who do anyway should avoid large
+      amounts and binges. At the bar, ask for a version without.
   relatedIds: [alcohol, abv, standard-glass]
 
 - id: sport
@@ -1471,14 +1493,14 @@
   body:
     de: >-
       Das Standardglas macht Bier, Wein und Schnaps vergleichbar: Es enthält 10 bis 12 g reinen Alkohol. So
-      viel steckt etwa in 300 ml Bier mit 5 % vol oder 125 ml Wein mit 12 % vol. Ausgeschenkt wird oft mehr.
-      Als risikoarm, nicht risikofrei, gelten laut DGE unter 27 g pro Woche; drei Standardgläser liegen
-      schon darüber. Trag am besten die tatsächlichen Milliliter ein.
+      viel steckt in 300 ml Pils mit 5 % vol oder 125 ml Rotwein mit 11,6 % vol. Ausgeschenkt wird oft mehr.
+      Es ist ein Maß und keine empfohlene Menge: Die DGE rät, keinen Alkohol zu trinken, denn schon ein Glas
+      ist nicht frei von Risiko. Trinkst du trotzdem, trag die tatsächlichen Milliliter ein.
     en: >-
       A standard drink lets you compare beer, wine and spirits. In Germany it holds 10 to 12 g of pure
-      alcohol, as in about 300 ml of 5% beer or 125 ml of 12% wine. Real servings are often larger. The DGE
-      rates under 27 g a week as low risk, though not risk-free; three standard drinks exceed that. Log the
-      millilitres that you actually had.
+      alcohol, as in 300 ml of pilsner at 5% or 125 ml of red wine at 11.6%. Real servings are often larger.
+      It is a measure, not a recommended amount: the DGE advises drinking no alcohol, as even one glass is not
+      free of risk. If you drink anyway, log the millilitres that you actually had.
   relatedIds: [abv, beer, wine, spirits]
 
 - id: stevia
@@ -1517,15 +1539,17 @@
   aliases: [Stillen, Muttermilch, nursing, breast milk]
   body:
     de: >-
-      Muttermilch besteht größtenteils aus Wasser. Die EFSA rechnet für Stillende deshalb mit 700 ml mehr am
-      Tag, Wasser im Essen eingeschlossen. Beim Koffein nennt sie wie in der Schwangerschaft höchstens
-      200 mg täglich. Stell dir an deinem Stillplatz ein Glas bereit, das du mit einer Hand erreichst.
-      Persönliche Fragen klärst du mit deiner Hebamme oder in der Arztpraxis.
+      In der Stillzeit gilt laut DGE wie in der Schwangerschaft: **gar kein Alkohol**. Beim Koffein nennt die
+      EFSA höchstens 200 mg am Tag, und Energydrinks sind nichts für Stillende. Weil Muttermilch größtenteils
+      aus Wasser besteht, kommen täglich 700 ml dazu, Wasser im Essen eingeschlossen. Stell dir an deinem
+      Stillplatz ein Glas bereit, das du mit einer Hand erreichst. Persönliche Fragen klärst du mit deiner
+      Hebamme oder in der Arztpraxis.
     en: >-
-      Breast milk is mostly water, so EFSA allows for an extra 700 ml a day while breastfeeding, including
-      the water in food. For caffeine it gives at most 200 mg a day, as in pregnancy. Keep a glass where you
-      usually feed, close enough to reach with one hand. Take personal questions to your midwife or doctor.
-  relatedIds: [pregnancy, caffeine, anchor]
+      While breastfeeding, as in pregnancy, it is **no alcohol at all**, says the DGE. For caffeine, EFSA
+      gives at most 200 mg a day, and energy drinks are not for this time. As breast milk is mostly water, you
+      need an extra 700 ml a day, including the water in food. Keep a glass where you usually feed, within
+      reach of one hand. Take personal questions to your midwife or doctor.
+  relatedIds: [pregnancy, alcohol, caffeine, anchor]
 
 - id: sweeteners
   term: { de: Süßungsmittel, en: Sweeteners }
@@ -1716,18 +1740,18 @@
 
 - id: training
   term: { de: Vier-Wochen-Training, en: Four-week training }
-  aliases: [Programm, Kurs, Tagesaufgabe, Einheit, programme, course, daily task]
+  aliases: [Programm, Kurs, Tagesaufgabe, Einheit, programme, course, daily task, Challenges]
   body:
     de: >-
-      Das Training besteht aus 28 kurzen Einheiten mit Text, Video und einer Aufgabe für den Alltag. Ab
-      deinem Startdatum öffnet sich jeden Tag eine neue. Verpasste Einheiten bleiben offen, du kannst sie
-      also in Ruhe nachholen. Nach den vier Wochen führst du dein Logbuch weiter, solange du magst. Am
-      leichtesten bleibst du mit einem festen Moment dran, etwa der ersten Pause.
+      Das Training besteht aus 28 kurzen Einheiten mit Text, Video und einer Aufgabe für den Alltag. Ab deinem
+      Startdatum öffnet sich jeden Tag eine neue. Verpasste Einheiten bleiben offen, du kannst sie also in
+      Ruhe nachholen. Dazu kommen dein Plan, ein Rückblick auf jede Woche und Challenges, bei denen du dir für
+      sieben Tage eine Sache vornimmst. Sie gehen wie das Logbuch nach den vier Wochen weiter.
     en: >-
-      The training has 28 short units, each with a text, a video and an everyday task. From your start date,
-      a new one opens each day. Missed units stay open, so you can catch up at your own pace. After the four
-      weeks, keep logging for as long as you like. A fixed moment, such as your first break, makes it easier
-      to keep going.
+      The training has 28 short units, each with a text, a video and an everyday task. From your start date, a
+      new one opens each day. Missed units stay open, so you can catch up at your own pace. Alongside them
+      come your plan, a recap of each week, and challenges, which give you one aim for seven days. Like the
+      logbook, these go on after the four weeks.
   relatedIds: [habit, logbook, setback]
 
 - id: vitamin-drinks
@@ -1815,31 +1839,31 @@
   aliases: [Rotwein, Weißwein, Weinschorle, Prosecco, Glühwein, sparkling wine]
   body:
     de: >-
-      Ein Glas Wein mit 200 ml und 12 % vol enthält rund 19 g Alkohol, deutlich mehr als ein Standardglas.
-      Auch für Rotwein gilt: Eine risikofreie Menge gibt es nicht. Weinschorle bleibt rot, denn Wasser
-      verdünnt den Alkohol nur. Wenn du Wein trinkst, bestell das kleine Glas und eine Karaffe Wasser dazu.
-      Ohne Nachschenken behältst du leichter den Überblick.
+      200 ml trockener Rotwein mit 11,6 % vol enthalten rund 18 g Alkohol, deutlich mehr als ein Standardglas.
+      Auch Rotwein ist keine Ausnahme: Keine Menge ist frei von Risiko, und die DGE rät, keinen Alkohol zu
+      trinken. Weinschorle bleibt rot, denn Wasser verdünnt den Alkohol nur. Anstoßen kannst du auch mit Sekt
+      mit 0,0 % vol. Trinkst du trotzdem Wein, nimm das kleine Glas und lass nicht nachschenken.
     en: >-
-      A 200 ml glass of 12% wine holds about 19 g of alcohol, well over one standard drink. Red wine is no
-      exception to the rule that no amount is free of risk. A wine spritzer stays red, as water only dilutes
-      the alcohol. If you have wine, order the small glass with a jug of water, and skip top-ups so that you
-      can keep count.
+      200 ml of dry red wine at 11.6% holds about 18 g of alcohol, well over one standard drink. Red wine is
+      no exception: no amount is free of risk, and the DGE advises drinking no alcohol. A wine spritzer stays
+      red, as water only dilutes the alcohol. A toast works just as well with 0.0% sparkling wine. If you have
+      wine anyway, take the small glass and skip top-ups.
   relatedIds: [alcohol, standard-glass, saying-no]
 
 - id: if-then-plan
   term: { de: Wenn-dann-Plan, en: If-then plan }
-  aliases: [Vorsatz, Trinkplan, resolution, intention]
+  aliases: [Vorsatz, Trinkplan, resolution, intention, Mein Plan, My plan]
   body:
     de: >-
       „Ich will mehr trinken“ lässt offen, wann und wie. Ein Wenn-dann-Plan entscheidet das vorab: „Wenn ich
-      auf den Kaffee warte, dann trinke ich ein Glas Wasser.“ Das funktioniert auch für Hindernisse: „Wenn
-      ich meine Flasche vergessen habe, dann hole ich mir gleich einen Becher.“ Schreib einen solchen Satz
-      auf und häng ihn dorthin, wo er gebraucht wird.
+      auf den Kaffee warte, dann trinke ich ein Glas Wasser.“ Das funktioniert auch für Hindernisse: „Wenn ich
+      meine Flasche vergessen habe, dann hole ich mir gleich einen Becher.“ Leg dein Wenn unter „Mein Plan“
+      als Moment an. Hat er eine Uhrzeit, erinnert dich die App auf Wunsch daran.
     en: >-
       "I want to drink more" leaves open when and how. An if-then plan settles that in advance: "If I am
-      waiting for the coffee, then I will drink a glass of water." It works for obstacles too: "If I forget
-      my bottle, then I will fetch a cup straight away." Write one such sentence and put it up where you
-      will need it.
+      waiting for the coffee, then I will drink a glass of water." It works for obstacles too: "If I forget my
+      bottle, then I will fetch a cup straight away." Add your "if" to My plan as a moment. Give it a time,
+      and the app can remind you.
   relatedIds: [anchor, habit, saying-no]
 
 - id: sugar-cube
@@ -1848,13 +1872,14 @@
   body:
     de: >-
       Unter Gramm kann man sich wenig vorstellen, unter Zuckerwürfeln schon. Ein Würfel wiegt ungefähr 3 g.
-      Teil also den Zucker deiner Portion durch drei: Ein halber Liter mit 9 g pro 100 ml enthält 45 g, das
-      sind etwa 15 Würfel. Stapel sie einmal neben deinem Lieblingsgetränk auf. Das Bild bleibt länger im
-      Kopf als jede Zahl.
+      Teil also den Zucker deiner Portion durch drei: Ein halber Liter Cola mit 10,7 g pro 100 ml enthält rund
+      54 g, das sind etwa 18 Würfel. Stapel sie einmal neben deinem Lieblingsgetränk auf. Das Bild bleibt
+      länger im Kopf als jede Zahl.
     en: >-
       Grams are hard to picture; sugar cubes are easy. One cube weighs roughly 3 g, so divide the sugar in
-      your serving by three. Half a litre at 9 g per 100 ml holds 45 g, or about 15 cubes. Stack them up
-      next to your favourite drink one day. The picture will stay with you longer than any number.
+      your serving by three. Half a litre of cola at 10.7 g per 100 ml holds about 54 g, or roughly 18 cubes.
+      Stack them up next to your favourite drink one day. The picture will stay with you longer than any
+      number.
   relatedIds: [sugar, serving-size, free-sugar]
 
 - id: polyols

@@ -1,5 +1,8 @@
+# This content is model-written and has not been reviewed by an expert.
+#
 # A tip explains its question's answer and is also sent alone as the day's push message.
 # Keep it understandable without the question, and within 180 characters.
+# tipAlsoAnswers names other questions that the tip gives away. The daily quiz does not ask them on its day.
 
 - id: daily-amount
   level: 1
@@ -57,6 +60,7 @@
   tip:
     de: Sechs Gläser zu 250 ml ergeben 1,5 Liter. Trink eins zu jeder der drei Mahlzeiten, und die Hälfte ist geschafft.
     en: Six glasses of 250 ml make 1.5 litres. Have one with each of three meals and you are halfway there.
+  tipAlsoAnswers: [daily-amount]
 
 - id: caffeine-free-tea
   level: 1
@@ -74,6 +78,7 @@
   tip:
     de: Reiner Früchtetee enthält kein Koffein, grüner und schwarzer Tee schon. Ungesüßt passt er zu jeder Tageszeit, warm oder kalt.
     en: Pure fruit tea has no caffeine, unlike green and black tea. Unsweetened, it suits any time of day, hot or cold.
+  tipAlsoAnswers: [green-tea-class]
 
 - id: coffee-counts
   level: 1
@@ -91,6 +96,7 @@
   tip:
     de: Schwarzer Kaffee und ungesüßter Tee zählen zur Trinkmenge. Wegen des Koffeins bleibt Wasser für den Durst die erste Wahl.
     en: Plain coffee and tea count towards your fluid intake. Because of the caffeine, water is still the first choice for thirst.
+  tipAlsoAnswers: [best-for-thirst, coffee-class, dge-not-counted]
 
 - id: within-reach
   level: 1
@@ -127,6 +133,7 @@
   tip:
     de: Verteil deine Getränke über den Tag. So entstehen keine langen Durststrecken, und du musst vor dem Schlafen nichts nachholen.
     en: Spread your drinks through the day. You avoid long dry spells and have nothing to catch up on at bedtime.
+  tipAlsoAnswers: [within-reach, missed-day]
 
 - id: need-more
   level: 1
@@ -161,6 +168,7 @@
   tip:
     de: Grün sind Getränke ohne Zucker, Koffein, Alkohol und Süßstoff. Neben Wasser gehört auch ungesüßter Pfefferminztee dazu.
     en: Green drinks have no sugar, caffeine, alcohol or sweetener. Besides water, that includes unsweetened peppermint tea.
+  tipAlsoAnswers: [best-for-thirst, green-tea-class]
 
 - id: missed-day
   level: 1
@@ -199,6 +207,7 @@
   tip:
     de: Misch Schorle aus einem Teil Saft und drei Teilen Wasser. So hat dein Glas nur ein Viertel des Zuckers von purem Saft.
     en: Mix one part juice with three parts water. Your glass then has only a quarter of the sugar of pure juice.
+  tipAlsoAnswers: [best-swap-for-score]
 
 - id: sugar-cube
   level: 2
@@ -235,6 +244,7 @@
   tip:
     de: Auch Saft „ohne Zuckerzusatz“ enthält den Zucker der Früchte. Die WHO zählt ihn zum freien Zucker, genau wie den in Limonade.
     en: Juice with “no added sugar” still has the fruit’s own sugar. The WHO counts it as free sugar, just like the sugar in soft drinks.
+  tipAlsoAnswers: [not-free-sugar, best-swap-for-score]
 
 - id: caffeine-per-day
   level: 2
@@ -254,6 +264,7 @@
   tip:
     de: Bis zu 400 mg Koffein am Tag nennt die EU-Behörde EFSA für gesunde Erwachsene. Vier Tassen Filterkaffee zu 200 ml haben etwa 360 mg.
     en: The EU authority EFSA gives up to 400 mg of caffeine a day for healthy adults. Four 200 ml cups of filter coffee hold about 360 mg.
+  tipAlsoAnswers: [caffeine-pregnancy]
 
 - id: alcohol-no-safe-amount
   level: 2
@@ -271,8 +282,8 @@
     - de: Ein Glas am Tag
       en: One glass a day
   tip:
-    de: Keine Menge Alkohol ist frei von Risiko, sagt die Deutsche Gesellschaft für Ernährung. Jedes Glas weniger ist ein guter Schritt.
-    en: No amount of alcohol is free of risk, says the German Nutrition Society. Every glass fewer is a good step.
+    de: Die Deutsche Gesellschaft für Ernährung rät, keinen Alkohol zu trinken. Keine Menge ist frei von Risiko, und er erhöht das Risiko für mehrere Krebsarten.
+    en: The German Nutrition Society advises drinking no alcohol. No amount is free of risk, and it raises the risk of several cancers.
 
 - id: score-meaning
   level: 2
@@ -292,6 +303,7 @@
   tip:
     de: Dein Qualitätswert ist der grüne Anteil deiner Trinkmenge. Ist die Hälfte Wasser und der Rest gelb oder rot, liegt er bei 50.
     en: Your quality score is the green share of what you drink. If half is water and the rest is yellow or red, you score 50.
+  tipAlsoAnswers: [score-sum, period-score]
 
 - id: green-tea-class
   level: 2
@@ -309,6 +321,7 @@
   tip:
     de: Grüner Tee ist in der App gelb, denn er enthält etwa 12 mg Koffein pro 100 ml. Grün sind ungesüßte Tees ohne Koffein, etwa Rooibos.
     en: Green tea is yellow in the app, as it has about 12 mg of caffeine per 100 ml. Unsweetened teas with no caffeine, such as rooibos, are green.
+  tipAlsoAnswers: [caffeine-free-tea, green-class]
 
 - id: doctor-sets-target
   level: 2
@@ -385,21 +398,22 @@
 - id: sugar-in-bottle
   level: 3
   text:
-    de: Ein Eistee hat 7 g Zucker pro 100 ml. Wie viel steckt in 500 ml?
-    en: An iced tea has 7 g of sugar per 100 ml. How much is in 500 ml?
+    de: Eistee hat 6,4 g Zucker pro 100 ml. Wie viel steckt in 500 ml?
+    en: Iced tea has 6.4 g of sugar per 100 ml. How much is in 500 ml?
   options:
-    - de: 7 g
-      en: 7 g
-    - de: 14 g
-      en: 14 g
-    - de: 21 g
-      en: 21 g
-    - de: 35 g
-      en: 35 g
+    - de: 6 g
+      en: 6 g
+    - de: 13 g
+      en: 13 g
+    - de: 19 g
+      en: 19 g
+    - de: 32 g
+      en: 32 g
       correct: true
   tip:
-    de: "Das Etikett nennt Zucker pro 100 ml. Für den halben Liter rechnest du mal fünf: Aus 7 g werden 35 g, also fast zwölf Würfel."
-    en: "Labels give sugar per 100 ml. For half a litre, multiply by five: 7 g becomes 35 g, or nearly twelve cubes."
+    de: "Das Etikett nennt Zucker pro 100 ml. Für den halben Liter Eistee rechnest du mal fünf: Aus 6,4 g werden 32 g, also fast elf Würfel."
+    en: "Labels give sugar per 100 ml. For half a litre of iced tea, multiply by five: 6.4 g becomes 32 g, or nearly eleven cubes."
+  tipAlsoAnswers: [sugar-cube]
 
 - id: most-caffeine-per-100
   level: 3
@@ -419,6 +433,7 @@
   tip:
     de: Filterkaffee hat mit etwa 45 mg pro 100 ml mehr Koffein als ein Energydrink mit 32 mg. Schwarzer Tee liegt bei etwa 23 mg, Cola bei 11 mg.
     en: At about 45 mg per 100 ml, filter coffee has more caffeine than an energy drink at 32 mg. Black tea has about 23 mg and cola 11 mg.
+  tipAlsoAnswers: [caffeine-free-tea, coffee-class, caffeine-day-sum]
 
 - id: hard-work-extra
   level: 3
@@ -438,6 +453,7 @@
   tip:
     de: Bei schwerer Arbeit oder Sport brauchst du 0,5 bis 1 Liter pro Stunde zusätzlich. Trink in kleineren Portionen statt alles auf einmal.
     en: Hard work or sport calls for an extra 0.5 to 1 litre an hour. Drink it in smaller amounts rather than all at once.
+  tipAlsoAnswers: [need-more, spread-out]
 
 - id: coffee-class
   level: 3
@@ -455,6 +471,7 @@
   tip:
     de: Filterkaffee ist in der App rot, weil er mit etwa 45 mg Koffein pro 100 ml über der Grenze von 32 mg liegt. Ein Verbot ist das nicht.
     en: Filter coffee is red in the app because its 45 mg or so of caffeine per 100 ml is above the 32 mg threshold. That is not a ban.
+  tipAlsoAnswers: [most-caffeine-per-100, zero-energy-class]
 
 - id: alcohol-free-beer
   level: 3
@@ -472,8 +489,8 @@
     - de: Bis 1,2 % vol
       en: Up to 1.2%
   tip:
-    de: „Alkoholfreies“ Bier darf bis zu 0,5 % vol Alkohol enthalten. Wenn du darauf achten möchtest, lohnt sich der Blick aufs Etikett.
-    en: In Germany, “alcohol-free” beer may hold up to 0.5% alcohol. If that matters to you, it is worth checking the label.
+    de: „Alkoholfreies“ Bier darf bis zu 0,5 % vol Alkohol enthalten. Achte auf „0,0“, erst recht in Schwangerschaft und Stillzeit oder wenn du Medikamente nimmst.
+    en: In Germany, “alcohol-free” beer may hold up to 0.5% alcohol. Look for “0.0”, above all if you are pregnant, breastfeeding or on medication.
 
 - id: score-sum
   level: 3
@@ -493,6 +510,7 @@
   tip:
     de: Für den Qualitätswert zählt nur Grün. 1.200 ml Wasser und 400 ml schwarzer Tee ergeben 75, denn drei Viertel der Menge sind grün.
     en: Only green counts towards your quality score. 1,200 ml of water and 400 ml of black tea score 75, as three quarters of it is green.
+  tipAlsoAnswers: [score-meaning, period-score]
 
 - id: caffeine-pregnancy
   level: 3
@@ -529,6 +547,7 @@
   tip:
     de: Der natürliche Zucker der Milch ist kein freier Zucker. Honig, Sirup und der Zucker im Saft zählen dagegen mit.
     en: The natural sugar in milk is not free sugar. Honey, syrup and the sugar in juice all count, though.
+  tipAlsoAnswers: [no-added-sugar]
 
 - id: standard-glass
   level: 3
@@ -546,8 +565,9 @@
     - de: 38 bis 40 g
       en: 38 to 40 g
   tip:
-    de: Ein Standardglas enthält 10 bis 12 g Alkohol. Ein halber Liter Bier mit 5 % vol hat rund 20 g, also fast zwei davon.
-    en: A standard glass holds 10 to 12 g of alcohol. Half a litre of 5% beer has about 20 g, so it is nearly two of them.
+    de: "Ein Standardglas enthält 10 bis 12 g Alkohol, ein halber Liter Pils rund 20 g. Es ist ein Maß und keine Empfehlung: Am besten trinkst du keinen Alkohol."
+    en: "A standard glass holds 10 to 12 g of alcohol, and half a litre of pilsner about 20 g. It is a measure, not a recommendation: it is best to drink no alcohol."
+  tipAlsoAnswers: [alcohol-no-safe-amount, alcohol-week-sum]
 
 - id: low-sugar-claim
   level: 4
@@ -584,6 +604,7 @@
   tip:
     de: Genau 5 g Zucker pro 100 ml sind in der App noch gelb, erst darüber wird es rot. Liegt deine Schorle knapp über der Grenze, hilft ein Schuss Wasser.
     en: Exactly 5 g of sugar per 100 ml is still yellow in the app; red starts above that. If your spritzer is just over the line, a splash of water helps.
+  tipAlsoAnswers: [dilute-to-yellow]
 
 - id: espresso-or-filter
   level: 4
@@ -607,8 +628,8 @@
 - id: alcohol-low-risk
   level: 4
   text:
-    de: Welche Menge Alkohol stuft die DGE seit 2024 als risikoarm ein?
-    en: What amount of alcohol has the DGE rated as low risk since 2024?
+    de: Die DGE rät, keinen Alkohol zu trinken. Bei welcher Menge nennt sie das Risiko gering, wenn jemand trotzdem trinkt?
+    en: The DGE advises drinking no alcohol. If someone drinks anyway, at what amount does it call the risk low?
   options:
     - de: Unter 27 g pro Woche
       en: Under 27 g a week
@@ -620,8 +641,9 @@
     - de: Unter 24 g pro Tag
       en: Under 24 g a day
   tip:
-    de: Unter 27 g Alkohol pro Woche gelten als risikoarm, aber nicht als risikofrei. Zwei halbe Liter Bier mit 5 % vol liegen schon darüber.
-    en: Under 27 g of alcohol a week counts as low risk, though not risk-free. Two half-litres of 5% beer are already above that.
+    de: Am besten trinkst du keinen Alkohol. Wenn doch, meide große Mengen und jeden Rausch. Unter 27 g pro Woche ist das Risiko gering, aber nicht null.
+    en: It is best to drink no alcohol. If you do, avoid large amounts and binges. Under 27 g a week the risk is low, but not zero.
+  tipAlsoAnswers: [alcohol-no-safe-amount]
 
 - id: total-water
   level: 4
@@ -715,6 +737,7 @@
   tip:
     de: Schon 100 mg Koffein kurz vor dem Zubettgehen können den Schlaf stören. Ein Becher mit 250 ml Filterkaffee liegt knapp darüber.
     en: As little as 100 mg of caffeine close to bedtime can disturb sleep. A 250 ml mug of filter coffee is just above that.
+  tipAlsoAnswers: [night-shift-coffee]
 
 - id: dge-not-counted
   level: 4
@@ -738,21 +761,22 @@
 - id: wine-grams
   level: 5
   text:
-    de: Wie viel reiner Alkohol steckt in 200 ml Wein mit 12 % vol?
-    en: How much pure alcohol is in 200 ml of 12% wine?
+    de: Wie viel reiner Alkohol steckt in 200 ml Rotwein mit 11,6 % vol?
+    en: How much pure alcohol is in 200 ml of red wine at 11.6%?
   options:
     - de: Rund 12 g
       en: About 12 g
-    - de: Rund 19 g
-      en: About 19 g
+    - de: Rund 18 g
+      en: About 18 g
       correct: true
-    - de: Rund 24 g
-      en: About 24 g
+    - de: Rund 23 g
+      en: About 23 g
     - de: Rund 30 g
       en: About 30 g
   tip:
-    de: 200 ml Wein mit 12 % vol enthalten 24 ml Alkohol. Weil ein Milliliter davon etwa 0,8 g wiegt, sind das rund 19 g.
-    en: 200 ml of 12% wine contains 24 ml of alcohol. As each millilitre weighs about 0.8 g, that is about 19 g.
+    de: "200 ml Rotwein mit 11,6 % vol enthalten gut 23 ml Alkohol, das sind rund 18 g. Auch für Wein gilt: Keine Menge ist frei von Risiko."
+    en: "200 ml of red wine at 11.6% holds just over 23 ml of alcohol, or about 18 g. Wine is no exception: no amount is free of risk."
+  tipAlsoAnswers: [alcohol-no-safe-amount]
 
 - id: caffeine-day-sum
   level: 5
@@ -772,6 +796,7 @@
   tip:
     de: "Koffein summiert sich: 600 ml Filterkaffee (270 mg), 250 ml Energydrink (80 mg) und 500 ml Cola (55 mg) liegen mit 405 mg knapp über dem Tagesrichtwert."
     en: "Caffeine adds up: 600 ml of filter coffee (270 mg), 250 ml of energy drink (80 mg) and 500 ml of cola (55 mg) make 405 mg, just over the daily guide."
+  tipAlsoAnswers: [caffeine-per-day, most-caffeine-per-100]
 
 - id: zero-energy-class
   level: 5
@@ -791,6 +816,7 @@
   tip:
     de: Ein zuckerfreier Energydrink mit Süßstoff und genau 32 mg Koffein pro 100 ml ist in der App gelb. Auch zwei gelbe Werte ergeben kein Rot.
     en: A sugar-free energy drink with sweetener and exactly 32 mg of caffeine per 100 ml is yellow in the app. Two yellow values do not make a red.
+  tipAlsoAnswers: [green-class, coffee-class]
 
 - id: caffeine-warning
   level: 5
@@ -808,8 +834,8 @@
     - de: Über 32 mg
       en: Above 32 mg
   tip:
-    de: Getränke mit mehr als 15 mg Koffein pro 100 ml brauchen in der EU einen Warnhinweis. Kaffee und Tee sind ausgenommen, auch wenn sie mehr enthalten.
-    en: In the EU, drinks with more than 15 mg of caffeine per 100 ml need a warning. Coffee and tea are exempt, even when they have more.
+    de: "Über 15 mg Koffein pro 100 ml muss ein Getränk in der EU warnen: nicht für Kinder, Schwangere und Stillende. Kaffee und Tee brauchen den Hinweis nicht."
+    en: "In the EU, a drink with over 15 mg of caffeine per 100 ml needs a warning: not for children, or in pregnancy and breastfeeding. Coffee and tea are exempt."
 
 - id: period-score
   level: 5
@@ -829,12 +855,13 @@
   tip:
     de: Der Qualitätswert mehrerer Tage ist die ganze grüne Menge geteilt durch die Gesamtmenge. 2.000 ml Grün von 4.000 ml ergeben 50.
     en: The quality score for several days is all the green you drank divided by the total. 2,000 ml of green out of 4,000 ml scores 50.
+  tipAlsoAnswers: [score-meaning, score-sum]
 
 - id: dilute-to-yellow
   level: 5
   text:
-    de: Ein Saft hat 15 g Zucker pro 100 ml. Wie viel Wasser brauchst du mindestens, damit aus 100 ml Saft ein gelbes Getränk wird?
-    en: A juice has 15 g of sugar per 100 ml. What is the least water that turns 100 ml of it into a yellow drink?
+    de: Apfelsaft hat 10 g Zucker pro 100 ml. Wie viel Wasser brauchst du mindestens, damit aus 200 ml Saft ein gelbes Getränk wird?
+    en: Apple juice has 10 g of sugar per 100 ml. What is the least water that turns 200 ml of it into a yellow drink?
   options:
     - de: 50 ml
       en: 50 ml
@@ -846,8 +873,9 @@
       en: 200 ml
       correct: true
   tip:
-    de: "Sehr süßer Saft braucht mehr Wasser: Bei 15 g Zucker pro 100 ml bringen erst zwei Teile Wasser auf einen Teil Saft die Schorle auf 5 g und damit auf Gelb."
-    en: Very sweet juice needs more water. At 15 g of sugar per 100 ml, it takes two parts water to one part juice to reach 5 g, which is yellow.
+    de: Apfelsaft hat 10 g Zucker pro 100 ml. Mit ebenso viel Wasser sind es 5 g, also gerade noch Gelb. Jeder weitere Schuss Wasser macht die Schorle leichter.
+    en: Apple juice has 10 g of sugar per 100 ml. With the same amount of water it has 5 g, which is just yellow. Each further splash of water makes it lighter.
+  tipAlsoAnswers: [no-added-sugar, exactly-five-grams]
 
 - id: alcohol-week-sum
   level: 5
@@ -865,8 +893,9 @@
     - de: Rund 95 g, riskanter Bereich
       en: About 95 g, in the risky range
   tip:
-    de: Drei halbe Liter Bier mit 5 % vol enthalten rund 59 g Alkohol. Bei 27 bis 81 g pro Woche gilt das Risiko als moderat, darüber wird es riskant.
-    en: Three half-litres of 5% beer hold about 59 g of alcohol. From 27 to 81 g a week counts as moderate risk, and more than that as risky.
+    de: Drei halbe Liter Bier mit 5 % vol enthalten rund 59 g Alkohol. Bei 27 bis 81 g pro Woche ist das Risiko schon moderat. Am besten trinkst du keinen Alkohol.
+    en: Three half-litres of 5% beer hold about 59 g of alcohol. From 27 to 81 g a week, the risk is already moderate. It is best to drink no alcohol.
+  tipAlsoAnswers: [alcohol-no-safe-amount, alcohol-low-risk]
 
 - id: breastfeeding-extra
   level: 5
@@ -890,21 +919,22 @@
 - id: best-swap-for-score
   level: 5
   text:
-    de: Du trinkst täglich Wasser, 500 ml Cola und 200 ml grünen Tee. Welcher Tausch hebt deinen Qualitätswert?
-    en: Each day you drink water, 500 ml of cola and 200 ml of green tea. Which swap raises your quality score?
+    de: Du trinkst täglich Wasser, 500 ml Cola und 200 ml grünen Tee. Welcher Tausch bringt deiner Gesundheit am meisten?
+    en: Each day you drink water, 500 ml of cola and 200 ml of green tea. Which swap does most for your health?
   options:
+    - de: Dünne Saftschorle statt Cola
+      en: Well-diluted juice instead of cola
+      correct: true
+    - de: Apfelsaft statt Cola
+      en: Apple juice instead of cola
     - de: Rooibos statt grünem Tee
       en: Rooibos instead of green tea
-      correct: true
-    - de: Cola Zero statt Cola
-      en: Zero cola instead of cola
-    - de: Dünne Schorle statt Cola
-      en: Well-diluted juice instead of cola
     - de: Sprudel statt stillem Wasser
       en: Sparkling instead of still water
   tip:
-    de: Nur mehr Grün hebt den Qualitätswert, etwa Rooibos statt grünem Tee. Dünne Schorle statt Cola lohnt sich trotzdem, denn sie spart viel Zucker.
-    en: Only more green raises your quality score, such as rooibos instead of green tea. Diluted juice instead of cola is still worthwhile, as it saves a lot of sugar.
+    de: Tausch zuerst das Getränk, das dir den meisten Zucker bringt. 500 ml dünne Apfelschorle statt Cola sparen 41 g, purer Apfelsaft spart fast nichts.
+    en: First swap the drink that brings you the most sugar. 500 ml of well-diluted apple juice instead of cola saves 41 g; neat juice saves next to nothing.
+  tipAlsoAnswers: [no-added-sugar]
 
 - id: most-sugar-per-serving
   level: 5
@@ -912,15 +942,15 @@
     de: Welche Portion enthält insgesamt am meisten Zucker? Die Gramm gelten jeweils pro 100 ml.
     en: Which serving has the most sugar in total? The grams are per 100 ml.
   options:
-    - de: 200 ml Saft mit 10 g
-      en: 200 ml of juice at 10 g
-    - de: 750 ml Sportgetränk mit 4 g
-      en: 750 ml of sports drink at 4 g
+    - de: 200 ml Apfelsaft mit 10 g
+      en: 200 ml of apple juice at 10 g
+    - de: 750 ml Sportgetränk mit 4,3 g
+      en: 750 ml of sports drink at 4.3 g
       correct: true
-    - de: 250 ml Energydrink mit 11 g
-      en: 250 ml of energy drink at 11 g
-    - de: 330 ml Limonade mit 8 g
-      en: 330 ml of lemonade at 8 g
+    - de: 250 ml Energydrink mit 10,7 g
+      en: 250 ml of energy drink at 10.7 g
+    - de: 330 ml Orangenlimonade mit 8,6 g
+      en: 330 ml of fizzy orange at 8.6 g
   tip:
-    de: "Auch ein gelbes Getränk kann viel Zucker liefern: 750 ml mit 4 g pro 100 ml ergeben 30 g. Das ist mehr als in 250 ml eines roten mit 11 g pro 100 ml."
-    en: "A yellow drink can bring a lot of sugar too: 750 ml at 4 g per 100 ml makes 30 g. That is more than 250 ml of a red one at 11 g per 100 ml."
+    de: "Auch Gelb kann viel Zucker liefern: 750 ml Sportgetränk mit 4,3 g pro 100 ml ergeben rund 32 g. Ein roter Energydrink hat in 250 ml rund 27 g."
+    en: "Yellow can bring a lot of sugar too: 750 ml of sports drink at 4.3 g per 100 ml makes about 32 g. A red energy drink has about 27 g in 250 ml."

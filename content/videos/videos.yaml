@@ -1,5 +1,7 @@
+# This content is model-written and has not been reviewed by an expert.
+#
 # The app shows each scene's caption below the video. Headline and picture are drawn into it:
-# after changing them or the seconds, run `node scripts/videos/makeVideos.js [VIDEO_ID ...]`.
+# after changing them or the seconds, run `npm run videos -- [VIDEO_ID ...]`.
 # A picture is a row of figures from scripts/videos/*Figures.js, each with an optional label after "=".
 
 - id: how-much
@@ -215,8 +217,8 @@
         de: Eine Flasche, rund 17 Würfel
         en: One bottle, about 17 cubes
       caption:
-        de: Hat eine Limo 10 g Zucker pro 100 ml, stecken in 500 ml schon 50 g. Ein Würfel wiegt etwa 3 g.
-        en: If a soft drink has 10 g of sugar per 100 ml, 500 ml holds 50 g. A cube weighs about 3 g.
+        de: Apfelsaft hat 10 g Zucker pro 100 ml, Limo ähnlich viel. In 500 ml sind das 50 g. Ein Würfel wiegt etwa 3 g.
+        en: Apple juice has 10 g of sugar per 100 ml, much like a soft drink. That is 50 g in 500 ml. A cube weighs about 3 g.
     - seconds: 8
       picture: apple, arrow, juice
       headline:
@@ -376,65 +378,65 @@
 
 - id: alcohol
   title:
-    de: "Alkohol: Weniger ist besser"
-    en: "Alcohol: less is better"
+    de: "Alkohol: am besten keinen"
+    en: "Alcohol: none is best"
   scenes:
     - seconds: 8
-      picture: beer, wine
+      picture: beer, wine, arrow, water
       headline:
-        de: Weniger ist besser
-        en: Less is better
+        de: Am besten keinen Alkohol
+        en: No alcohol is best
       caption:
-        de: Laut DGE ist keine Menge Alkohol frei von Risiko. In der App ist deshalb alles mit Alkohol rot.
-        en: No amount of alcohol is free of risk, says the DGE. In the app, anything with alcohol is red.
-    - seconds: 10
-      picture: beer=20 g, wine=19 g
+        de: Die Deutsche Gesellschaft für Ernährung (DGE) rät, keinen Alkohol zu trinken.
+        en: The German Nutrition Society (DGE) advises drinking no alcohol.
+    - seconds: 9
+      picture: beer, wine, equals, red
       headline:
-        de: Gezählt wird in Gramm
-        en: Count it in grams
+        de: Keine Menge ohne Risiko
+        en: No amount is free of risk
       caption:
-        de: 500 ml Bier mit 5 % vol enthalten rund 20 g Alkohol, 200 ml Wein mit 12 % vol rund 19 g.
-        en: 500 ml of 5% beer holds about 20 g of alcohol, and 200 ml of 12% wine about 19 g.
+        de: Alkohol erhöht das Risiko für mehrere Krebsarten. In der App ist alles mit Alkohol rot.
+        en: Alcohol raises the risk of several cancers. In the app, anything with alcohol is red.
+    - seconds: 12
+      picture: heart, water, fruit-tea
+      headline:
+        de: "Hier gilt: kein Tropfen"
+        en: When it is none at all
+      caption:
+        de: Für Kinder und Jugendliche, in Schwangerschaft und Stillzeit, mit Medikamenten und bei Krankheiten, die Alkohol verschlimmert.
+        en: For children and adolescents, in pregnancy and breastfeeding, with medication, and with an illness that alcohol makes worse.
     - seconds: 11
+      picture: beer=20 g, wine=18 g
+      headline:
+        de: Wenn du trotzdem trinkst
+        en: If you drink anyway
+      caption:
+        de: Meide große Mengen und jeden Rausch. Schon 500 ml Pils enthalten rund 20 g Alkohol, 200 ml Rotwein rund 18 g.
+        en: Avoid large amounts and binges. 500 ml of pilsner already holds about 20 g of alcohol, and 200 ml of red wine about 18 g.
+    - seconds: 12
       picture: short-bar=< 27 g, medium-bar=27–81 g, tall-bar=> 81 g
       headline:
-        de: Auf die Woche kommt es an
-        en: Look at the whole week
+        de: Mehr Alkohol, mehr Risiko
+        en: More alcohol, more risk
       caption:
-        de: Die DGE stuft unter 27 g pro Woche als risikoarm ein. Von 27 bis 81 g ist das Risiko moderat, darüber wird es riskant.
-        en: The DGE rates under 27 g a week as low risk, 27 to 81 g as moderate risk and more than that as risky.
-    - seconds: 9
-      picture: beer=20 g, plus, beer=20 g
-      headline:
-        de: Das summiert sich schnell
-        en: It soon adds up
-      caption:
-        de: Zwei große Bier ergeben knapp 40 g. Die Summe deiner Woche findest du im Logbuch.
-        en: Two large beers make just under 40 g. You will find your week’s total in the Logbook.
-    - seconds: 8
-      picture: bottle, water
-      headline:
-        de: "Gegen den Durst: Wasser"
-        en: Water for your thirst
-      caption:
-        de: Bestell zuerst ein Wasser. Danach kannst du in Ruhe entscheiden, was du noch möchtest.
-        en: Order water first. Then take your time to decide what else you would like.
+        de: Unter 27 g pro Woche ist das Risiko laut DGE gering, bis 81 g moderat, mehr ist riskant. Eine erlaubte Menge ist das nicht.
+        en: The DGE rates under 27 g a week as low risk, up to 81 g as moderate risk and more as risky. This is not an allowance.
     - seconds: 8
       picture: spritzer, water, fruit-tea
       headline:
         de: Feierabend geht auch ohne
         en: Unwind without it
       caption:
-        de: "Behalte dein Ritual und wechsle das Getränk: Schorle, Sprudel mit Minze oder Tee."
+        de: "Behalte dein Ritual und wechsle das Getränk: Saftschorle, Sprudel mit Minze oder Tee."
         en: "Keep your ritual and change the drink: a juice spritzer, sparkling water with mint, or tea."
-    - seconds: 11
-      picture: heart
+    - seconds: 13
+      picture: heart=0221 892031
       headline:
         de: Hol dir Unterstützung
         en: Help is there for you
       caption:
-        de: Fällt dir der Verzicht schwer, helfen Arztpraxis und Suchtberatung. Trinkst du täglich viel, hör nur mit ärztlicher Begleitung auf.
-        en: If cutting down is hard, a doctor or counselling service can help. If you drink heavily every day, get medical advice before you stop.
+        de: Das Bundesinstitut BIÖG berät anonym unter 0221 892031. Trinkst du täglich viel, hör nur mit ärztlicher Begleitung auf.
+        en: Germany’s public health institute BIÖG gives anonymous advice on 0221 892031. If you drink heavily every day, see a doctor before you stop.
 
 - id: habits
   title:

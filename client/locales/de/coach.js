@@ -5,7 +5,7 @@ export default {
       `Heute ${number(caffeineMg)} von ${number(referenceMg)}\u00a0mg Koffein, ab jetzt besser koffeinfrei.`,
     lateCaffeine: ({ bedTime }) => `Für guten Schlaf um ${bedTime} Uhr ab jetzt besser koffeinfrei.`,
     fluidLimit: () => "Für dich zählt die Menge, die ärztlich besprochen ist.",
-    waterBetween: () => "Zwischendurch ein Glas ohne Alkohol?",
+    waterBetween: () => "Wie wäre es mit einem Glas ohne Alkohol?",
     alcohol: ({ soberMl }, { ml }) => `Ohne Alkohol gerechnet sind es heute ${ml(soberMl)}.`,
     targetMet: () => "Tagesziel erreicht, trink jetzt einfach nach Durst.",
     bedtime: () => "Bald ist Schlafenszeit, du musst nichts mehr nachholen.",

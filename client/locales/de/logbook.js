@@ -33,7 +33,7 @@ export default {
     band: {
       low: (low) => `Unter ${low} pro Woche ist das Risiko gering, aber nicht null.`,
       moderate: (low, risky) =>
-        `Von ${low} bis ${risky} pro Woche ist das Risiko mäßig. Weniger ist besser, vor allem auf einmal.`,
+        `Von ${low} bis ${risky} pro Woche ist das Risiko schon moderat. Meide große Mengen und jeden Rausch.`,
       risky: (_, risky) =>
         `Mehr als ${risky} pro Woche ist riskant. Alkohol erhöht das Risiko für mehrere Krebsarten.`,
     },

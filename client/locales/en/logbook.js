@@ -32,7 +32,7 @@ export default {
     band: {
       low: (low) => `Under ${low} a week the risk is low, but not zero.`,
       moderate: (low, risky) =>
-        `From ${low} to ${risky} a week the risk is moderate. Less is better, above all at one sitting.`,
+        `From ${low} to ${risky} a week the risk is already moderate. Avoid large amounts and binges.`,
       risky: (_, risky) => `More than ${risky} a week is risky. Alcohol raises the risk of several cancers.`,
     },
     harm: "Alcohol raises the risk of several cancers. Those who drink anyway should avoid large amounts and binges. None at all for children and adolescents, in pregnancy and breastfeeding, with medication, or with an illness that it worsens.",
