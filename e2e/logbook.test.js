@@ -73,7 +73,7 @@ test("Home's figures lead to their drinks, a night counts whole, and pregnancy c
 
   await tap(page, "tab-training");
   await tap(page, "view-plan");
-  await tap(page, "condition-isPregnant");
+  for (const id of ["open-my-day", "condition-isPregnant", "save-plan"]) await tap(page, id);
   await tap(page, "tab-logbook");
   await expectCards(page, { "intake-alcoholG": /none at all/ });
   await expectCount(page, "alcohol-band", 0);

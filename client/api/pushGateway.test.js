@@ -124,6 +124,7 @@ test("on, off, on and a restart give one a day, a later time no second one, and 
 test("offline, a new time and a withdrawal count at once, and the server hears of it later", async () => {
   await joinWithPush();
   goOffline();
+  await reopenAt(january(6, "11:00"));
   await tap("open-settings");
   await pickMoment("push-time", january(6, "18:00"));
   await expectScheduled(january(6, "18:00"), new Date("2027-03-06T18:00"));

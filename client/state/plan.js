@@ -5,7 +5,7 @@ import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { targetOn } from "@drinking-habit/core/log/targets";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { readDayTotals } from "../storage/entries";
 import { deleteGlass, readGlasses, saveGlasses } from "../storage/glasses";
 import { endMoment, readMoments, saveMoments } from "../storage/moments";
@@ -100,17 +100,25 @@ export const useLastLoggedDay = () => {
   return useQuery(query).data?.[0]?.day;
 };
 
-export const useUsualGreenDrink = () => usualGreenDrink(useUses(), useDrinks().findDrink);
+export const useUsualGreenDrink = () => {
+  // Deferred, so that a new entry's total is drawn first.
+  const uses = useDeferredValue(useUses());
+  const { findDrink } = useDrinks();
+  const hour = useNow().getHours();
+  return useMemo(() => usualGreenDrink(uses, findDrink, hour), [uses, findDrink, hour]);
+};
 
 /** From today on, with the `moments` that move along and, if it moves too, the daily tip's `pushTime`. */
-export const changeMyDay = ({ myDay, moments, pushTime }) =>
+export const changeMyDay = ({ myDay, conditions, moments, pushTime }) =>
   commit(["plan", "profile"], async (db) => {
     await saveMyDay(db, { ...myDay, fromDay: today() });
+    await updatePlanSwitches(db, conditions);
     await saveMoments(db, moments, today());
     if (pushTime) await saveProfile(db, { ...(await readProfile(db)), pushTime });
   });
 
-export const changeSwitches = (changes) => commit(["plan"], (db) => updatePlanSwitches(db, changes));
+export const switchReminders = (wantsReminders) =>
+  commit(["plan"], (db) => updatePlanSwitches(db, { wantsReminders }));
 
 export const planMoments = (moments) =>
   commit(["plan"], (db) => saveMoments(db, moments.map(withId), today()));

@@ -1,7 +1,8 @@
 import { addDays, dayOf, daysBetween, daysFrom, timeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
 import { qualityOf, volumesOf } from "../drinks/quality.js";
-import { AMOUNT_ML, BACKFILL_DAYS } from "../limits.js";
+import { BACKFILL_DAYS } from "../limits.js";
+import { usualPairs } from "../log/usualDrinks.js";
 import { KEPT_WITHIN_MS, markKept, occasionsOn } from "./moments.js";
 import { drinkingMinutes, isAsleep, LATE_CAFFEINE_MIN, minutesBetween, paceAt } from "./myDay.js";
 
@@ -16,15 +17,11 @@ const NEAR_REFERENCE = 0.75;
 // Leaves out decaffeinated coffee and cocoa.
 const NOTABLE_CAFFEINE_MG = 20;
 
-/** The green { drink, amountMl } that the user logs most, or a glass of water. */
-export const usualGreenDrink = (uses, findDrink) => {
-  const water = { drinkId: "still-water", amountMl: AMOUNT_ML.default, count: 0 };
-  for (const { drinkId, amountMl } of [...uses, water].sort(
-    (a, b) => b.count - a.count || b.lastAt - a.lastAt,
-  )) {
-    const drink = amountMl >= SMALLEST_GLASS_ML && findDrink(drinkId);
-    if (drink && qualityOf(drink) === "green") return { drink, amountMl };
-  }
+/** The green { drink, amountMl } that the user logs most around this hour, or a glass of water. */
+export const usualGreenDrink = (uses, findDrink, hour) => {
+  const glasses = uses.filter(({ amountMl }) => amountMl >= SMALLEST_GLASS_ML);
+  const findGreen = (id) => [findDrink(id)].find((drink) => drink && qualityOf(drink) === "green");
+  return usualPairs(glasses, findGreen, { hour })[0];
 };
 
 /** What the rules go by. */
@@ -56,6 +53,7 @@ const factsOf = ({ now, entries, targetMl, myDay, conditions, moments, reference
     toBedMin: minutesBetween(time, myDay.bedTime),
     sinceWaking: within(awakeMin + 60),
     lastHour: intakeOf(within(60)),
+    latest: intakeOf([...today].sort((a, b) => b.takenAt - a.takenAt).slice(0, 1)),
     targetMl,
     totalMl,
     soberMl: volumesOf(today.filter(({ alcoholPct }) => alcoholPct === 0)).total,
@@ -117,7 +115,9 @@ const RULES = [
     facts.toBedMin > LATE_CAFFEINE_MIN - 60 &&
     intakeOf(facts.sinceWaking).caffeineMg >= NOTABLE_CAFFEINE_MG &&
     lateCaffeine(facts),
-  ({ freeSugarG, freeSugarDayG }) => freeSugarG >= freeSugarDayG && { kind: "sugar", freeSugarG },
+  // Until the next glass has been without.
+  ({ freeSugarG, freeSugarDayG, latest }) =>
+    freeSugarG >= freeSugarDayG && latest.freeSugarG > 0 && { kind: "sugar", freeSugarG },
   (facts) =>
     (facts.totalMl >= facts.targetMl || facts.paceMl - facts.soberMl >= BEHIND_FROM_ML) && alcohol(facts),
   nextMoment,

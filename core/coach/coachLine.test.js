@@ -81,6 +81,7 @@ test("neither beer nor a day's worth of sugar is told that all is well", () => {
   assert.equal(lineAt("21:00", [drank("12:00", 1000), drank("19:00", 500, BEER)]), "alcohol 1000");
   assert.equal(lineAt("19:05", [drank("12:00", 1000), drank("19:00", 330, BEER)]), "waterBetween 1000 +170");
   assert.equal(lineAt("12:00", [drank("10:00", 500, COLA)]), "sugar 53");
+  assert.equal(lineAt("12:00", [drank("10:00", 500, COLA), drank("11:00", 250)]), "onPace");
 });
 
 test("whatever the day, the line keeps its limits, also when the clocks change", () => {
@@ -122,10 +123,10 @@ test("whatever the day, the line keeps its limits, also when the clocks change",
 
 test("the drink on offer is the user's commonest green glass, or else water", () => {
   const findDrink = (id) => ({ "still-water": { ...WATER, id }, water: WATER, cola: COLA })[id];
-  const use = (drinkId, amountMl, count) => ({ drinkId, amountMl, count, lastAt: 0 });
+  const use = (drinkId, amountMl, count) => ({ drinkId, amountMl, count, hour: 9, lastAt: 0 });
   const unfit = [use("cola", 330, 9), use("gone", 250, 8), use("water", 20, 7)];
-  assert.equal(usualGreenDrink(unfit, findDrink).drink.id, "still-water");
-  assert.deepEqual(usualGreenDrink([...unfit, use("water", 320, 1)], findDrink), {
+  assert.equal(usualGreenDrink(unfit, findDrink, 15).drink.id, "still-water");
+  assert.deepEqual(usualGreenDrink([...unfit, use("water", 320, 1)], findDrink, 15), {
     drink: WATER,
     amountMl: 320,
   });

@@ -19,6 +19,8 @@ export const SHIFTS = {
 
 export const NO_CONDITIONS = { isPregnant: false, hasFluidLimit: false };
 
+export const CONDITIONS = Object.keys(NO_CONDITIONS);
+
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 const withinDay = (minutes) => ((minutes % DAY_MIN) + DAY_MIN) % DAY_MIN;

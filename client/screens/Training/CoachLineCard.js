@@ -41,10 +41,10 @@ const Offer = ({ drink, amountMl }) => {
     >
       <DrinkPicture drink={drink} size={26} />
       <View style={styles.shrinks}>
-        <AppText variant="label" tone="accentLight">{`+${format.ml(amountMl)}`}</AppText>
         <AppText variant="caption" numberOfLines={1}>
           {drink.name}
         </AppText>
+        <AppText variant="label" tone="accentLight">{`+${format.ml(amountMl)}`}</AppText>
       </View>
     </Touchable>
   );

@@ -8,7 +8,6 @@ import {
   AppText,
   Card,
   DateTimeField,
-  DrinkPicture,
   EmptyState,
   Field,
   ListRow,
@@ -63,6 +62,7 @@ const formOf = ({ cue, drink, amountMl, weekdays, time }, myDay) => ({
   drink,
   amount: String(amountMl),
   weekdays,
+  // A new moment has none yet, and starts as a timed one.
   hasTime: time !== null,
   time: time ?? addMinutes(myDay.wakeTime, 180),
 });
@@ -106,32 +106,6 @@ const MomentScreen = ({ navigation, route }) => {
             error={showsErrors && cueErrors[errors.cue]}
             testID="moment-cue"
           />
-          <FieldFrame label={t.plan.moment.drink} error={errors.drink && t.plan.moment.alcohol}>
-            <Card flush>
-              <ListRow
-                title={form.drink.name}
-                subtitle={t.plan.moment.changeDrink}
-                leading={<DrinkPicture drink={form.drink} />}
-                trailing={<QualityBadge quality={qualityOf(form.drink)} variant="caption" />}
-                onPress={() => navigation.navigate("PickDrink", { returnTo: route.name })}
-                testID="moment-drink"
-              />
-            </Card>
-          </FieldFrame>
-          <View style={styles.group}>
-            <AmountField
-              drink={form.drink}
-              text={form.amount}
-              offeredMl={Number(saved.amount)}
-              onChange={(amount) => change({ amount })}
-              error={showsErrors && errors.amountMl}
-            />
-          </View>
-          <Weekdays
-            value={form.weekdays}
-            onChange={(weekdays) => change({ weekdays })}
-            error={errors.weekdays && t.plan.moment.noWeekday}
-          />
           <Toggle
             label={t.plan.moment.hasTime}
             description={form.hasTime ? t.plan.moment.timedRule : t.plan.moment.untimedRule}
@@ -152,6 +126,36 @@ const MomentScreen = ({ navigation, route }) => {
           {form.hasTime && !errors.time && isAsleep(myDay, form.time) && (
             <Notice icon="moon">{t.plan.moment.asleep}</Notice>
           )}
+          <Weekdays
+            value={form.weekdays}
+            onChange={(weekdays) => change({ weekdays })}
+            error={errors.weekdays && t.plan.moment.noWeekday}
+          />
+          <FieldFrame label={t.plan.moment.drink} error={errors.drink && t.plan.moment.alcohol}>
+            <Card flush>
+              <ListRow
+                title={form.drink.name}
+                subtitle={t.plan.moment.changeDrink}
+                label={[
+                  form.drink.name,
+                  t.plan.moment.changeDrink,
+                  t.quality.name[qualityOf(form.drink)],
+                ].join(", ")}
+                trailing={<QualityBadge quality={qualityOf(form.drink)} variant="caption" />}
+                onPress={() => navigation.navigate("PickDrink", { returnTo: route.name })}
+                testID="moment-drink"
+              />
+            </Card>
+          </FieldFrame>
+          <View style={styles.group}>
+            <AmountField
+              drink={form.drink}
+              text={form.amount}
+              offeredMl={Number(saved.amount)}
+              onChange={(amount) => change({ amount })}
+              error={showsErrors && errors.amountMl}
+            />
+          </View>
         </>
       )}
     </PlanForm>

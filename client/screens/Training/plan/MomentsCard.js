@@ -81,7 +81,7 @@ const MomentsCard = () => {
         <>
           <MomentList />
           <Note testID="planned-today">
-            {t.plan.moments.planned(format.number(plannedMl(moments, weekdayOf(today))), format.ml(targetMl))}
+            {t.plan.moments.planned(format.ml(plannedMl(moments, weekdayOf(today))), format.ml(targetMl))}
           </Note>
         </>
       )}

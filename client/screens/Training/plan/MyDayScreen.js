@@ -3,6 +3,7 @@ import {
   addMinutes,
   betterTipTime,
   checkMyDay,
+  CONDITIONS,
   drinkingMinutes,
   isSameMyDay,
   lateHoursOf,
@@ -11,6 +12,7 @@ import {
 } from "@drinking-habit/core/coach/myDay";
 import { useState } from "react";
 import { Card, Choices, DateTimeField, Fact, Note, Notice, Row, Toggle } from "../../../components";
+import FieldFrame from "../../../components/controls/FieldFrame";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 import { changeMyDay, useConditions, useMoments, useMyDay } from "../../../state/plan";
@@ -22,13 +24,14 @@ const MyDayScreen = () => {
   const { t } = useLocale();
   const saved = useMyDay();
   const moments = currentMoments(useMoments());
-  const { hasFluidLimit } = useConditions();
+  const conditions = useConditions();
   const { pushConsent, pushTime } = useProfile();
-  const [form, setForm] = useState({ ...saved, movesMoments: true, movesTip: true });
+  const [form, setForm] = useState({ ...saved, ...conditions, movesMoments: true, movesTip: true });
   const change = (fields) => setForm({ ...form, ...fields });
   const fieldWidth = { flexGrow: 1, flexBasis: 120 * useTextScale() };
 
   const { value: myDay, error } = checkMyDay(form);
+  const { isPregnant, hasFluidLimit } = form;
   const movable = myDay ? movedMoments(moments, saved, myDay) : [];
   const moved = form.movesMoments ? movable : [];
   const tipTime = myDay && pushConsent && betterTipTime(myDay, pushTime);
@@ -37,21 +40,30 @@ const MyDayScreen = () => {
     <PlanForm
       title={t.plan.myDay.title}
       isValid={!error}
-      hasChanges={!isSameMyDay(form, saved)}
-      onSave={() => changeMyDay({ myDay, moments: moved, pushTime: form.movesTip && tipTime })}
+      hasChanges={!isSameMyDay(form, saved) || CONDITIONS.some((name) => form[name] !== conditions[name])}
+      onSave={() =>
+        changeMyDay({
+          myDay,
+          conditions: { isPregnant, hasFluidLimit },
+          moments: moved,
+          pushTime: form.movesTip && tipTime,
+        })
+      }
     >
       {() => (
         <>
-          <Choices
-            label={t.plan.myDay.shift}
-            options={Object.keys(SHIFTS).map((value) => ({
-              value,
-              label: t.plan.myDay.shifts[value],
-              testID: `shift-${value}`,
-            }))}
-            value={shiftOf(form)}
-            onChange={(shift) => change(SHIFTS[shift])}
-          />
+          <FieldFrame label={t.plan.myDay.shift}>
+            <Choices
+              label={t.plan.myDay.shift}
+              options={Object.keys(SHIFTS).map((value) => ({
+                value,
+                label: t.plan.myDay.shifts[value],
+                testID: `shift-${value}`,
+              }))}
+              value={shiftOf(form)}
+              onChange={(shift) => change(SHIFTS[shift])}
+            />
+          </FieldFrame>
           <Row wrap>
             <DateTimeField
               mode="time"
@@ -70,23 +82,8 @@ const MyDayScreen = () => {
               testID="bed-time"
             />
           </Row>
-          {error ? (
+          {error && (
             <Notice isError>{error === "tooShort" ? t.plan.myDay.tooShort : t.plan.timeIncomplete}</Notice>
-          ) : (
-            <Card hero>
-              <DayBar
-                myDay={myDay}
-                marks={moments.map((moment) => moved.find(({ id }) => id === moment.id) ?? moment)}
-              />
-              {!hasFluidLimit && (
-                <Fact
-                  label={t.plan.myDay.paceUntil}
-                  value={addMinutes(myDay.wakeTime, drinkingMinutes(myDay))}
-                />
-              )}
-              <Fact label={t.plan.myDay.lateFrom} value={lateHoursOf(myDay).from} />
-              <Note>{t.plan.myDay.fromToday}</Note>
-            </Card>
           )}
           {movable.length > 0 && (
             <Toggle
@@ -105,6 +102,33 @@ const MyDayScreen = () => {
               testID="move-tip"
             />
           )}
+          {myDay && (
+            <Card hero>
+              <DayBar
+                myDay={myDay}
+                marks={moments.map((moment) => moved.find(({ id }) => id === moment.id) ?? moment)}
+              />
+              {!hasFluidLimit && (
+                <Fact
+                  label={t.plan.myDay.paceUntil}
+                  value={addMinutes(myDay.wakeTime, drinkingMinutes(myDay))}
+                />
+              )}
+              <Fact label={t.plan.myDay.lateFrom} value={lateHoursOf(myDay).from} />
+              <Note>{t.plan.myDay.fromToday}</Note>
+            </Card>
+          )}
+          <Card title={t.plan.conditions.title}>
+            {CONDITIONS.map((name) => (
+              <Toggle
+                key={name}
+                {...t.plan.conditions[name]}
+                value={form[name]}
+                onChange={(isOn) => change({ [name]: isOn })}
+                testID={`condition-${name}`}
+              />
+            ))}
+          </Card>
         </>
       )}
     </PlanForm>

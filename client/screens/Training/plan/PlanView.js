@@ -1,11 +1,10 @@
-import { shiftOf } from "@drinking-habit/core/coach/myDay";
+import { CONDITIONS } from "@drinking-habit/core/coach/myDay";
 import { PLAN_MAX } from "@drinking-habit/core/limits";
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
-import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Figure, ListRow, Note, Notice, Row, Toggle } from "../../../components";
+import { View } from "react-native";
+import { Button, Card, ListRow, Note } from "../../../components";
 import { useLocale } from "../../../state/locale";
-import { changeSwitches, useConditions, useGlasses, useMyDay } from "../../../state/plan";
+import { useConditions, useGlasses, useMyDay } from "../../../state/plan";
 import GlassPicture from "./GlassPicture";
 import MomentsCard from "./MomentsCard";
 import RemindersCard from "./RemindersCard";
@@ -14,45 +13,18 @@ import SwapCard from "./SwapCard";
 const MyDayCard = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const myDay = useMyDay();
+  const { wakeTime, bedTime } = useMyDay();
+  const conditions = useConditions();
+  const applying = CONDITIONS.filter((name) => conditions[name]).map((name) => t.plan.conditions[name].label);
   return (
-    <Card testID="my-day">
-      <Row spread wrap>
-        <AppText variant="heading">{t.plan.myDay.title}</AppText>
-        <AppText variant="label" tone="accentLight">
-          {t.plan.myDay.shifts[shiftOf(myDay)]}
-        </AppText>
-      </Row>
-      <Row wrap gap="lg">
-        <Figure label={t.plan.myDay.wakeTime} value={myDay.wakeTime} style={styles.half} />
-        <Figure label={t.plan.myDay.bedTime} value={myDay.bedTime} style={styles.half} />
-      </Row>
-      <Button
-        kind="secondary"
-        label={t.plan.myDay.change}
+    <Card flush>
+      <ListRow
+        icon="sunrise"
+        title={`${t.plan.myDay.title}: ${wakeTime}–${bedTime}`}
+        subtitle={applying.join(", ") || t.plan.myDay.holds}
         onPress={() => navigation.navigate("MyDay")}
         testID="open-my-day"
       />
-    </Card>
-  );
-};
-
-const ConditionsCard = () => {
-  const { t } = useLocale();
-  const conditions = useConditions();
-  const switching = useMutation({ mutationFn: (changes) => changeSwitches(changes) });
-  return (
-    <Card title={t.plan.conditions.title}>
-      {["isPregnant", "hasFluidLimit"].map((condition) => (
-        <Toggle
-          key={condition}
-          {...t.plan.conditions[condition]}
-          value={conditions[condition]}
-          onChange={(isOn) => switching.mutate({ [condition]: isOn })}
-          testID={`condition-${condition}`}
-        />
-      ))}
-      {switching.isError && <Notice isError>{t.common.saveFailed}</Notice>}
     </Card>
   );
 };
@@ -100,16 +72,13 @@ const PlanView = () => {
   const { t } = useLocale();
   return (
     <>
+      <MyDayCard />
       <MomentsCard />
       <RemindersCard title={t.plan.reminders.title} />
       <SwapCard title={t.plan.swap.title} />
       <GlassesCard />
-      <MyDayCard />
-      <ConditionsCard />
     </>
   );
 };
-
-const styles = StyleSheet.create({ half: { flexGrow: 1 } });
 
 export default PlanView;

@@ -7,7 +7,7 @@ import { shareFile } from "../../../device/files";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
-import { changeSwitches, useConditions, useMoments, useMyDay, useWantsReminders } from "../../../state/plan";
+import { switchReminders, useConditions, useMoments, useMyDay, useWantsReminders } from "../../../state/plan";
 
 const RemindersCard = ({ title }) => {
   const { t } = useLocale();
@@ -18,7 +18,7 @@ const RemindersCard = ({ title }) => {
     today: useToday(),
     title: t.plan.reminders.calendarTitle,
   });
-  const switching = useMutation({ mutationFn: (isOn) => changeSwitches({ wantsReminders: isOn }) });
+  const switching = useMutation({ mutationFn: switchReminders });
   const saving = useGuardedMutation(() =>
     shareFile(t.plan.reminders.calendarFile, calendarFile(events, new Date()), CALENDAR_MIME_TYPE),
   );
