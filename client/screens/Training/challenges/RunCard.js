@@ -8,7 +8,7 @@ import { appliesTo, MEASURES } from "@drinking-habit/core/coach/dayRules";
 import { addDays, daysBetween } from "@drinking-habit/core/days";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Note, Notice, ProgressBar, useAsk } from "../../../components";
+import { AppText, Button, Card, Note, Notice, ProgressBar, Row, useAsk } from "../../../components";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { colors, space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
