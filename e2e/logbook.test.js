@@ -71,6 +71,12 @@ test("Home's figures lead to their drinks, a night counts whole, and pregnancy c
     "intake-alcoholG": /26\.8 g a week.*with entries: 5 Jan – 6 Jan.*best to drink no alcohol.*Under 27 g/,
   });
 
+  // After a risky week the lever leaves alcohol alone, and the card points to a doctor.
+  await logDrink(page, "pils", { amount: 2000 });
+  await tap(page, "view-week");
+  await expectText(page, "period-title", "31 Dec – 6 Jan");
+  await expectCards(page, { lever: /Filter coffee.*less caffeine/, "alcohol-advice": /0221 892031/ });
+
   await tap(page, "tab-training");
   await tap(page, "view-plan");
   for (const id of ["open-my-day", "condition-isPregnant", "save-plan"]) await tap(page, id);
