@@ -5,7 +5,7 @@ import { entryAt, exported } from "../core/log/backup/testing/logs.js";
 import { DAY_MS, KEPT_MS } from "../server/periods.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openApp, openJoinedApp } from "./support/app.js";
-import { exportCsv, pickCsv, restoreCsv } from "./support/backup.js";
+import { exportCsv, pickFile, restoreCsv } from "./support/backup.js";
 import { byId, expectCount, expectShown, expectText, fill, join, logDrink, tap } from "./support/steps.js";
 
 const AWKWARD_NAMES = ['Tee, "süß"; kalt', "=1+1"];
@@ -72,7 +72,7 @@ test("a new target counts from today, and an export restores the same log on ano
     time: "2027-01-06T18:00:00+01:00",
   });
   await tap(other, "open-settings");
-  await pickCsv(other, text);
+  await pickFile(other, text);
   await expectText(other, "restore-summary", /Einträge\+5Eigene Getränke\+2/);
   await expectAccessible(other);
   await tap(other, "restore-confirm");
@@ -92,20 +92,20 @@ test("a faulty or cancelled restore adds nothing, and names row and cause", asyn
   const { page } = await openJoinedApp(t);
   await tap(page, "open-settings");
 
-  await pickCsv(page, TWO_MET_DAYS.replace(",1000,", ",9000,"));
+  await pickFile(page, TWO_MET_DAYS.replace(",1000,", ",9000,"));
   await expectText(page, "restore-problem", /Row 3, column amount_ml, “9000”.*from 10 to 2,000/);
   await expectAccessible(page);
-  await pickCsv(page, TWO_MET_DAYS.slice(0, TWO_MET_DAYS.indexOf("custom-sum") + 8));
+  await pickFile(page, TWO_MET_DAYS.slice(0, TWO_MET_DAYS.indexOf("custom-sum") + 8));
   await expectText(page, "restore-problem", /Row 4.*cut off/);
-  await pickCsv(page, "Something else");
+  await pickFile(page, "Something else");
   await expectText(page, "restore-problem", /neither a backup nor a CSV export/);
-  await pickCsv(page, "date,steps\n2027-01-05,8000");
+  await pickFile(page, "date,steps\n2027-01-05,8000");
   await expectCount(page, "restore-problem", 5);
   await tap(page, "more-problems");
   await expectCount(page, "restore-problem", 9);
-  await pickCsv(page, Buffer.from(TWO_MET_DAYS, "latin1"));
+  await pickFile(page, Buffer.from(TWO_MET_DAYS, "latin1"));
   await expectText(page, "restore-problem", /CSV UTF-8/);
-  await pickCsv(page, TWO_MET_DAYS);
+  await pickFile(page, TWO_MET_DAYS);
   await tap(page, "dialog-cancel");
 
   await tap(page, "export-csv");

@@ -66,7 +66,7 @@ ${blocks.join(",\n")}
 
 const openingOf = (bytes) => new TextDecoder().decode(bytes.subarray(0, EDGE_BYTES)).replace(/\s/g, "");
 
-export const isJson = (bytes) => /^[{[]/.test(openingOf(bytes));
+export const isJson = (bytes) => openingOf(bytes).startsWith("{");
 
 const causeOfUnreadable = (bytes) => {
   if (!OPENING.startsWith(openingOf(bytes).slice(0, OPENING.length))) return "foreign";

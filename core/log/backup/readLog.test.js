@@ -149,3 +149,19 @@ test("progress rises to 1 and is awaited, and equal rows stay apart", async () =
   assert.ok(fractions.length > 4);
   assert.equal(fractions.at(-1), 1);
 });
+
+test("an entry that was logged with the clock a year ahead is read as it was written", async () => {
+  const entries = [entryAt(1, "2027-01-06T08:05"), entryAt(2, "2028-01-06T08:05")];
+  assert.deepEqual((await read(exported(entries))).entries, entries);
+});
+
+test("an export that is cut off anywhere inside its last row is refused", async () => {
+  for (const count of [1, 2]) {
+    const text = exported(
+      [1, 2].slice(0, count).map((number) => entryAt(number, "2027-01-06T08:05")),
+    ).trimEnd();
+    for (let length = text.lastIndexOf("\n") + 2; length < text.length; length++)
+      assert.deepEqual(await causesIn(text.slice(0, length)), [[count + 1, null, "rowCutOff"]]);
+    assert.equal((await read(text)).entries.length, count);
+  }
+});
