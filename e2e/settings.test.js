@@ -84,7 +84,7 @@ test("a new target counts from today, and an export restores the same log on ano
   await expectFigures(other);
 
   await tap(other, "add-drink");
-  await fill(other, "drink-search", "süß kalt");
+  await fill(other, "drink-search", "tee süß kalt");
   await expectText(other, "drink-option", new RegExp(AWKWARD_NAMES[0]));
 });
 

@@ -66,7 +66,7 @@ const thousandths = (min, max) =>
 // The first pattern that fits "name TYPE" decides. Ids repeat, so that two phones have conflicts.
 const VALUES = [
   [/^id INTEGER/, fc.constant(1)],
-  [/^id |Id |Key /, fc.nat(9).map((number) => `id-${number}`)],
+  [/^(id|vessel|colour) |Id |Key /, fc.nat(9).map((number) => `id-${number}`)],
   [/day /i, anyDay],
   [/^bedTime/, fc.constantFrom("21:30", "01:00")],
   [/time /i, fc.constantFrom("05:00", "09:45")],

@@ -29,7 +29,7 @@ const PushToggle = ({ kind = "tip", value, onChange, ...overrides }) => {
     <>
       <Toggle
         {...toggle}
-        description={NEEDS_OPEN_PAGE ? `${description} ${t.push.needsOpenPage}` : description}
+        description={[description, NEEDS_OPEN_PAGE && t.push.needsOpenPage].filter(Boolean).join(" ") || null}
         value={value}
         onChange={change}
       />

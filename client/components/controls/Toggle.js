@@ -3,14 +3,13 @@ import { colors, radius, space } from "../../constants/theme";
 import { hapticSelection } from "../../device/haptics";
 import useAnimatedNumber from "../../hooks/useAnimatedNumber";
 import AppText from "../text/AppText";
-import Icon from "../text/Icon";
 import Touchable from "./Touchable";
 
 const TRAVEL = 26;
 const SLIDE_MS = 160;
 
 /** A switch with its label; the whole row can be tapped. */
-const Toggle = ({ icon, label, description, value, onChange, ...props }) => {
+const Toggle = ({ leading, label, description, value, onChange, ...props }) => {
   const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE_MS);
 
   const flip = () => {
@@ -28,7 +27,7 @@ const Toggle = ({ icon, label, description, value, onChange, ...props }) => {
         style={styles.row}
         {...props}
       >
-        {icon && <Icon name={icon} tone="accentLight" />}
+        {leading}
         <AppText variant="strong" style={styles.label}>
           {label}
         </AppText>

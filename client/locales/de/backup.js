@@ -2,7 +2,7 @@ export default {
   title: "Sicherung",
   intro:
     "Deine Daten liegen nur auf diesem Gerät. Eine Datei bewahrt sie und bringt sie auf ein neues Handy.",
-  last: (day) => `Zuletzt gesichert: ${day}`,
+  last: (day) => `Zuletzt am ${day}`,
   never: "Noch keine Sicherung",
   contents: "Was gesichert wird",
   includedTitle: "In der Datei",
@@ -16,7 +16,7 @@ export default {
   leftOut: ["Chat und Workshop-Plätze", "Einwilligungen und Schlüssel"],
   leftOutReason:
     "Sie gehören zu diesem Gerät. Auf einem neuen willigst du neu ein, und Erinnerungen sind zunächst aus.",
-  leftOutInShort: "Ohne Chat, Buchungen, Einwilligungen und Schlüssel",
+  leftOutInShort: "Ohne Chat, Buchungen, Einwilligungen, Schlüssel",
   prompt: "Dein Logbuch liegt nur auf diesem Gerät. Mit einer Sicherung geht es nicht verloren.",
   promptAction: "Sicherung erstellen",
   entries: (count, format) => `${format.number(count)} ${count === 1 ? "Eintrag" : "Einträge"}`,
@@ -80,7 +80,7 @@ export default {
   takeStartDate: (day) => `Auch das Startdatum übernehmen: ${day}`,
   readFailed: "Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Gerät und versuche es noch einmal.",
   restoreFailed: "Es wurde nichts wiederhergestellt. Prüfe den freien Speicher und versuche es noch einmal.",
-  refused: "Es wurde nichts wiederhergestellt und nichts verändert.",
+  refused: "Nichts eingelesen, nichts verändert.",
   row: (line) => `Zeile ${line}`,
   column: (name) => `Spalte ${name}`,
   quoted: (value) => `„${value}“`,

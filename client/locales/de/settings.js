@@ -2,8 +2,7 @@ export default {
   title: "Einstellungen",
   training: "Dein Training",
   target: "Tagesziel",
-  targetFromDoctor:
-    "Bei einer Herz-, Nieren- oder Lebererkrankung gilt das Ziel deiner Ärztin oder deines Arztes.",
+  targetFromDoctor: "Herz, Nieren oder Leber erkrankt? Lass dein Ziel ärztlich festlegen.",
   saveTarget: "Ab heute verwenden",
   targetSaved: (amount) => `Ab heute ist dein Tagesziel ${amount}.`,
   startDate: {
@@ -18,7 +17,6 @@ export default {
   language: "Sprache",
   deviceLanguage: "Gerät",
   consents: "Einwilligungen",
-  pushInShort: "Unser Server erhält einen Zufallsschlüssel und dein Pseudonym.",
   chatInShort:
     "Nachrichten, auch zur Gesundheit, bleiben bis 30 Tage nach der letzten pseudonym gespeichert.",
   wording: "Worin du einwilligst",

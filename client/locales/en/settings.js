@@ -16,7 +16,6 @@ export default {
   language: "Language",
   deviceLanguage: "Device",
   consents: "Consents",
-  pushInShort: "Our server gets a random key and your pseudonym.",
   chatInShort: "Messages, also about health, are stored under a pseudonym until 30 days after the last.",
   wording: "What you agree to",
   withdrawal:

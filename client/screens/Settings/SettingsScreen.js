@@ -14,7 +14,7 @@ import { useRestart } from "../../state/startup";
 import PushSettings from "./components/PushSettings";
 import RestoreRow from "./components/RestoreRow";
 import Section from "./components/Section";
-import SettingRow, { ActionRow, FoldingRow } from "./components/SettingRow";
+import SettingRow, { ActionRow, FoldingRow, RowIcon } from "./components/SettingRow";
 import TargetRow from "./components/TargetRow";
 
 const LanguageRow = () => {
@@ -100,7 +100,7 @@ const SettingsScreen = ({ navigation }) => {
       </Section>
       <Section title={t.settings.consents}>
         <PushSettings />
-        <ChatConsentToggle icon="message-circle" description={t.settings.chatInShort} />
+        <ChatConsentToggle leading={<RowIcon name="message-circle" />} description={t.settings.chatInShort} />
         <WordingRow />
       </Section>
       <Section title={t.settings.data}>

@@ -38,7 +38,7 @@ const checksumOfTables = (tables) =>
       Object.keys(tables)
         .sort()
         .map((name) => [name, tables[name].columns, tables[name].rows]),
-    ),
+    ).normalize("NFC"),
   );
 
 /** JSON, with one row to a line. */

@@ -6,7 +6,7 @@ import { readDateCell } from "./dateCells.js";
 import { remembering } from "./remembering.js";
 import { readInstantCell, readOffsetCell, readTimeCell } from "./timeCells.js";
 
-const ID = /^[\w.-]{1,100}$/;
+export const ID = /^[\w.-]{1,100}$/;
 
 const readName = (text) => {
   const name = unguardText(text);

@@ -7,6 +7,7 @@ import { INGREDIENT_MAX } from "../../drinks/quality.js";
 import { AMOUNT_ML, NOTE_MAX, PLAN_MAX, TARGET_ML } from "../../limits.js";
 import { targetOn } from "../targets.js";
 import { mergeTargets, newEntriesOf } from "./planRestore.js";
+import { ID } from "./rowReader.js";
 
 // A merge rule takes the file's rows, the phone's rows and { keyOf, today, file, phone }, the last two with all their
 // tables. It gives { added }, and perhaps `resaved`, the phone's rows to write again after them, and a `leftOverCount`.
@@ -117,7 +118,8 @@ const between =
   (value) =>
     value >= min && value <= max;
 const isFlag = between({ max: 1 });
-const isId = (text) => text !== "" && text.length <= 200;
+// As in a CSV file, so that a restored entry can be exported and read again.
+const isId = (text) => ID.test(text);
 // Wider than the forms, because names also come from the content and from earlier releases.
 const isName = (text) => text.trim() !== "" && text.length <= 500;
 // Wide enough for any wrong clock.

@@ -10,6 +10,7 @@ import { useMyDay } from "../../../state/plan";
 import { updateProfile, useProfile } from "../../../state/profile";
 import { useNotificationPermission, usePushSync } from "../../../state/push";
 import PushToggle from "../../../components/controls/PushToggle";
+import { RowIcon } from "./SettingRow";
 
 /** The daily push's consent and time, for a row in Settings. Each change is saved at once. */
 const PushSettings = () => {
@@ -31,8 +32,8 @@ const PushSettings = () => {
   return (
     <View style={styles.section}>
       <PushToggle
-        icon="bell"
-        description={t.settings.pushInShort}
+        leading={<RowIcon name="bell" />}
+        description={null}
         value={profile.pushConsent}
         onChange={(pushConsent) => save({ pushConsent })}
       />

@@ -2,6 +2,11 @@ import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText, Icon, Note, Row, Touchable } from "../../../components";
 import { colors, space } from "../../../constants/theme";
+import { useTextScale } from "../../../device/textScale";
+
+/** Large text needs the icon's room. */
+export const RowIcon = ({ name, tone = "accentLight" }) =>
+  useTextScale() < 1.5 && <Icon name={name} tone={tone} />;
 
 /** Icon, title and current value. It takes a Button's props; `mark` is the icon at its end. */
 const SettingRow = ({ icon, label, value, note, mark = "chevron-right", tone, busy, onPress, ...props }) => (
@@ -12,7 +17,7 @@ const SettingRow = ({ icon, label, value, note, mark = "chevron-right", tone, bu
     style={styles.row}
     {...props}
   >
-    <Icon name={icon} tone={tone ?? "accentLight"} />
+    <RowIcon name={icon} tone={tone} />
     <View style={styles.text}>
       <Row spread wrap style={styles.line}>
         <AppText variant="strong" tone={tone} style={styles.shrinking}>

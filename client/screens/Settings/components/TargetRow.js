@@ -2,7 +2,7 @@ import { TARGET_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { AppText, Button, Icon, Note, Notice, Row, showToast, TargetField } from "../../../components";
+import { AppText, Button, Note, Notice, Row, showToast, TargetField } from "../../../components";
 import { hapticSuccess } from "../../../device/haptics";
 import { useTextScale } from "../../../device/textScale";
 import useDiscardGuard from "../../../hooks/useDiscardGuard";
@@ -10,6 +10,7 @@ import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";
 import { useTargetMl } from "../../../state/plan";
 import { changeTarget } from "../../../state/profile";
+import { RowIcon } from "./SettingRow";
 
 const FIELD_WIDTH = 76;
 
@@ -40,7 +41,7 @@ const TargetRow = () => {
     <>
       <Row spread wrap>
         <Row gap="md" style={styles.shrinking}>
-          <Icon name="target" tone="accentLight" />
+          <RowIcon name="target" />
           <AppText variant="strong" style={styles.shrinking}>
             {t.settings.target}
           </AppText>
