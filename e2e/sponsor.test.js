@@ -69,6 +69,7 @@ test("the whole page is there on its first opening without a server, and every l
   await expectText(page, "sponsor-privacy", /What your insurer sees.*Nothing\./);
   await expectText(page, "sponsor-contact", /Customer service.*Mon–Fri 8:00–20:00.*\+49 30 23125 100/);
   await expectCount(page, "sponsor-offer", 3);
+  await byId(page, "offer-picture").last().scrollIntoViewIfNeeded();
   await eventually(async () => {
     const widths = await byId(page, "offer-picture")
       .locator("img")
