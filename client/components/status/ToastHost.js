@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   error: { borderColor: colors.danger },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", paddingVertical: space.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", minWidth: 0, paddingVertical: space.sm },
 });
 
 export default ToastHost;
