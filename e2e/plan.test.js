@@ -89,7 +89,7 @@ test("a week of night shifts, of which the server learns nothing", async (t) => 
   await expectAccessible(page);
 
   // Moving, deleting and back-filling an entry each correct the moments.
-  await taps(page, "tab-home", "entry-row");
+  await taps(page, "tab-home", "today-entry");
   await saveEntry(page, { time: "18:00" });
   await taps(page, "tab-training", "view-plan");
   await expectAll(page, "moment-week", [
@@ -101,7 +101,7 @@ test("a week of night shifts, of which the server learns nothing", async (t) => 
     "5 of 6",
     "0 of 6",
   ]);
-  await taps(page, "tab-home", "entry-row", "delete-entry", "tab-training", "view-plan");
+  await taps(page, "tab-home", "today-entry", "delete-entry", "tab-training", "view-plan");
   await expectText(page, "kept-today", "0");
   await taps(page, "log-moment", "save-entry");
   await expectText(page, "moment-status", "00:45 · kept");

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { bringToFront, expectText, joinFresh, reopenAt, startApp, tap } from "../../../testing/app";
 import { centre } from "../../../testing/notificationCentre";
@@ -9,6 +9,13 @@ const january = (day, time) => new Date(`2027-01-${String(day).padStart(2, "0")}
 const expectNext = (...moments) =>
   waitFor(() => expect(centre.pending().slice(0, moments.length)).toEqual(moments));
 const expectPending = (count) => waitFor(() => expect(centre.pending()).toHaveLength(count));
+
+// The toast takes no tap while it slides in.
+const undo = () =>
+  waitFor(() => {
+    fireEvent.press(screen.getByTestId("undo"));
+    expect(screen.queryAllByTestId("undo").length).toBe(0);
+  });
 
 // 250 ml of water at 07:15, 10:00, 12:30, 15:00, 17:00 and 19:00. At 10:30, that of 10:00 still takes one of the 64.
 const takeProposedPlan = async () => {
@@ -36,7 +43,7 @@ test("a reminder opens the sheet, and its button logs the drink once, with undo"
   await expectText("today-amount", /^250/);
   expect(centre.titlesOnShow()).toEqual([]);
   await act(async () => centre.tap("Drank it"));
-  await tap("undo");
+  await undo();
   await expectText("today-amount", /^0/);
 
   // An entry before its time keeps the moment, and costs one new notification at the far end.
@@ -47,7 +54,7 @@ test("a reminder opens the sheet, and its button logs the drink once, with undo"
   await expectNext(january(6, "17:00"));
   await expectPending(64);
   expect(centre.writes).toBe(writes + 1);
-  await tap("undo");
+  await undo();
   await expectNext(january(6, "15:00"));
 
   jest.setSystemTime(january(6, "15:01"));
