@@ -114,9 +114,13 @@ export const movedMoments = (moments, oldDay, newDay) => {
   const last = Math.max(...movable.map(offsetOf));
   const fit = (offset) =>
     last < wakingMinutes(newDay) ? offset : Math.floor((offset * drinkingMinutes(newDay)) / last / 5) * 5;
-  return movable
-    .map((moment) => ({ ...moment, time: addMinutes(newDay.wakeTime, fit(offsetOf(moment))) }))
-    .filter(({ time }, index) => time !== movable[index].time);
+  const move = (moment) => {
+    const time = addMinutes(newDay.wakeTime, fit(offsetOf(moment)));
+    // Friday's last glass, moved past midnight, is on Saturday.
+    const daysLater = Number(time < newDay.wakeTime) - Number(moment.time < oldDay.wakeTime);
+    return { ...moment, time, weekdays: moment.weekdays.map((day) => (day + daysLater) % 7 || 7).sort() };
+  };
+  return movable.map(move).filter(({ time }, index) => time !== movable[index].time);
 };
 
 /** The timed moments as weekly calendar events from today on. They say nothing but the neutral `title`. */

@@ -3,7 +3,15 @@ import { test } from "node:test";
 import { addDays, dateAt, dayOf, daysFrom } from "../days.js";
 import { entryOf, holds } from "../testing/drinks.js";
 import { anyLog, anyMoments, anyMyDay, BEER, COFFEE, momentAt, TEA, WATER } from "../testing/plans.js";
-import { checkGlass, checkMoment, markKept, momentWeeks, movedMoments, occasionsOn } from "./moments.js";
+import {
+  calendarEventsOf,
+  checkGlass,
+  checkMoment,
+  markKept,
+  momentWeeks,
+  movedMoments,
+  occasionsOn,
+} from "./moments.js";
 import { isAsleep, SHIFTS } from "./myDay.js";
 
 const kept = (moments, ...entries) =>
@@ -74,6 +82,21 @@ test("moments follow a new shift, and close ranks in a shorter day", () => {
   assert.deepEqual(times(SHIFTS.night), ["14:15", "04:00"]);
   assert.deepEqual(times({ wakeTime: "07:00", bedTime: "22:00" }), []);
   assert.deepEqual(times({ wakeTime: "07:00", bedTime: "20:00" }), ["07:10", "19:00"]);
+});
+
+test("a moment that is moved across midnight takes its weekdays along, and back", () => {
+  const atNight = movedMoments([momentAt("19:00", { weekdays: [1, 5, 7] })], SHIFTS.day, SHIFTS.night);
+  assert.deepEqual([atNight[0].time, atNight[0].weekdays], ["02:00", [1, 2, 6]]);
+  assert.deepEqual(movedMoments(atNight, SHIFTS.night, SHIFTS.day)[0].weekdays, [1, 5, 7]);
+});
+
+test("a calendar gets the timed moments of the waking hours, each from its next weekday", () => {
+  const moments = [momentAt("10:00", { weekdays: [1, 5] }), momentAt("03:00"), momentAt(null)];
+  const events = calendarEventsOf(moments, { myDay: SHIFTS.day, today: "2027-01-06", title: "Break" });
+  assert.deepEqual(
+    events.map(({ start }) => start),
+    [{ day: "2027-01-08", time: "10:00" }],
+  );
 });
 
 test("no moment is moved into the sleeping hours", () => {

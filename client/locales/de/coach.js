@@ -11,7 +11,7 @@ export default {
     bedtime: () => "Bald ist Schlafenszeit, du musst nichts mehr nachholen.",
     moment: ({ cue }) => `Dein Moment:\n${cue}`,
     firstGlass: () => "Ein erstes Glas ist ein guter Start.",
-    behind: ({ behindMl }, { ml }) => `Noch etwa ${ml(behindMl)}, dann stimmt dein Tempo.`,
+    behind: ({ behindMl }, { ml }) => `Etwa ${ml(behindMl)} hinter dem Tempo, ein Glas hilft.`,
     noHurry: ({ behindMl }, { ml }) => `Du liegst etwa ${ml(behindMl)} zurück, aber lass dir Zeit.`,
     sugar: ({ freeSugarG }, { grams }) => `Heute ${grams(freeSugarG)} Zucker, das nächste Glas gern ohne.`,
     next: ({ time, cue }) => `Dein nächstes Glas um ${time} Uhr:\n${cue}`,

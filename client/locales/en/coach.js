@@ -11,8 +11,8 @@ export default {
     bedtime: () => "Bedtime is close, and there is no need to catch up.",
     moment: ({ cue }) => `Your moment:\n${cue}`,
     firstGlass: () => "A first glass makes a good start.",
-    behind: ({ behindMl }, { ml }) => `About ${ml(behindMl)} more puts you on pace.`,
-    noHurry: ({ behindMl }, { ml }) => `About ${ml(behindMl)} short of the pace, but take your time.`,
+    behind: ({ behindMl }, { ml }) => `About ${ml(behindMl)} behind pace; one glass helps.`,
+    noHurry: ({ behindMl }, { ml }) => `About ${ml(behindMl)} behind pace, but take your time.`,
     sugar: ({ freeSugarG }, { grams }) =>
       `${grams(freeSugarG)} of sugar today, so how about none in the next glass?`,
     next: ({ time, cue }) => `Your next glass is at ${time}:\n${cue}`,

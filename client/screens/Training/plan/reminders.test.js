@@ -45,6 +45,7 @@ test("a reminder opens the sheet, and its button logs the drink once, with undo"
   await act(async () => centre.tap("Drank it"));
   await undo();
   await expectText("today-amount", /^0/);
+  await expectPending(63);
 
   // An entry before its time keeps the moment, and costs one new notification at the far end.
   await reopenAt(january(6, "14:30"));
