@@ -400,8 +400,8 @@
     - seconds: 12
       picture: heart, water, fruit-tea
       headline:
-        de: "Hier gilt: kein Tropfen"
-        en: When it is none at all
+        de: "Hier gilt: gar kein Alkohol"
+        en: "For some: no alcohol at all"
       caption:
         de: Für Kinder und Jugendliche, in Schwangerschaft und Stillzeit, mit Medikamenten und bei Krankheiten, die Alkohol verschlimmert.
         en: For children and adolescents, in pregnancy and breastfeeding, with medication, and with an illness that alcohol makes worse.
