@@ -42,10 +42,12 @@ export const correctionsOf = (word, words) =>
 // Spaces around every word make "whole word" and "word start" plain substring tests.
 const spaced = (text) => ` ${wordsOf(text).join(" ")} `;
 
+const WORD_START = 4;
+
 const wordScore = (text, word) => {
   if (!text.includes(word)) return 0;
   if (text.includes(` ${word} `)) return 6;
-  return text.includes(` ${word}`) ? 4 : 2;
+  return text.includes(` ${word}`) ? WORD_START : 2;
 };
 
 const EXACT_NAME_BONUS = 4;
@@ -56,13 +58,14 @@ const TITLE_BONUS = 1000;
 const BODY_FROM_LETTERS = 3;
 
 /** `spellings` has, for each typed word, the words that it may stand for. */
-const scoreOf = ({ name, aliases, body }, spellings) => {
+const scoreOf = ({ name, aliases, body }, spellings, readsBody) => {
   let score = 0;
   let isInTitle = true;
   for (const words of spellings) {
     // A match in the shown name beats the same kind of match in an alias.
-    const best = Math.max(...words.flatMap((word) => [wordScore(name, word), wordScore(aliases, word) - 1]));
-    if (best <= 0 && !words.some((word) => body.includes(` ${word}`))) return 0;
+    let best = 0;
+    for (const word of words) best = Math.max(best, wordScore(name, word), wordScore(aliases, word) - 1);
+    if (best === 0 && !(readsBody && words.some((word) => wordScore(body, word) >= WORD_START))) return 0;
     isInTitle &&= best > 0;
     score += Math.max(best, BODY_SCORE);
   }
@@ -86,20 +89,25 @@ export const createSearch = (items, nameOf, bodyOf = () => "") => {
   }));
   const titleWords = [...new Set(index.flatMap(({ name, aliases }) => (name + aliases).split(/[ |]+/)))];
 
-  const find = (spellings, scoreAbove) =>
+  const find = (spellings, readsBody) =>
     index
-      .map((indexed, position) => ({ item: indexed.item, position, score: scoreOf(indexed, spellings) }))
-      .filter(({ score }) => score > scoreAbove)
+      .map((indexed, position) => ({
+        item: indexed.item,
+        position,
+        score: scoreOf(indexed, spellings, readsBody),
+      }))
+      .filter(({ score }) => score > 0)
       .sort((a, b) => b.score - a.score || a.position - b.position)
       .map(({ item }) => item);
 
   const isKnown = (word) =>
-    titleWords.some((known) => known.includes(word)) || index.some(({ body }) => body.includes(` ${word}`));
+    titleWords.some((known) => known.includes(word)) ||
+    index.some(({ body }) => wordScore(body, word) >= WORD_START);
 
   return (query) => {
     const words = wordsOf(query);
     if (words.length === 0) return items;
     const spellings = words.map((word) => (isKnown(word) ? [word] : correctionsOf(word, titleWords)));
-    return find(spellings, query.trim().length < BODY_FROM_LETTERS ? TITLE_BONUS : 0);
+    return find(spellings, query.trim().length >= BODY_FROM_LETTERS);
   };
 };

@@ -1,6 +1,7 @@
-import { createSearch, wordsOf } from "../search.js";
+import { createSearch, fold, wordsOf } from "../search.js";
 
-const WORDS_BEFORE = 3;
+// Enough to keep a "not" that stands before the word.
+const WORDS_BEFORE = 6;
 const WORDS_AFTER = 4;
 
 const plainText = (markdown) => markdown.replace(/\]\([^)]*\)|[*_`#>[]/g, "");
@@ -18,17 +19,22 @@ export const createGlossarySearch = (keywords) => {
   };
 };
 
+/** The part of a sentence around the first word that starts like this one, or null. */
 const excerptAround = (word, body) => {
-  const pieces = plainText(body).trim().split(/\s+/);
-  const at = pieces.findIndex((piece) => wordsOf(piece).some((own) => own.startsWith(word)));
-  if (at < 0) return null;
+  const hasWord = (text) => wordsOf(text).some((own) => own.startsWith(word));
+  const sentence = plainText(body)
+    .split(/[.!?]\s|\n/)
+    .find(hasWord);
+  if (!sentence) return null;
+  const pieces = sentence.trim().replace(/\.$/, "").split(/\s+/);
+  const at = pieces.findIndex(hasWord);
   const [from, to] = [Math.max(0, at - WORDS_BEFORE), at + 1 + WORDS_AFTER];
   return [from > 0 && "…", ...pieces.slice(from, to), to < pieces.length && "…"].filter(Boolean).join(" ");
 };
 
 /** Why a keyword was found, as { alias } or { excerpt }. Empty where its term shows that by itself. */
 export const whyFound = ({ term, aliases = [], body }, query) => {
-  const holds = (text, word) => wordsOf(text).some((own) => own.includes(word));
+  const holds = (text, word) => fold(text).includes(word);
   const [word] = wordsOf(query)
     .filter((typed) => !holds(term, typed))
     .sort((a, b) => b.length - a.length);

@@ -27,7 +27,8 @@ test("a row says why it was found, unless its term does", () => {
   assert.deepEqual(whyFound(SWEETENERS, "Süßungsmitel"), {});
   assert.deepEqual(whyFound(SWEETENERS, "aspar"), { alias: "Aspartam" });
   assert.deepEqual(whyFound(SWEETENERS, "süß diabetes"), {
-    excerpt: "… für Menschen mit Diabetes. Nutz sie nur als …",
+    excerpt: "… Rat gilt nicht für Menschen mit Diabetes",
   });
-  assert.deepEqual(whyFound(ALCOHOL, "anonym"), { excerpt: "Beratung ist anonym." });
+  assert.deepEqual(whyFound(ALCOHOL, "anonym"), { excerpt: "Beratung ist anonym" });
+  assert.deepEqual(whyFound(SWEETENERS, "nutz"), { excerpt: "Nutz sie nur als Schritt …" });
 });

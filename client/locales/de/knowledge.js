@@ -8,7 +8,7 @@ export default {
   noMatch: "Kein Stichwort gefunden",
   noMatchHint: "Versuche ein kürzeres oder anderes Wort, oder wähle einen Buchstaben.",
   related: "Verwandte Stichwörter",
-  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? " · ohne\u00a0Ton" : ""}`,
+  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? ", ohne\u00a0Ton" : ""}`,
   transcript: "Das Video als Text",
   videosOffline: "Du kannst jedes Video trotzdem öffnen und seinen Text lesen.",
   fullScreen: "Vollbild",

@@ -8,7 +8,7 @@ export default {
   noMatch: "No keyword found",
   noMatchHint: "Try a shorter or a different word, or choose a letter.",
   related: "Related keywords",
-  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? " · no\u00a0sound" : ""}`,
+  videoFacts: (seconds, isSilent) => `Video · ${seconds}\u00a0s${isSilent ? ", no\u00a0sound" : ""}`,
   transcript: "The video as text",
   videosOffline: "You can still open each video and read its text.",
   fullScreen: "Full screen",
