@@ -83,7 +83,7 @@ test("acceptance check 6: 8 of 10 unlock level 2, also after three wrong answers
   };
   await tap(page, "level-row");
   await play([false, false, false, ...Array(7).fill(true)]);
-  await expectText(page, "quiz-result", /^7 of 10 right1 more right answer/);
+  await expectText(page, "quiz-result", /^7 of 10 right\W*1 more right answer/);
   await expectCount(page, "next-level", 0);
   await expectAccessible(page);
 
