@@ -27,8 +27,8 @@ const PROFILE_RULES = {
 
 /** Gives the function that tells a table's rows apart. */
 export const keyReader = (columns) => {
-  const keys = columns.filter(({ isKey }) => isKey);
-  return (row) => keys.map(({ name }) => row[name]).join(" ");
+  const [first, ...others] = columns.filter(({ isKey }) => isKey);
+  return (row) => others.reduce((key, { name }) => `${key} ${row[name]}`, row[first.name]);
 };
 
 // Of the values alone, so that an editor may lay the file out anew.
@@ -77,7 +77,8 @@ const causeOfUnreadable = (bytes) => {
 const readRows = (name, table, columns) => {
   if (!columns || !Array.isArray(table?.columns) || !Array.isArray(table.rows)) return { fault: name };
   const cells = columns.map((column) => ({
-    ...column,
+    name: column.name,
+    isRequired: column.isRequired,
     position: table.columns.indexOf(column.name),
     hasType: TYPES[column.type],
     isAllowed: COLUMN_RULES[column.name] ?? (() => true),
@@ -87,10 +88,11 @@ const readRows = (name, table, columns) => {
 
   const keyOf = keyReader(columns);
   const rows = new Map();
+  const at = (column = "") => ({ fault: `${name} ${rows.size + 1} ${column}`.trim() });
+  const blankRow = Object.fromEntries(columns.map((column) => [column.name, null]));
   for (const values of table.rows) {
-    const at = (column = "") => ({ fault: `${name} ${rows.size + 1} ${column}`.trim() });
     if (!Array.isArray(values) || values.length !== table.columns.length) return at();
-    const row = {};
+    const row = { ...blankRow };
     for (const cell of cells) {
       const value = values[cell.position] ?? null;
       row[cell.name] = value;

@@ -68,13 +68,11 @@ const missingDrinksOf = (entries, customDrinkIds) => {
 
 const daysOf = (entries) => new Set(entries.map(({ day }) => day));
 
-/** The targets after days that gain their first entries have taken theirs from `dayTargets`. */
-export const mergeTargets = (newEntries, dayTargets, { entries, targets, today }) => {
+/** The targets after those of the `days` that have no entries on the phone have taken theirs from `dayTargets`. */
+export const mergeTargets = (days, dayTargets, { entries, targets, today }) => {
   const ownDays = daysOf(entries);
   const changed = new Set(
-    [...daysOf(newEntries)].filter(
-      (day) => day <= today && !ownDays.has(day) && dayTargets.get(day) !== targetOn(targets, day),
-    ),
+    days.filter((day) => day <= today && !ownDays.has(day) && dayTargets.get(day) !== targetOn(targets, day)),
   );
   if (changed.size === 0) return targets;
 
@@ -103,6 +101,6 @@ export const planRestore = (file, phone) => {
   return {
     entries,
     customDrinks: missingDrinksOf(entries, phone.customDrinkIds),
-    targets: mergeTargets(entries, file.dayTargets, phone),
+    targets: mergeTargets([...daysOf(entries)], file.dayTargets, phone),
   };
 };

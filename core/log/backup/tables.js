@@ -7,6 +7,7 @@ import { INGREDIENT_MAX } from "../../drinks/quality.js";
 import { AMOUNT_ML, NOTE_MAX, PLAN_MAX, TARGET_ML } from "../../limits.js";
 import { targetOn } from "../targets.js";
 import { mergeTargets, newEntriesOf } from "./planRestore.js";
+import { remembering } from "./remembering.js";
 import { ID } from "./rowReader.js";
 
 // A merge rule takes the file's rows, the phone's rows and { keyOf, today, file, phone }, the last two with all their
@@ -76,11 +77,9 @@ const pastTargets = (rows, ownRows, { today, file, phone }) => {
   const targets = earlier.some(({ targetMl }) => targetMl !== own[0].targetMl)
     ? [...earlier, { ...own[0], fromDay: inUseFrom }, ...own.slice(1)]
     : own;
-  const past = file.entries.filter(({ day }) => day < today);
-  const days = [...new Set(past.map(({ day }) => day))];
+  const days = [...new Set(file.entries.map(({ day }) => day))].filter((day) => day < today);
   const dayTargets = new Map(days.map((day) => [day, targetOn(theirs, day)]));
-  const newEntries = newEntriesOf(past, phone.entries);
-  const wanted = mergeTargets(newEntries, dayTargets, { entries: phone.entries, targets, today });
+  const wanted = mergeTargets(days, dayTargets, { entries: phone.entries, targets, today });
   return { added: targetChanges(wanted, own) };
 };
 
@@ -123,7 +122,7 @@ const isId = (text) => ID.test(text);
 // Wider than the forms, because names also come from the content and from earlier releases.
 const isName = (text) => text.trim() !== "" && text.length <= 500;
 // Wide enough for any wrong clock.
-export const isStoredDay = (text) => isDay(text) && text >= "1969" && text < "3000";
+export const isStoredDay = remembering((text) => isDay(text) && text >= "1969" && text < "3000");
 const isInstant = between({ min: Date.UTC(1969, 0), max: Date.UTC(3000, 0) });
 
 const each = (names, rule) => Object.fromEntries(names.map((name) => [name, rule]));
