@@ -65,7 +65,7 @@ const DrinkPicker = ({ query, onQueryChange, onPick, onCreate, onManage }) => {
   };
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollTo({ y: 0, animated: false });
   }, [wanted, category]);
 
   return (
