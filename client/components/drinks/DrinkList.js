@@ -1,17 +1,13 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
-import { memo, useDeferredValue, useState } from "react";
-import { Platform, ScrollView, StyleSheet } from "react-native";
+import { memo, useCallback } from "react";
+import { StyleSheet } from "react-native";
 import { colors, space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import Touchable from "../controls/Touchable";
+import ResultList from "../layout/ResultList";
 import AppText from "../text/AppText";
 import DrinkPicture from "./DrinkPicture";
 import QualityBadge from "./QualityBadge";
-
-// As many as show above a phone's keyboard.
-const FIRST_ROWS = 5;
-const PAGE = 20;
-const NONE = [];
 
 /** The typed amount, and why the row matched if its name does not show that. */
 const noteOf = ({ drink, amountMl, brand, alias, lacks = [] }, { t, format }) =>
@@ -45,65 +41,30 @@ const DrinkOption = memo(function DrinkOption({ drink, amountMl, brand, note, on
   );
 });
 
-// Keyed by place, so that a keystroke changes the rows' texts and builds no views.
-const Rows = memo(function Rows({ rows, from, to, onPick }) {
-  const locale = useLocale();
-  return rows.slice(from, to).map((row, place) =>
-    typeof row === "string" ? (
-      <AppText
-        key={place}
-        variant="overline"
-        tone="muted"
-        role="heading"
-        aria-level={2}
-        style={styles.heading}
-      >
-        {row}
-      </AppText>
-    ) : (
-      <DrinkOption
-        key={place}
-        drink={row.drink}
-        amountMl={row.amountMl}
-        brand={row.brand}
-        note={noteOf(row, locale)}
-        onPick={onPick}
-      />
-    ),
-  );
-});
-
-/**
- * `rows` are the search's matches, with plain strings for headings. The first ones answer a keystroke at once; the
- * others follow, a page at a time as the list is scrolled.
- */
+/** `rows` are the search's matches, with plain strings for headings. */
 const DrinkList = ({ rows, onPick, ref }) => {
-  const later = useDeferredValue(rows, NONE);
-  const [grown, setGrown] = useState(null);
-  const count = grown?.rows === later ? grown.count : PAGE;
-
-  const growNearEnd = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-    if (isNearEnd && count < later.length) setGrown({ rows: later, count: count + PAGE });
-  };
-
-  return (
-    <ScrollView
-      ref={ref}
-      onScroll={growNearEnd}
-      scrollEventThrottle={100}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-      style={styles.list}
-    >
-      <Rows rows={rows} from={0} to={FIRST_ROWS} onPick={onPick} />
-      <Rows rows={later} from={FIRST_ROWS} to={Math.min(count, rows.length)} onPick={onPick} />
-    </ScrollView>
+  const locale = useLocale();
+  const renderRow = useCallback(
+    (row) =>
+      typeof row === "string" ? (
+        <AppText variant="overline" tone="muted" role="heading" aria-level={2} style={styles.heading}>
+          {row}
+        </AppText>
+      ) : (
+        <DrinkOption
+          drink={row.drink}
+          amountMl={row.amountMl}
+          brand={row.brand}
+          note={noteOf(row, locale)}
+          onPick={onPick}
+        />
+      ),
+    [locale, onPick],
   );
+  return <ResultList ref={ref} rows={rows} renderRow={renderRow} />;
 };
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
   option: {
     minHeight: 61,

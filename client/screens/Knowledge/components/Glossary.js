@@ -4,7 +4,7 @@ import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, ListRow, SearchField } from "../../../components";
 import ChipBar from "../../../components/controls/ChipBar";
-import List from "../../../components/layout/List";
+import ResultList from "../../../components/layout/ResultList";
 import MissingContent from "../../../components/status/MissingContent";
 import ReviewNote from "../../../components/status/ReviewNote";
 import { space } from "../../../constants/theme";
@@ -13,9 +13,11 @@ import { useLocale } from "../../../state/locale";
 
 const ALL = "all";
 
-const KeywordRow = memo(function KeywordRow({ keyword: { id, term }, alias, excerpt }) {
+const KeywordRow = memo(function KeywordRow({ keyword, query }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const { id, term } = keyword;
+  const { alias, excerpt } = whyFound(keyword, query);
   return (
     <ListRow
       divided
@@ -28,6 +30,8 @@ const KeywordRow = memo(function KeywordRow({ keyword: { id, term }, alias, exce
   );
 });
 
+const renderRow = (row) => <KeywordRow {...row} />;
+
 const NoMatch = () => {
   const { t } = useLocale();
   return (
@@ -37,23 +41,19 @@ const NoMatch = () => {
   );
 };
 
-const Footer = () => <ReviewNote style={styles.note} />;
-
-const Keywords = memo(function Keywords({ rows, query }) {
+const Keywords = ({ keywords, query }) => {
   const list = useRef(null);
+  const rows = useMemo(() => keywords.map((keyword) => ({ keyword, query })), [keywords, query]);
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    list.current.scrollTo({ y: 0, animated: false });
   }, [rows]);
   return (
-    <List
-      ref={list}
-      data={rows}
-      renderItem={({ item }) => <KeywordRow keyword={item} {...whyFound(item, query)} />}
-      ListEmptyComponent={NoMatch}
-      ListFooterComponent={Footer}
-    />
+    <ResultList ref={list} rows={rows} renderRow={renderRow}>
+      {rows.length === 0 && <NoMatch />}
+      <ReviewNote style={styles.note} />
+    </ResultList>
   );
-});
+};
 
 /** The A–Z: search, the letter index and the keywords. */
 const Glossary = () => {
@@ -66,7 +66,7 @@ const Glossary = () => {
   const letter = wanted || !letters.includes(chosenLetter) ? ALL : chosenLetter;
 
   const index = useMemo(() => [ALL, ...letters], [letters]);
-  const rows = useMemo(() => {
+  const shown = useMemo(() => {
     if (wanted) return search(wanted);
     return letter === ALL ? keywords : keywords.filter((keyword) => keyword.letter === letter);
   }, [wanted, letter, keywords, search]);
@@ -95,7 +95,7 @@ const Glossary = () => {
         onChange={chooseLetter}
         chipTestID="glossary-letter"
       />
-      <Keywords rows={rows} query={wanted} />
+      <Keywords keywords={shown} query={wanted} />
     </View>
   );
 };
