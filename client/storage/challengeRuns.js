@@ -17,6 +17,6 @@ const table = defineTable("challengeRuns", {
 });
 
 /** Newest first. */
-export const readRuns = (db) => table.select(db, "ORDER BY createdAt DESC");
+export const readRuns = (db) => table.select(db, "ORDER BY createdAt DESC, rowid DESC");
 
 export const saveRuns = table.save;
