@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import { DEVICE, SMALL_PHONE } from "./support/browser.js";
@@ -33,7 +34,8 @@ for (const [language, { device, tip, results, noSound, other, setReachable }] of
   test(`in ${language}: the daily quiz, a replayed level, the A–Z's texts, silent videos and a language chosen offline`, async (t) => {
     const app = await openJoinedApp(t, device);
     const { page, server } = app;
-    const { quizQuestions } = (await server.request("GET", `/content?code=DEMO&lang=${language}`)).body;
+    const { quizQuestions, glossary } = (await server.request("GET", `/content?code=DEMO&lang=${language}`))
+      .body;
     const answer = async (isCorrect) => {
       await byId(page, "quiz-option").first().waitFor();
       const shown = await byId(page, "quiz-question").textContent();
@@ -56,6 +58,10 @@ for (const [language, { device, tip, results, noSound, other, setReachable }] of
     await tap(page, "back");
 
     await tap(page, "tab-knowledge");
+    await eventually(async () => {
+      await byId(page, "glossary-row").last().scrollIntoViewIfNeeded();
+      assert.equal(await byId(page, "glossary-row").count(), glossary.length);
+    });
     await fill(page, "glossary-search", "Diabetes");
     await expectCount(page, "glossary-row", 2);
     await expectText(page, "glossary-row", /diabetes/i);
