@@ -1,6 +1,6 @@
 import { addDays, dayOf, daysBetween, daysFrom, timeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
-import { qualityOf, volumesOf } from "../drinks/quality.js";
+import { alcoholFreeMl, qualityOf, volumesOf } from "../drinks/quality.js";
 import { BACKFILL_DAYS } from "../limits.js";
 import { usualPairs } from "../log/usualDrinks.js";
 import { KEPT_WITHIN_MS, markKept, occasionsOn } from "./moments.js";
@@ -56,7 +56,7 @@ const factsOf = ({ now, entries, targetMl, myDay, conditions, moments, reference
     latest: intakeOf([...today].sort((a, b) => b.takenAt - a.takenAt).slice(0, 1)),
     targetMl,
     totalMl,
-    soberMl: volumesOf(today.filter(({ alcoholPct }) => alcoholPct === 0)).total,
+    soberMl: alcoholFreeMl(today),
     paceMl: paceAt(myDay, targetMl, time),
     caffeineDayMg: references?.caffeineDayMg.value ?? Infinity,
     freeSugarDayG: references?.freeSugarDayG.value ?? Infinity,

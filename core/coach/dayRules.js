@@ -1,16 +1,12 @@
 import { addDays, daysFrom, wallTimeOf } from "../days.js";
 import { intakeOf } from "../drinks/intake.js";
-import { volumesOf } from "../drinks/quality.js";
+import { alcoholFreeMl, volumesOf } from "../drinks/quality.js";
 import { within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
 import { nightOf } from "./myDay.js";
 
 // A day's rule is { measure, bound, fromTime?, beforeTime? }. Challenges and habits are judged by such rules.
 // `log` is { entries, today, targets, myDays, references, conditions }.
-
-/** Praise counts only drinks without alcohol. */
-export const alcoholFreeMl = (entries) =>
-  volumesOf(entries.filter(({ alcoholPct }) => alcoholPct === 0)).total;
 
 const sumOf = (substance) => (entries) => intakeOf(entries)[substance];
 
@@ -44,9 +40,6 @@ const isInHours = ({ fromTime, beforeTime }, entry) => {
   return (!fromTime || time >= fromTime) && (!beforeTime || time < beforeTime);
 };
 
-// Sums of decimal fractions miss a bound such as 25 g by a trace.
-const withoutTrace = (value) => Math.round(value * 1e6) / 1e6;
-
 const statusOf = ({ measure, bound }, { day, value, isHalfLogged, isLogged }, today) => {
   const { isLimit, isMore } = MEASURES[measure];
   const isKept = isLimit ? value <= bound : value >= bound;
@@ -73,7 +66,7 @@ export const judgeDay = (rule, day, { entries, today, targets, myDays }) => {
   const figures = {
     day,
     targetMl,
-    value: withoutTrace(of(inHours, targetMl)),
+    value: of(inHours, targetMl),
     isLogged: logged.length > 0,
     isHalfLogged: alcoholFreeMl(logged) * 2 >= targetMl,
   };

@@ -1,5 +1,5 @@
 import { addDays, dateAt, dayOf, daysFrom, isTime, wallTimeOf } from "../days.js";
-import { QUALITIES, qualityOf } from "../drinks/quality.js";
+import { QUALITIES, qualityOf, withoutAlcohol } from "../drinks/quality.js";
 import { AMOUNT_ML, PLAN_MAX } from "../limits.js";
 import { copyOfDrink } from "../log/entries.js";
 import { readMillilitres } from "../numbers.js";
@@ -55,7 +55,7 @@ export const markKept = (occasions, entries) => {
       if (isFree) keepers.set(occasion, reach);
       return isFree;
     });
-  const sober = entries.filter(({ alcoholPct }) => alcoholPct === 0).sort((a, b) => a.takenAt - b.takenAt);
+  const sober = withoutAlcohol(entries).sort((a, b) => a.takenAt - b.takenAt);
   for (const entry of sober) place(occasionsWithinReach(entry, occasions), new Set());
   return occasions.map((occasion) => ({ ...occasion, isKept: keepers.has(occasion) }));
 };

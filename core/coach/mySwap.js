@@ -4,6 +4,7 @@ import { volumesOf } from "../drinks/quality.js";
 import { swapOffers } from "../drinks/swaps.js";
 import { servingOf } from "../log/draft.js";
 import { copyOfDrink } from "../log/entries.js";
+import { countDays } from "../log/statistics.js";
 
 // A swap is { oldDrinkId, oldName, amountMl, fromDay } with a copy of the better drink, like an entry.
 
@@ -33,7 +34,7 @@ export const weeksBefore = ({ fromDay }) => ({
 
 /** A drink's mean over the days with any entry, { dailyMl, loggedDays }, or null without such days. */
 export const dailyAmountOf = (drinkId, entries) => {
-  const loggedDays = new Set(entries.map(({ day }) => day)).size;
+  const loggedDays = countDays(entries);
   return loggedDays === 0
     ? null
     : { dailyMl: volumesOf(ofDrink(entries, drinkId)).total / loggedDays, loggedDays };

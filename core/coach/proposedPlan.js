@@ -1,6 +1,7 @@
 import { addDays, wallTimeOf } from "../days.js";
 import { groupBy } from "../drinks/intake.js";
 import { PLAN_MAX } from "../limits.js";
+import { countDays } from "../log/statistics.js";
 import { MOST_AN_HOUR_ML } from "./coachLine.js";
 import { EVERY_DAY } from "./moments.js";
 import { addMinutes, drinkingMinutes, isSameMyDay, minutesBetween, myDayOn } from "./myDay.js";
@@ -25,8 +26,6 @@ const ANCHORS = {
   stretching: 0.28,
   refilling: 0.45,
 };
-
-const countDays = (entries) => new Set(entries.map(({ day }) => day)).size;
 
 /**
  * The longest run of waking hours with a drink on fewer than a third of the logged days: { from, to }, or null.

@@ -1,10 +1,10 @@
 import { addDays } from "../days.js";
 import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
-import { volumesOf } from "../drinks/quality.js";
+import { alcoholFreeMl, volumesOf } from "../drinks/quality.js";
 import { dailyMeans, periodEnding, within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
 import { DAYS_TO_COMPARE, heavyWeekG, progressOf, safeToPropose } from "./challenges.js";
-import { alcoholFreeMl, appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayRules.js";
+import { appliesTo, judgeWeek, meanOf, shortfallOf } from "./dayRules.js";
 
 // Weeks count from the start date and go on after the fourth. For `log`, see dayRules.js.
 
@@ -78,10 +78,10 @@ const habitsFor = (log) =>
   );
 
 /**
- * One thing to do after a week: { id, measure?, value?, source? }. The id is that of the habit that the week
+ * One thing to do after a week: { id, measure?, bound?, value?, source? }. The id is that of the habit that the week
  * fell furthest short of, with its mean `value`, or else "advice", "noAlcohol", "log" or "keep".
  */
-export const nextStepOf = (period, log) => {
+const nextStepOf = (period, log) => {
   const entries = within(log.entries, period);
   const asItEnded = { ...log, today: addDays(period.lastDay, 1) };
   const heavyG = heavyWeekG(asItEnded);
@@ -95,9 +95,11 @@ export const nextStepOf = (period, log) => {
       habit.measure === "score" ? volumesOf(entries).score : meanOf(logged.map((day) => day.value));
     return { ...habit, value, gap: shortfallOf(habit, value, log.references) };
   });
-  const { id, measure, value, gap } = steps.reduce((best, next) => (next.gap > best.gap ? next : best));
+  const { id, measure, bound, value, gap } = steps.reduce((best, next) =>
+    next.gap > best.gap ? next : best,
+  );
   if (gap === 0 || (id === "amount" && value >= NEAR_TARGET_PCT)) return { id: "keep" };
-  return { id, measure, value, ...(id === "sugar" && { source: topSources(entries, measure, 1)[0] }) };
+  return { id, measure, bound, value, ...(id === "sugar" && { source: topSources(entries, measure, 1)[0] }) };
 };
 
 export const recapOf = (startDate, week, log) => {

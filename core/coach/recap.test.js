@@ -53,11 +53,11 @@ test("the next step is the largest shortfall, and never a sudden stop", () => {
   const step = (drinks, conditions) => recap(daily(WEEK_2, 5, ...drinks), { conditions }).nextStep;
   assert.equal(step([[water, 900]]).id, "amount");
   assert.equal(step([[water, 900]], { hasFluidLimit: true }).id, "keep");
-  const { id, value, source } = step([
+  const { id, bound, value, source } = step([
     [water, 700],
     [cola, 700],
   ]);
-  assert.deepEqual([id, value, source.drinkId], ["sugar", 70, "cola"]);
+  assert.deepEqual([id, bound, value, source.drinkId], ["sugar", 25, 70, "cola"]);
   assert.equal(
     step([
       [water, 1500],

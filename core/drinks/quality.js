@@ -43,6 +43,11 @@ export const volumesOf = (entries) => {
   return { ...volumes, score: volumes.total ? Math.round((volumes.green * 100) / volumes.total) : null };
 };
 
+export const withoutAlcohol = (entries) => entries.filter(({ alcoholPct }) => alcoholPct === 0);
+
+/** Praise counts only drinks without alcohol. */
+export const alcoholFreeMl = (entries) => volumesOf(withoutAlcohol(entries)).total;
+
 /** Each class's share in whole per cent. Rounded one by one, so equal volumes get equal shares and green's is the score. */
 export const sharesOf = (volumes) =>
   Object.fromEntries(

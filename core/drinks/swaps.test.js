@@ -119,3 +119,8 @@ test("the lever counts the amount of the swap that would be logged", () => {
   ]);
   assert.deepEqual([lever.swap.id, lever.weeklyMl, lever.saving.caffeineMg], ["green-tea", 50, 40]);
 });
+
+test("the lever names its drink in the catalogue's language, not in the one it was logged in", () => {
+  const lever = leverOf([entryOf({ ...coffee, name: "Filterkaffee" }, 200, "2027-01-14 08:00")]);
+  assert.equal(lever.drink.name, coffee.name);
+});

@@ -1,16 +1,17 @@
-import { alcoholFreeMl, judgeWeek, meanOf } from "../coach/dayRules.js";
+import { judgeWeek, meanOf } from "../coach/dayRules.js";
 import { isLateCaffeine, lateHoursOf, minutesBetween, myDayOn } from "../coach/myDay.js";
 import { drySpellOf } from "../coach/proposedPlan.js";
 import { bestDayOf, compareWeeks } from "../coach/recap.js";
 import { addDays, dateAt, wallTimeOf } from "../days.js";
 import { groupBy, intakeOf, topSources } from "../drinks/intake.js";
-import { volumesOf } from "../drinks/quality.js";
+import { alcoholFreeMl, volumesOf } from "../drinks/quality.js";
 import { AMOUNT_ML } from "../limits.js";
 import { biggestLever } from "../log/lever.js";
 import { periodEnding, weeksToCompare, within } from "../log/statistics.js";
 import { targetOn } from "../log/targets.js";
 
-// `log` is that of coach/dayRules.js, with the `startDate` and the `catalogue`.
+// `log` is that of coach/dayRules.js, with the `startDate`, the `catalogue`, and the entries of the `firstWeek`,
+// which may lie before its own.
 
 const today = (log) => periodEnding(log.today, 1);
 const week = (log) => periodEnding(log.today, 7);
@@ -59,7 +60,9 @@ const isSweet = ({ sweetener, sugarG100, milkSugarG100 }) => sweetener || sugarG
 
 const change = (_, log) => {
   const weeks = weeksToCompare(log.startDate, addDays(log.today, -1));
-  return weeks && { ...weeks, comparison: compareWeeks(weeks.first, weeks.latest, log) };
+  if (!weeks) return null;
+  const entries = [...log.firstWeek, ...within(log.entries, weeks.latest)];
+  return { ...weeks, comparison: compareWeeks(weeks.first, weeks.latest, { ...log, entries }) };
 };
 
 /** For each name in FIGURES, the days that it is about and what it makes of their entries. */

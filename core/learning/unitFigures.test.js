@@ -10,7 +10,10 @@ const entries = [
   daily("2027-01-09", 2, [water, 700, "11:00"]),
 ];
 const figure = (name, logged = entries, changes = {}) =>
-  figureOf(name, logOf("2027-01-16", logged, { startDate: "2027-01-04", catalogue: [], ...changes }));
+  figureOf(
+    name,
+    logOf("2027-01-16", logged, { startDate: "2027-01-04", firstWeek: [], catalogue: [], ...changes }),
+  );
 
 test("every figure that an editor can name is null without a log, and there with one", () => {
   for (const name of FIGURES) {
@@ -44,4 +47,10 @@ test("the first drink is the first after waking, not after midnight", () => {
 test("the amount neither praises beer nor urges against a doctor's limit", () => {
   assert.equal(figure("amountYesterday", daily("2027-01-15", 1, [beer, 1500])).isMet, false);
   assert.equal(figure("amountYesterday", entries, { conditions: { hasFluidLimit: true } }).missingGlasses, 0);
+});
+
+test("the change is against the whole first week, however long ago that was", () => {
+  const firstWeek = daily("2026-10-05", 7, [water, 500]);
+  const { comparison } = figure("change", entries, { startDate: "2026-10-05", firstWeek });
+  assert.deepEqual([comparison.daysBefore, comparison.rows[0].change], [7, 860 + 1400 / 7 - 500]);
 });

@@ -49,8 +49,5 @@ export const readTakenAt = ({ day, time }, now) => {
   return { value: stampOf(date) };
 };
 
-export const newestFirst = (a, b) =>
-  a.day === b.day ? b.takenAt - a.takenAt || b.createdAt - a.createdAt : a.day < b.day ? 1 : -1;
-
 export const hasSameIngredients = (a, b) =>
   JSON.stringify(ingredientsOf(a)) === JSON.stringify(ingredientsOf(b));

@@ -17,7 +17,8 @@ export const biggestLever = ({ entries, lastDay, catalogue, references }) => {
   const sameDrink = (entry) => JSON.stringify([entry.drinkId, ingredientsOf(entry)]);
 
   const levers = [...groupBy(improvable, sameDrink).values()].flatMap((group) => {
-    const drink = { ...catalogue.find(({ id }) => id === group[0].drinkId), ...drinkOfEntry(group[0]) };
+    const listed = catalogue.find(({ id }) => id === group[0].drinkId);
+    const drink = drinkOfEntry(group[0], listed);
     const usualMl = volumesOf(group).total / group.length;
     const [offer] = swapOffers(drink, usualMl, catalogue);
     if (!offer) return [];

@@ -29,6 +29,8 @@ export const within = (entries, { firstDay, lastDay }) =>
 
 const byDay = (entries) => groupBy(entries, (entry) => entry.day);
 
+export const countDays = (entries) => byDay(entries).size;
+
 /** One row for every day of the period, logged or not: its volumes, its own target and whether it was met. */
 export const dailyAmounts = (entries, { firstDay, length }, targets) => {
   const groups = byDay(entries);
@@ -40,7 +42,7 @@ export const dailyAmounts = (entries, { firstDay, length }, targets) => {
 
 /** Means over the days that have entries: a day without any is unknown, not a day without drinking. */
 export const dailyMeans = (entries) => {
-  const loggedDays = byDay(entries).size;
+  const loggedDays = countDays(entries);
   if (loggedDays === 0) return null;
   const { total, score } = volumesOf(entries);
   const means = Object.entries({ amountMl: total, ...intakeOf(entries) }).map(([key, sum]) => [

@@ -35,7 +35,6 @@ export default {
   inSevenDays: (name) => `${name}, in den letzten 7 Tagen`,
   noSugar: "In den Getränken der letzten 7 Tage war kein freier Zucker.",
   sweet: "Getränke mit freiem Zucker oder Süßstoff",
-  insteadOf: (swap, drink) => `${swap} statt ${drink}`,
   aWeek: (saving) => `Pro Woche: ${saving}`,
   noLever: "In deinen Einträgen gibt es nichts zu tauschen.",
   reference: (value, source) => `Richtwert: bis ${value} am Tag (${source})`,

@@ -43,7 +43,6 @@ export default {
   noSources: "Heute steckt davon nichts in deinen Einträgen.",
   sourcesInTotal: "Im ganzen Zeitraum aus",
   lever: "Dein größter Hebel",
-  leverSwap: (swap, drink) => `${swap} statt ${drink}:`,
   perWeek: (saving) => `Pro Woche ${saving}`,
   leverBasis: (amount) => `Gerechnet mit deinen ${amount} pro Woche.`,
   soFar: (saving) => `Bisher wären das ${saving}`,

@@ -35,7 +35,6 @@ export default {
   inSevenDays: (name) => `${name}, in the last 7 days`,
   noSugar: "The drinks of the last 7 days had no free sugar.",
   sweet: "Drinks with free sugar or sweetener",
-  insteadOf: (swap, drink) => `${swap} instead of ${drink}`,
   aWeek: (saving) => `A week: ${saving}`,
   noLever: "There is nothing to swap in your entries.",
   reference: (value, source) => `Reference: up to ${value} a day (${source})`,

@@ -41,7 +41,6 @@ export default {
   noSources: "None of today’s entries holds any.",
   sourcesInTotal: "In the whole period, from",
   lever: "Your biggest lever",
-  leverSwap: (swap, drink) => `${swap} instead of ${drink}:`,
   perWeek: (saving) => `Each week ${saving}`,
   leverBasis: (amount) => `Worked out from your ${amount} a week.`,
   soFar: (saving) => `So far that would be ${saving}`,

@@ -1,6 +1,6 @@
 import { heavyWeekG } from "@drinking-habit/core/coach/challenges";
 import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
-import { volumesOf } from "@drinking-habit/core/drinks/quality";
+import { volumesOf, withoutAlcohol } from "@drinking-habit/core/drinks/quality";
 import { biggestLever } from "@drinking-habit/core/log/lever";
 import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
@@ -74,7 +74,7 @@ const rowsOf = ({ history, drinks, references, onOpenDay }) => {
   if (period.length === 1) return [summary, ...entries.map(entryRow), ...analysis];
 
   // A sudden stop can be dangerous after heavy drinking. The alcohol card then points to a doctor.
-  const swappable = heavyG ? entries.filter(({ alcoholPct }) => alcoholPct === 0) : entries;
+  const swappable = heavyG ? withoutAlcohol(entries) : entries;
   const lever =
     references &&
     biggestLever({ entries: swappable, lastDay: period.lastDay, catalogue: drinks.catalogue, references });

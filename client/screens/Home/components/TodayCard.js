@@ -1,4 +1,4 @@
-import { QUALITIES, volumesOf } from "@drinking-habit/core/drinks/quality";
+import { alcoholFreeMl, QUALITIES, volumesOf } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
@@ -20,7 +20,7 @@ const RingAndFigures = () => {
   const targetMl = useTargetMl();
   const streak = useStreak();
   const volumes = volumesOf(entries);
-  const withoutAlcohol = volumesOf(entries.filter(({ alcoholPct }) => alcoholPct === 0));
+  const { hasFluidLimit } = useConditions();
   const room = useWindowDimensions().width - BESIDE_RING;
   // With large text the figures move below the ring.
   const diameter = useTextScale() > 1.3 ? RING.withLargeText : Math.max(RING.min, Math.min(RING.max, room));
@@ -31,7 +31,7 @@ const RingAndFigures = () => {
         volumes={volumes}
         targetMl={targetMl}
         paceMl={usePace()}
-        isPraised={withoutAlcohol.total >= targetMl}
+        isPraised={!hasFluidLimit && alcoholFreeMl(entries) >= targetMl}
         diameter={diameter}
       />
       <View style={styles.figures}>

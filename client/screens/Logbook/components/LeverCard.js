@@ -1,24 +1,14 @@
-import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { servingOf } from "@drinking-habit/core/log/draft";
 import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, DrinkPicture, Icon, Note, QualityBadge, Row } from "../../../components";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, Note } from "../../../components";
+import SwapPair from "../../../components/drinks/SwapPair";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useMySwap } from "../../../state/plan";
-
-const Side = ({ drink }) => (
-  <View style={styles.side}>
-    <DrinkPicture drink={drink} size={72} />
-    <AppText variant="label" centred style={styles.name}>
-      {drink.name}
-    </AppText>
-    <QualityBadge quality={qualityOf(drink)} variant="small" />
-  </View>
-);
 
 const LeverCard = ({ history: { entries, period }, lever }) => {
   const { t, format } = useLocale();
@@ -31,11 +21,7 @@ const LeverCard = ({ history: { entries, period }, lever }) => {
 
   return (
     <Card title={t.logbook.lever} testID="lever">
-      <Row accessible role="img" aria-label={t.logbook.leverSwap(swap.name, drink.name)}>
-        <Side drink={drink} />
-        <Icon name="arrow-right" tone="muted" />
-        <Side drink={swap} />
-      </Row>
+      <SwapPair old={drink} better={swap} />
       <AppText centred>
         <AppText variant="strong" tone="accentLight">
           {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
@@ -58,10 +44,6 @@ const LeverCard = ({ history: { entries, period }, lever }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  side: { flex: 1, alignSelf: "flex-start", alignItems: "center", gap: 2 },
-  name: { maxWidth: "100%" },
-  more: { marginVertical: -8 },
-});
+const styles = StyleSheet.create({ more: { marginVertical: -8 } });
 
 export default LeverCard;

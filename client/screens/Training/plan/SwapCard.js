@@ -1,23 +1,11 @@
-import { heavyWeekG } from "@drinking-habit/core/coach/challenges";
+import { heavyWeekG, LOOK_BACK_DAYS } from "@drinking-habit/core/coach/challenges";
 import { dailyAmountOf, newSwap, weeksBefore } from "@drinking-habit/core/coach/mySwap";
-import { qualityOf } from "@drinking-habit/core/drinks/quality";
+import { addDays } from "@drinking-habit/core/days";
 import { biggestLever } from "@drinking-habit/core/log/lever";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  AppText,
-  Button,
-  Card,
-  DrinkPicture,
-  Figure,
-  Icon,
-  Note,
-  Notice,
-  ProgressBar,
-  QualityBadge,
-  Row,
-  useAsk,
-} from "../../../components";
+import { AppText, Button, Card, Figure, Note, Notice, ProgressBar, Row, useAsk } from "../../../components";
+import SwapPair from "../../../components/drinks/SwapPair";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
@@ -25,28 +13,6 @@ import { useCoachLog, useRecentLog } from "../../../state/coachLog";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { endSwap, takeSwap, useMySwap } from "../../../state/plan";
-
-const Side = ({ drink, name = drink.name }) => (
-  <View style={styles.side}>
-    {drink && <DrinkPicture drink={drink} size={56} />}
-    <AppText variant="label" centred style={styles.name}>
-      {name}
-    </AppText>
-    {drink && <QualityBadge quality={qualityOf(drink)} variant="caption" />}
-  </View>
-);
-
-/** The `old` drink may be gone, and only its name left. */
-const Pair = ({ old, oldName = old.name, better }) => {
-  const { t } = useLocale();
-  return (
-    <Row accessible role="img" aria-label={t.plan.swap.instead(better.name, oldName)} testID="swap-pair">
-      <Side drink={old} name={oldName} />
-      <Icon name="arrow-right" size={24} tone="accentLight" />
-      <Side drink={better} />
-    </Row>
-  );
-};
 
 /** Offers the given { drink, swap }, or else the biggest lever of the last four weeks. */
 const Offer = ({ log, given, current }) => {
@@ -65,7 +31,11 @@ const Offer = ({ log, given, current }) => {
   if (heavyG) return <AlcoholAdvice heavyG={heavyG} />;
   return (
     <>
-      <Pair old={drinks.findDrink(lever.drink.id) ?? lever.drink} better={lever.swap} />
+      <SwapPair
+        testID="swap-pair"
+        old={drinks.findDrink(lever.drink.id) ?? lever.drink}
+        better={lever.swap}
+      />
       <Note>{t.plan.swap.becomesChip}</Note>
       {current && <Note>{t.plan.swap.replaces(t.plan.swap.instead(current.name, current.oldName))}</Note>}
       {taking.isError && <Notice isError>{t.common.saveFailed}</Notice>}
@@ -85,9 +55,11 @@ const Progress = ({ log, swap }) => {
   const old = useDrinks().findDrink(swap.oldDrinkId);
   const oldName = old?.name ?? swap.oldName;
   const before = dailyAmountOf(swap.oldDrinkId, useCoachLog(weeksBefore(swap))?.entries ?? []);
+  // An older swap is judged by the last four weeks, which is all that `log` holds.
+  const sinceDay = [swap.fromDay, addDays(log.today, -LOOK_BACK_DAYS)].sort().at(-1);
   const since = dailyAmountOf(
     swap.oldDrinkId,
-    log.entries.filter(({ day }) => day >= swap.fromDay),
+    log.entries.filter(({ day }) => day >= sinceDay),
   );
   const mostMl = Math.max(before?.dailyMl ?? 0, since?.dailyMl ?? 0, 1);
   const ending = useGuardedMutation(async () => {
@@ -112,13 +84,13 @@ const Progress = ({ log, swap }) => {
 
   return (
     <>
-      <Pair old={old} oldName={oldName} better={swap.drink} />
+      <SwapPair testID="swap-pair" old={old} oldName={oldName} better={swap.drink} />
       <AppText variant="overline" tone="muted">
         {t.plan.swap.daily(oldName)}
       </AppText>
       <Row wrap gap="lg" style={styles.means}>
         {mean(t.plan.swap.before, before, "outline", "swap-before")}
-        {mean(t.plan.swap.since(format.dayAndMonth(swap.fromDay)), since, "accent", "swap-since")}
+        {mean(t.plan.swap.since(format.dayAndMonth(sinceDay)), since, "accent", "swap-since")}
       </Row>
       {ending.isError && <Notice isError>{t.common.saveFailed}</Notice>}
       <Button kind="quiet" label={t.plan.swap.end} onPress={ending.mutate} testID="end-swap" />
@@ -141,8 +113,6 @@ const SwapCard = ({ title, offered }) => {
 };
 
 const styles = StyleSheet.create({
-  side: { flex: 1, alignSelf: "flex-start", alignItems: "center", gap: 2 },
-  name: { maxWidth: "100%" },
   means: { alignItems: "flex-start", marginTop: -space.xs },
   mean: { flexGrow: 1, gap: space.xs, minWidth: "45%" },
 });

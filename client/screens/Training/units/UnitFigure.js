@@ -1,26 +1,27 @@
 import { heavyWeekG } from "@drinking-habit/core/coach/challenges";
+import { weekPeriod } from "@drinking-habit/core/coach/recap";
 import { decidingIngredients, qualityOf } from "@drinking-habit/core/drinks/quality";
 import { figureOf } from "@drinking-habit/core/learning/unitFigures";
 import { AMOUNT_ML } from "@drinking-habit/core/limits";
+import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
   DrinkPicture,
-  Icon,
   ListRow,
   Note,
   ProgressBar,
-  QualityBadge,
   QualityMark,
   Row,
   SugarCubes,
 } from "../../../components";
+import SwapPair from "../../../components/drinks/SwapPair";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { colors, space } from "../../../constants/theme";
 import useSavingText from "../../../hooks/useSavingText";
-import { useRecentLog } from "../../../state/coachLog";
+import { useCoachLog, useRecentLog } from "../../../state/coachLog";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";
@@ -100,27 +101,16 @@ const SugarSource = ({ source, t, format }) => {
   );
 };
 
-const Rated = ({ drink }) => (
-  <View style={styles.rated}>
-    <DrinkPicture drink={drink} size={56} />
-    <QualityBadge quality={qualityOf(drink)} />
-  </View>
-);
-
 const Lever = ({ lever, log, t }) => {
   const savingText = useSavingText();
+  const { drinkOf } = useDrinks();
   if (!lever) return <AppText>{t.figures.noLever}</AppText>;
   const { drink, swap, saving } = lever;
   const heavyG = drink.alcoholPct > 0 && heavyWeekG(log);
   if (heavyG) return <AlcoholAdvice heavyG={heavyG} />;
   return (
     <>
-      <Row>
-        <Rated drink={drink} />
-        <Icon name="arrow-right" tone="muted" />
-        <Rated drink={swap} />
-      </Row>
-      <AppText variant="strong">{t.figures.insteadOf(swap.name, drink.name)}</AppText>
+      <SwapPair old={drinkOf(copyOfDrink(drink))} better={swap} />
       <Note>{t.figures.aWeek(savingText(saving, drink, swap))}</Note>
     </>
   );
@@ -206,9 +196,10 @@ const UnitFigure = ({ name }) => {
   const { startDate } = useProfile();
   const { catalogue } = useDrinks();
   const log = useRecentLog();
-  if (!log) return null;
+  const firstWeek = useCoachLog(weekPeriod(startDate, 1))?.entries;
+  if (!log || !firstWeek) return null;
 
-  const figure = figureOf(name, { ...log, startDate, catalogue });
+  const figure = figureOf(name, { ...log, startDate, firstWeek, catalogue });
   const FigureView = VIEWS[name];
   return (
     <View style={styles.figure} testID="unit-figure">
@@ -222,7 +213,6 @@ const UnitFigure = ({ name }) => {
 
 const styles = StyleSheet.create({
   figure: { gap: space.sm, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  rated: { alignItems: "center" },
   beside: { flex: 1 },
 });
 
