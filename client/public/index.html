@@ -47,6 +47,10 @@
         font: 1rem/1.5 sans-serif;
         text-align: center;
       }
+      /* A quick start shows none of this, and spends no time on it. */
+      #splash > * {
+        animation: stay-hidden 0s 1s backwards;
+      }
       #splash h1,
       #splash p {
         max-width: 20rem;
@@ -75,11 +79,12 @@
       }
       /* Both languages show until start.js sets a state. If it never arrives, the failure shows by itself. */
       #splash:not([data-state]) [role="alert"] {
-        animation: stay-hidden 20s step-end;
+        animation-delay: 20s;
       }
       @keyframes stay-hidden {
-        from {
-          height: 0;
+        from,
+        to {
+          content-visibility: hidden;
           visibility: hidden;
         }
       }

@@ -19,11 +19,21 @@ const SETTINGS = `
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;`;
 
+const SETTLED_MS = 1000;
+
+const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+
+// Should this fail, the journal still holds everything.
+const tidy = () =>
+  withDatabase((db) => db.exec(AUTO_CHECKPOINT).then(() => emptyJournal(db))).catch(() => {});
+
 const open = async () => {
   await storageStarted();
   const db = connect(await openDatabaseAsync("drinking-habit.db"));
   await db.exec(SETTINGS);
   await migrate(db, migrations);
+  // The database is never closed, so each start reads the whole journal.
+  setTimeout(tidy, SETTLED_MS);
   return db;
 };
 
@@ -43,17 +53,12 @@ export const withDatabase = (task) =>
 /** Like withDatabase, for several writes that count all or not at all. */
 export const withTransaction = (task) => withDatabase((db) => db.inTransaction(task));
 
-const emptyJournal = (db) => db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
-
 /** A transaction of many rows. It resolves on the commit; the journal is emptied after the caller's next queries. */
 export const withLargeTransaction = (task) => {
   const result = withDatabase(async (db) => {
     await db.exec("PRAGMA wal_autocheckpoint = 0");
     return db.inTransaction(task);
   });
-  // Should this fail, the journal still holds everything.
-  const tidy = () =>
-    withDatabase((db) => db.exec(AUTO_CHECKPOINT).then(() => emptyJournal(db))).catch(() => {});
   const tidyLater = () => setTimeout(tidy);
   result.then(tidyLater, tidyLater);
   return result;
