@@ -3,13 +3,13 @@ const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const MASS_PER_VOLUME = /^(\D+?)(?:(?:\/|pro|per|je)([\d.,]*)(\D+))?$/;
 
 const FLUID_OUNCE_ML = 29.5735;
-const ETHANOL_G_PER_ML = 0.789;
+export const ALCOHOL_G_PER_ML = 0.789;
 
 const unitTable = (rows) =>
   new Map(rows.flatMap(([size, names]) => names.split(" ").map((name) => [name, size])));
 
 /** Millilitres in each unit of volume, by its name in lower case and without spaces or points. */
-export const ML_PER_UNIT = unitTable([
+const ML_PER_UNIT = unitTable([
   [1, "ml milliliter milliliters millilitre millilitres"],
   [10, "cl zentiliter centiliter centilitre centilitres"],
   [100, "dl deziliter deciliter decilitre decilitres"],
@@ -57,7 +57,7 @@ const factorOf = (typed, unit, perMl) => {
   if (unit !== "%" && unit) return mgPer100Ml(typed || unit, perMl) / MG_PER_UNIT.get(unit);
   if (typed === "" || (unit && BY_VOLUME.includes(bare(typed)))) return 1;
   // Grams of alcohol mean nothing without their own volume.
-  return unit ? mgPer100Ml(typed, NaN) / 1000 / ETHANOL_G_PER_ML : NaN;
+  return unit ? mgPer100Ml(typed, NaN) / 1000 / ALCOHOL_G_PER_ML : NaN;
 };
 
 /**

@@ -134,7 +134,7 @@ test("in Settings a bad file changes nothing, a good one merges once, and the st
 });
 
 test("a backup with a retired code still restores, and Home suggests the next one at most monthly", async (t) => {
-  const closedPrompts = [`finish-${SAMPLE.profile.startDate}`, "recap-4"];
+  const closedPrompts = [`finish-${SAMPLE.profile.startDate}`, `recap-${SAMPLE.profile.startDate}-4`];
   const profile = { ...SAMPLE.profile, programmeCode: "GONE", closedPrompts };
   const { page } = await openApp(t);
   await pickFile(page, backupText({ ...SAMPLE, madeOn: "2027-01-05", profile }), "restore-backup");

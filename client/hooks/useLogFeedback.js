@@ -24,7 +24,7 @@ const useLogFeedback = () => {
     confirmAdded: (entry) => confirm(t.log.added, entry, () => removeEntry(entry.id)),
     confirmChanged: ({ entry, previous }) =>
       confirm(t.log.changed, entry, () => changeEntry(entry.id, previous)),
-    confirmRemoved: (entry) => confirm(t.log.removed, entry, () => saveEntry(entry)),
+    confirmRemoved: (entry, name) => confirm(t.log.removed, { ...entry, name }, () => saveEntry(entry)),
   };
 };
 

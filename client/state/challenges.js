@@ -1,5 +1,10 @@
-import { isRunning, newRun, periodOfRun, progressOf } from "@drinking-habit/core/coach/challenges";
-import { appliesTo } from "@drinking-habit/core/coach/dayRules";
+import {
+  isRunning,
+  isStillAllowed,
+  newRun,
+  periodOfRun,
+  progressOf,
+} from "@drinking-habit/core/coach/challenges";
 import { dayOf } from "@drinking-habit/core/days";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -8,29 +13,32 @@ import { readRuns, saveRuns } from "../storage/challengeRuns";
 import { useToday } from "./clock";
 import { useCoachLog } from "./coachLog";
 import { useContent } from "./content";
-import { useConditions } from "./plan";
+import { useConditions, useReferences } from "./plan";
 import { commit, storedQuery } from "./queries";
 
 const runsQuery = storedQuery(["challengeRuns"], readRuns);
 
 /**
  * The user's runs, newest first, titled in the current language. Only the first can be running, and it rests
- * while a doctor's limit rules it out. Undefined while they load.
+ * while pregnancy or a doctor's limit rules it out. Undefined while they load.
  */
 export const useRuns = () => {
   const runs = useQuery(runsQuery).data;
   const { challenges } = useContent();
   const conditions = useConditions();
+  const references = useReferences();
   const today = useToday();
   return useMemo(
     () =>
       runs
-        ?.filter((run) => appliesTo(run, conditions) || !isRunning(run, today))
+        ?.filter(
+          (run) => !isRunning(run, today) || (references && isStillAllowed(run, { references, conditions })),
+        )
         .map((run) => ({
           ...run,
           title: challenges.find(({ id }) => id === run.challengeId)?.title ?? run.title,
         })),
-    [runs, challenges, conditions, today],
+    [runs, challenges, conditions, references, today],
   );
 };
 

@@ -31,6 +31,9 @@ export const challengesFor = (challenges, { references, conditions }) =>
     .filter((challenge) => Object.hasOwn(MEASURES, challenge.measure) && appliesTo(challenge, conditions))
     .map((challenge) => withinReferences(challenge, references));
 
+/** Whether the user's switches still allow the rule that a run was started with. */
+export const isStillAllowed = (run, user) => challengesFor([run], user)[0]?.bound === run.bound;
+
 export const newRun = (challenge, { id, startDay, now }) => ({
   id,
   challengeId: challenge.id,
@@ -45,7 +48,7 @@ export const newRun = (challenge, { id, startDay, now }) => ({
   createdAt: now.getTime(),
 });
 
-export const lastDayOf = (run) => addDays(run.startDay, CHALLENGE_DAYS - 1);
+const lastDayOf = (run) => addDays(run.startDay, CHALLENGE_DAYS - 1);
 
 export const isRunning = (run, today) => run.stopDay === null && today <= lastDayOf(run);
 

@@ -9,6 +9,7 @@ import {
   challengesFor,
   heavyWeekG,
   isLostToday,
+  isStillAllowed,
   newRun,
   progressOf,
   proposeChallenge,
@@ -214,4 +215,12 @@ test("above 81 g a week, a stop is never proposed", () => {
     const { challenge } = proposeChallenge(ALL, logOf(today, entries));
     return intakeOf(entries).alcoholG <= 81 || challenge.id !== "alcohol";
   });
+});
+
+test("a switch rules out a run that asks for more fluid, or allows more caffeine than its reference", () => {
+  const ruledOut = (conditions) =>
+    ALL.filter((run) => !isStillAllowed(run, logOf("2027-01-11", [], { conditions }))).map(({ id }) => id);
+  assert.deepEqual(ruledOut({}), []);
+  assert.deepEqual(ruledOut({ hasFluidLimit: true }), ["target", "morning"]);
+  assert.deepEqual(ruledOut({ isPregnant: true }), ["caffeine"]);
 });

@@ -1,5 +1,6 @@
+import { ALCOHOL_G_PER_ML } from "../numbers.js";
+
 export const SUGAR_CUBE_G = 3;
-const ALCOHOL_G_PER_ML = 0.789;
 
 export const SUBSTANCES = ["freeSugarG", "caffeineMg", "alcoholG"];
 

@@ -1,5 +1,6 @@
 import useOpenLink from "../../hooks/useOpenLink";
 import { useLocale } from "../../state/locale";
+import { useReferences } from "../../state/plan";
 import Button from "../controls/Button";
 import Notice from "./Notice";
 
@@ -9,6 +10,7 @@ const HELPLINE = { number: "0221\u00a0892031", link: "tel:+49221892031" };
 /** To stop only with a doctor, and whom to call. `heavyG` is the user's own risky week, if there is one. */
 const AlcoholAdvice = ({ heavyG }) => {
   const { t, format } = useLocale();
+  const references = useReferences();
   const openLink = useOpenLink();
   const call = (
     <Button
@@ -20,7 +22,9 @@ const AlcoholAdvice = ({ heavyG }) => {
   );
   return (
     <Notice icon="heart" action={call} testID="alcohol-advice">
-      {heavyG ? t.challenges.alcohol.heavy(format.grams(heavyG)) : t.challenges.alcohol.always}
+      {heavyG
+        ? t.challenges.alcohol.heavy(format.substance("alcoholG", heavyG, references))
+        : t.challenges.alcohol.always}
     </Notice>
   );
 };

@@ -31,7 +31,7 @@ export default {
     alcohol: () => "Die DGE rät, keinen Alkohol zu trinken. Such dir für den nächsten Anlass etwas ohne aus.",
     noAlcohol: () =>
       "In Schwangerschaft und Stillzeit gilt: ganz ohne Alkohol. Such dir dafür ein anderes Getränk aus.",
-    keep: () => "Menge und Auswahl passen. Mach einfach so weiter.",
+    keep: () => "Du triffst eine gute Auswahl. Mach einfach so weiter.",
   },
   finish: {
     title: "Dein Abschluss",

@@ -29,7 +29,7 @@ export default {
     alcohol: () => "The DGE advises drinking no alcohol. Pick something without it for the next occasion.",
     noAlcohol: () =>
       "In pregnancy and while breastfeeding, have no alcohol at all. Pick another drink in its place.",
-    keep: () => "Amount and choice are both fine. Simply carry on.",
+    keep: () => "You are choosing well. Simply carry on.",
   },
   finish: {
     title: "Your finish",

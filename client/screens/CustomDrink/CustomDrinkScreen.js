@@ -56,6 +56,8 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   );
   const [wasTried, setWasTried] = useState(false);
   const { customDrinks, archivedDrinks } = useDrinks();
+  // As they were on opening: once the drink is stored, its own name would show as taken while the screen slides away.
+  const [others] = useState(customDrinks.filter(({ id }) => id !== original?.id));
   const actions = useCustomDrinkActions();
   const draft = useDraft();
   const dispatchDraft = useDraftDispatch();
@@ -71,10 +73,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
     change({ name: text });
   };
 
-  const { errors, ingredients, drink } = readCustomDrink(
-    form,
-    customDrinks.filter(({ id }) => id !== original?.id),
-  );
+  const { errors, ingredients, drink } = readCustomDrink(form, others);
   const errorAt = (field) => (wasTried || form[field] !== initialForm[field]) && errors[field];
   const inputFor = (field) => ({
     label: t.custom.field[field],
@@ -92,7 +91,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
   const saving = useGuardedMutation(async () => {
     setWasTried(true);
     const saved = drink && (await actions.save(drink, original));
-    if (!saved) return;
+    if (!saved) return null;
     if (original) {
       // The sheet may hold an entry with an older recipe, which takes over only what was changed.
       dispatchDraft({
@@ -104,6 +103,7 @@ const CustomDrinkScreen = ({ navigation, route }) => {
     }
     leave();
     if (!isForSheet) showToast(t.custom.saved(saved.name));
+    return saved;
   });
 
   const archiving = useGuardedMutation(async () => {
@@ -116,7 +116,12 @@ const CustomDrinkScreen = ({ navigation, route }) => {
     <>
       {(saving.error || archiving.error) && <Notice isError>{t.common.saveFailed}</Notice>}
       {wasTried && !drink && <Notice isError>{t.custom.checkFields(faultyFields.join(", "))}</Notice>}
-      <Button label={t.common.save} busy={saving.isPending} onPress={saving.mutate} testID="save-custom" />
+      <Button
+        label={t.common.save}
+        busy={saving.isPending || Boolean(saving.data)}
+        onPress={saving.mutate}
+        testID="save-custom"
+      />
     </>
   );
 

@@ -44,6 +44,7 @@ const LogDrinkScreen = ({ navigation }) => {
         ? changeEntry(entry.id, entryChanges(value)).then(confirmChanged)
         : addEntry(value).then(confirmAdded),
     );
+  const remove = () => finishWith(async () => confirmRemoved(await removeEntry(entry.id), drink.name));
 
   if (draft.isPicking) {
     return (
@@ -64,11 +65,7 @@ const LogDrinkScreen = ({ navigation }) => {
 
   return (
     <Sheet fitsContent title={drink.name} onBack={!entry && (() => dispatch({ type: "pickerShown" }))}>
-      <EntryForm
-        saving={finishing}
-        onSave={save}
-        onDelete={() => finishWith(() => removeEntry(entry.id).then(confirmRemoved))}
-      />
+      <EntryForm saving={finishing} onSave={save} onDelete={remove} />
     </Sheet>
   );
 };

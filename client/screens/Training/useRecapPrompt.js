@@ -8,10 +8,11 @@ import { useProfile } from "../../state/profile";
 const useRecapPrompt = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const week = weeksOver(useProfile().startDate, useToday());
+  const { startDate } = useProfile();
+  const week = weeksOver(startDate, useToday());
   if (week === 0) return null;
   return {
-    id: `recap-${week}`,
+    id: `recap-${startDate}-${week}`,
     icon: "bar-chart-2",
     text: t.recap.prompt(week),
     actions: [{ label: t.recap.open, onPress: () => navigation.navigate("Recap"), testID: "open-recap" }],

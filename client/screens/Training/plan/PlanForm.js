@@ -44,7 +44,7 @@ const PlanForm = ({ title, isValid, hasChanges, onSave, removal, children }) => 
           )}
           <Button
             label={t.common.save}
-            busy={writing.isPending}
+            busy={writing.isPending || writing.isSuccess}
             onPress={() => (isValid ? writing.mutate(onSave) : setShowsErrors(true))}
             testID="save-plan"
           />
