@@ -70,6 +70,12 @@ test("a drink is typed as it is said, and Home shows what it brought", async (t)
   await expectText(page, "today-amount", "1.830 / 1.500 ml");
   await expectCount(page, "target-met", 1);
   await expectAccessible(page);
+
+  // Under a doctor's limit, more is nothing to praise.
+  for (const id of ["tab-training", "view-plan", "open-my-day", "condition-hasFluidLimit", "save-plan"])
+    await tap(page, id);
+  await tap(page, "tab-home");
+  await expectCount(page, "target-met", 0);
 });
 
 test("an entry being edited takes a correction, keeps it through Undo, and is not replaced by a swap", async (t) => {

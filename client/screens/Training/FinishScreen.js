@@ -6,6 +6,7 @@ import { countDone } from "@drinking-habit/core/learning/training";
 import { certificateStatus } from "@drinking-habit/core/services/certificate";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, EmptyState, Note, Row, Screen } from "../../components";
+import MissingContent from "../../components/status/MissingContent";
 import { colors, space } from "../../constants/theme";
 import { useTextScale } from "../../device/textScale";
 import { useRuns } from "../../state/challenges";
@@ -53,14 +54,15 @@ const FinishScreen = ({ navigation }) => {
   const { t, format } = useLocale();
   const texts = t.recap.finish;
   const { startDate } = useProfile();
-  const { programme } = useContent();
+  const { programme, references } = useContent();
   const training = useTraining();
   const runs = useRuns();
   const lastDay = addDays(startDate, PROGRAMME_DAYS - 1);
   // A challenge begun on the last day runs on for a week.
   const log = useCoachLog({ firstDay: startDate, lastDay: addDays(lastDay, CHALLENGE_DAYS) });
 
-  if (!training || !runs || !log) return <Screen title={texts.title} />;
+  if (!training || !runs || !log)
+    return <Screen title={texts.title}>{!references && <MissingContent />}</Screen>;
   if (log.today <= lastDay) {
     return (
       <Screen title={texts.title}>

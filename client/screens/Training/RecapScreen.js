@@ -6,10 +6,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, EmptyState, IconButton, Note, Row, Screen } from "../../components";
 import AlcoholAdvice from "../../components/status/AlcoholAdvice";
+import MissingContent from "../../components/status/MissingContent";
 import { useToday } from "../../state/clock";
 import { useCoachLog } from "../../state/coachLog";
 import { useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
+import { useReferences } from "../../state/plan";
 import { useProfile } from "../../state/profile";
 import BestDay from "./components/BestDay";
 import ToolButton from "./components/ToolButton";
@@ -48,6 +50,7 @@ const NextStep = ({ step }) => {
 const RecapScreen = () => {
   const { t, format } = useLocale();
   const { startDate } = useProfile();
+  const references = useReferences();
   const lastWeek = Math.max(1, weeksOver(startDate, useToday()));
   const [week, setWeek] = useState(lastWeek);
   const { firstDay, lastDay } = weekPeriod(startDate, week);
@@ -79,6 +82,7 @@ const RecapScreen = () => {
           testID="later-recap"
         />
       </Row>
+      {!references && <MissingContent />}
       {recap && (
         <>
           <Card hero>

@@ -1,6 +1,7 @@
 import { SHIFTS } from "@drinking-habit/core/coach/myDay";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { changeMyDay } from "../../state/plan";
+import { updateProfile } from "../../state/profile";
 import { expectText, fill, joinFresh, NOW, reopenAt, tap } from "../../testing/app";
 import { appDatabase } from "../../testing/sqlite";
 
@@ -42,4 +43,15 @@ test("a note is stored as typed, and goes when it is emptied", async () => {
   await tap("open-daily-task");
   await saveNote('Tee, "süß" 🍵\n007', ['Tee, "süß" 🍵\n007']);
   await saveNote(" ", []);
+});
+
+test("a recap that was closed comes again after a new start", async () => {
+  await reopenAt(new Date("2027-01-13T10:30:00+01:00"));
+  await screen.findByTestId("open-recap");
+  await tap("dismiss-prompt");
+  await waitFor(() => expect(screen.queryAllByTestId("open-recap").length).toBe(0));
+
+  await act(() => updateProfile({ startDate: "2027-01-13" }));
+  await reopenAt(new Date("2027-01-20T10:30:00+01:00"));
+  await screen.findByTestId("open-recap");
 });

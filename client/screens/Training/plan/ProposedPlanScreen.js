@@ -4,6 +4,7 @@ import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, EmptyState, Figure, Note, Notice, Row, Screen } from "../../../components";
+import MissingContent from "../../../components/status/MissingContent";
 import { colors } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useRecentLog } from "../../../state/coachLog";
@@ -13,6 +14,7 @@ import {
   useConditions,
   useMoments,
   useMyDay,
+  useReferences,
   useTargetMl,
   useUsualGreenDrink,
 } from "../../../state/plan";
@@ -43,6 +45,7 @@ const ProposedPlanScreen = ({ navigation }) => {
   const targetMl = useTargetMl();
   const { drink } = useUsualGreenDrink();
   const { hasFluidLimit } = useConditions();
+  const references = useReferences();
   const log = useRecentLog();
   const drySpell = log && drySpellOf(log);
   // As they were on opening: once the proposal is stored, it would otherwise vanish while the screen slides away.
@@ -55,7 +58,7 @@ const ProposedPlanScreen = ({ navigation }) => {
   }));
   const taking = useGuardedMutation(() => planMoments(proposed).then(() => navigation.goBack()));
 
-  if (!log) return <Screen title={t.plan.proposal.title} />;
+  if (!log) return <Screen title={t.plan.proposal.title}>{!references && <MissingContent />}</Screen>;
   if (hasFluidLimit || proposed.length === 0) {
     return (
       <Screen title={t.plan.proposal.title}>
