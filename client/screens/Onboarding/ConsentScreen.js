@@ -1,19 +1,9 @@
 import { TARGET_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
-import { isAllowedStartDate, startDateRange } from "@drinking-habit/core/learning/programmeDay";
+import { isAllowedStartDate } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
-import {
-  AppText,
-  Button,
-  Card,
-  Choices,
-  DateTimeField,
-  Note,
-  Notice,
-  Screen,
-  TargetField,
-  Toggle,
-} from "../../components";
+import { AppText, Button, Card, Choices, Note, Notice, Screen, TargetField, Toggle } from "../../components";
+import StartDateField from "../../components/controls/StartDateField";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
@@ -32,7 +22,7 @@ const readTarget = (text) =>
 const ConsentScreen = ({ route }) => {
   const file = route.params?.file;
   const { joinWith } = useRestore();
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const content = useContent();
   const today = useToday();
   const [pushConsent, setPushConsent] = useState(false);
@@ -44,7 +34,6 @@ const ConsentScreen = ({ route }) => {
 
   const target = readTarget(targetText);
   const startDate = pickedDate ?? today;
-  const range = startDateRange(today);
   const isDateAllowed = isAllowedStartDate(startDate, today);
 
   const joining = useGuardedMutation(async () => {
@@ -86,18 +75,10 @@ const ConsentScreen = ({ route }) => {
             onChange={(picks) => setPickedDate(picks ? startDate : null)}
           />
           {pickedDate !== null && (
-            <DateTimeField
-              mode="date"
-              label={t.consent.startDate}
+            <StartDateField
               value={pickedDate}
               onChange={setPickedDate}
-              {...range}
-              error={
-                wasTried &&
-                !isDateAllowed &&
-                t.consent.startDateError(format.fullDate(range.min), format.fullDate(range.max))
-              }
-              testID="start-date"
+              isRefused={wasTried && !isDateAllowed}
             />
           )}
         </Card>

@@ -1,10 +1,7 @@
-import {
-  isAllowedStartDate,
-  programmeDayOf,
-  startDateRange,
-} from "@drinking-habit/core/learning/programmeDay";
+import { isAllowedStartDate, programmeDayOf } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
-import { AppText, Button, Card, DateTimeField, Notice, Screen, showToast } from "../../components";
+import { AppText, Button, Card, Notice, Screen, showToast } from "../../components";
+import StartDateField from "../../components/controls/StartDateField";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";
@@ -19,7 +16,6 @@ const StartDateScreen = ({ navigation }) => {
   const [startDate, setStartDate] = useState(stored);
   const release = useDiscardGuard(startDate !== stored);
 
-  const range = startDateRange(today);
   const isAllowed = startDate === stored || isAllowedStartDate(startDate, today);
   const standing = isAllowed && programmeDayOf(startDate, today);
 
@@ -34,16 +30,11 @@ const StartDateScreen = ({ navigation }) => {
   return (
     <Screen title={t.consent.startDate}>
       <Card hero>
-        <DateTimeField
-          mode="date"
+        <StartDateField
           label={texts.field}
           value={startDate}
           onChange={setStartDate}
-          {...range}
-          error={
-            !isAllowed && t.consent.startDateError(format.fullDate(range.min), format.fullDate(range.max))
-          }
-          testID="start-date"
+          isRefused={!isAllowed}
         />
         {standing && (
           <AppText variant="strong" tone="accentLight" role="status" testID="start-date-effect">
