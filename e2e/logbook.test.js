@@ -73,6 +73,9 @@ test("Home's figures lead to their drinks, a night counts whole, and pregnancy c
 
   // After a risky week the lever leaves alcohol alone, and the card points to a doctor.
   await logDrink(page, "pils", { amount: 2000 });
+  await tap(page, "view-day");
+  await expectText(page, "period-title", "Today");
+  await expectCards(page, { "alcohol-advice": /106 g of alcohol.*0221 892031/ });
   await tap(page, "view-week");
   await expectText(page, "period-title", "31 Dec – 6 Jan");
   await expectCards(page, { lever: /Filter coffee.*less caffeine/, "alcohol-advice": /0221 892031/ });

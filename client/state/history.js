@@ -15,10 +15,8 @@ const readHistory = async (db, period, weeks) => {
     latestDays: within(entries, weeks.latest),
     dayCount: weeks.latest.length,
   };
-  const needsLookBack = period.length > 1 && entries.some(({ alcoholPct }) => alcoholPct > 0);
-  const lookBack = needsLookBack
-    ? await readEntries(db, periodEnding(period.lastDay, LOOK_BACK_DAYS + 1))
-    : [];
+  const hasAlcohol = entries.some(({ alcoholPct }) => alcoholPct > 0);
+  const lookBack = hasAlcohol ? await readEntries(db, periodEnding(period.lastDay, LOOK_BACK_DAYS + 1)) : [];
   return { period, entries, nearbyEntries, lookBack, comparison, ...(await readNearestDays(db, period)) };
 };
 

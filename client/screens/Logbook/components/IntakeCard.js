@@ -57,6 +57,7 @@ const IntakeCard = ({ history, substance, heavyG }) => {
           ) : (
             <IntakeReference substance={substance} intake={means} />
           )}
+          {isDay && substance === "alcoholG" && heavyG > 0 && <AlcoholAdvice heavyG={heavyG} />}
           {!isDay && <Note variant="overline">{t.logbook.sourcesInTotal}</Note>}
           <Sources sources={topSources(entries, substance, SOURCES_SHOWN)} substance={substance} />
         </>
