@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import { serverUrl } from "./serverUrl";
 
 const TIMEOUT_MS = 10_000;
+const SLOWEST_BYTES_PER_MS = 4;
 const NETWORK_SIGN_IN_REQUIRED = 511;
 
 // The system's cache would outlive "delete all data". A phone's fetch does not pass `cache` on, so it needs the header.
@@ -38,10 +39,14 @@ const exchange = async (url, init) => {
     cause = why;
     controller.abort();
   };
-  const timer = setTimeout(stop, TIMEOUT_MS, "timeout");
+  let timer = setTimeout(stop, TIMEOUT_MS, "timeout");
   inFlight.add(stop);
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
+    // The content file holds the sponsor's pictures, and must arrive on a throttled connection too.
+    const downloadMs = (Number(response.headers.get("Content-Length")) || 0) / SLOWEST_BYTES_PER_MS;
+    clearTimeout(timer);
+    timer = setTimeout(stop, TIMEOUT_MS + downloadMs, "timeout");
     return { response, text: await response.text() };
   } catch {
     throw new RequestError(cause);

@@ -39,7 +39,8 @@ beforeEach(async () => {
     if (network !== "down") received.push(method);
     if (network === "down" || (network === "losesAnswers" && method !== "POST"))
       throw new TypeError("offline");
-    return { ok: true, status: method === "POST" ? 201 : 204, text: async () => '{"token":"t"}' };
+    const status = method === "POST" ? 201 : 204;
+    return { ok: true, status, headers: new Map(), text: async () => '{"token":"t"}' };
   });
 });
 
