@@ -159,12 +159,12 @@ test("a backup with a retired code still restores, and Home suggests the next on
 
 test("a CSV file restores before joining, and an entry from a wrong clock can be reached and deleted", async (t) => {
   const { page } = await openApp(t);
+  await fill(page, "programme-code", "DEMO");
   const log = exported([entryAt(1, "2027-01-04T09:00"), entryAt(2, "2028-01-05T09:00")]);
   await pickFile(page, log, "restore-backup");
   await expectText(page, "restore-summary", /Dated in the future: 1 entry/);
   await tap(page, "restore-confirm");
   await expectText(page, "restore-code-reason", /no programme code/);
-  await fill(page, "programme-code", "DEMO");
   await tap(page, "join");
   await tap(page, "consent-continue");
   await expectText(page, "programme-day", /Day 3/);

@@ -59,7 +59,7 @@ const OnboardingScreen = ({ navigation }) => {
           onSubmit={join}
           testID="join"
         />
-        <RestoreBackup />
+        <RestoreBackup enteredCode={code} />
         {wasInvited && <IntroCards />}
         <Notice icon="lock">{t.onboarding.privacy}</Notice>
         <Row wrap style={styles.links}>

@@ -6,12 +6,12 @@ import { useLocale } from "../../state/locale";
 
 /** For a file that has no programme code, or whose code ended in this `failure`. */
 const RestoreCodeScreen = ({ navigation, route }) => {
-  const { file, failure } = route.params;
+  const { file, failure, enteredCode } = route.params;
   const { t, language } = useLocale();
   const texts = t.backup.code;
   const { programmeCode } = file.profile;
   const isRetired = failure?.code === "unknownCode";
-  const [code, setCode] = useState(isRetired ? "" : programmeCode);
+  const [code, setCode] = useState((!isRetired && programmeCode) || enteredCode || "");
 
   const join = async (typed) => {
     await loadContent(typed, language);

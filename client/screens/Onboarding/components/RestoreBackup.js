@@ -4,17 +4,18 @@ import { loadContent } from "../../../state/content";
 import { useLocale } from "../../../state/locale";
 
 /** Leads from a file to the consents, by way of a new code if its own does not load. Only they store the data. */
-const RestoreBackup = () => {
+const RestoreBackup = ({ enteredCode }) => {
   const navigation = useNavigation();
   const { language, chooseLanguage } = useLocale();
 
   const proceed = async ({ file }) => {
     const { programmeCode, language: chosen } = file.profile;
     if (chosen) await chooseLanguage(chosen);
-    if (programmeCode === "") return navigation.navigate("RestoreCode", { file });
+    const askForCode = (failure) => navigation.navigate("RestoreCode", { file, failure, enteredCode });
+    if (programmeCode === "") return askForCode();
     await loadContent(programmeCode, chosen ?? language).then(
       () => navigation.navigate("Consent", { file }),
-      ({ code }) => navigation.navigate("RestoreCode", { file, failure: { code } }),
+      ({ code }) => askForCode({ code }),
     );
   };
 
