@@ -2,6 +2,7 @@ import { addDays, dateAt, dayOf, daysFrom, isTime, wallTimeOf } from "../days.js
 import { QUALITIES, qualityOf, withoutAlcohol } from "../drinks/quality.js";
 import { AMOUNT_ML, PLAN_MAX } from "../limits.js";
 import { copyOfDrink } from "../log/entries.js";
+import { readTypedName } from "../names.js";
 import { readMillilitres } from "../numbers.js";
 import { addMinutes, drinkingMinutes, isAsleep, minutesBetween, wakingMinutes } from "./myDay.js";
 
@@ -137,11 +138,7 @@ export const calendarEventsOf = (moments, { myDay, today, title }) =>
       isFree: true,
     }));
 
-const checkName = (text) => {
-  const value = text.replace(/[\s\p{Cc}]+/gu, " ").trim();
-  if (value === "") return { error: "blank" };
-  return [...value].length > PLAN_MAX.name ? { error: "tooLong" } : { value };
-};
+const checkName = (text) => readTypedName(text, PLAN_MAX.name);
 
 const checkDrink = (drink) => (drink.alcoholPct > 0 ? { error: "alcohol" } : { value: drink });
 

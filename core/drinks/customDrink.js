@@ -1,5 +1,6 @@
 import { AMOUNT_ML, DRINK_NAME_MAX } from "../limits.js";
 import { changedFields, ingredientsOf } from "../log/entries.js";
+import { readTypedName } from "../names.js";
 import { readDecimal, readMillilitres } from "../numbers.js";
 import { INGREDIENT_MAX } from "./quality.js";
 
@@ -32,11 +33,8 @@ export const freeName = (name, drinks) => {
 };
 
 const readName = (text, others) => {
-  // eslint-disable-next-line no-control-regex -- pasted names can hold control characters
-  const value = text.replace(/[\s\u0000-\u001f]+/g, " ").trim();
-  if (value === "") return { error: "blank" };
-  if (shortName(value) !== value) return { error: "tooLong" };
-  return isTaken(value, others) ? { error: "taken" } : { value };
+  const name = readTypedName(text, DRINK_NAME_MAX);
+  return name.value && isTaken(name.value, others) ? { error: "taken" } : name;
 };
 
 const readMilkSugar = (text, sugar) => {

@@ -1,5 +1,6 @@
 import { addDays } from "../days.js";
 import { PROGRAMME_DAYS } from "../learning/programmeDay.js";
+import { readTypedName } from "../names.js";
 
 export const NAME_MAX = 100;
 
@@ -16,12 +17,4 @@ export const certificatePeriod = (startDate, today) => {
   return { from: startDate, to: [startDate, today, lastDay].sort()[1] };
 };
 
-/** A typed name as { value }, or { error } with "blank" or "tooLong". */
-export const readName = (text) => {
-  const value = text
-    .normalize()
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim();
-  if (value === "") return { error: "blank" };
-  return [...value].length > NAME_MAX ? { error: "tooLong" } : { value };
-};
+export const readName = (text) => readTypedName(text.normalize(), NAME_MAX);

@@ -1,5 +1,5 @@
-// The server erases a thread this long after its last message.
-const KEPT_ON_SERVER_MS = 30 * 24 * 3_600_000;
+/** The server erases a thread this long after its last message. */
+export const KEPT_ON_SERVER_MS = 30 * 24 * 3_600_000;
 
 export const isSent = ({ status }) => status === "sent";
 

@@ -9,7 +9,7 @@ import { COLUMN_RULES, isStoredDay } from "./tables.js";
 
 const FORMAT = "drinking-habit-training-backup";
 /** Goes up when a release adds a table or a column, so that earlier releases ask for an update. */
-export const VERSION = 1;
+const VERSION = 1;
 
 const OPENING = `{"format":"${FORMAT}"`;
 const EDGE_BYTES = 200;

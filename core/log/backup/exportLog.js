@@ -1,9 +1,9 @@
 import { literal, writeRows, writeTable } from "../../csv/writeTable.js";
 import { wallTimeOf } from "../../days.js";
 import { qualityOf } from "../../drinks/quality.js";
+import { remembering } from "../../remembering.js";
 import { targetOn } from "../targets.js";
 import { EXACT_COLUMNS, FIXED_COLUMNS } from "./columns.js";
-import { remembering } from "./remembering.js";
 import { writeInstant, writeOffset } from "./timeCells.js";
 
 // Excel splits at its region's list separator: a semicolon wherever the comma is the decimal mark, and here.

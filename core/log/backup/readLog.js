@@ -1,10 +1,10 @@
 import { readTable } from "../../csv/readTable.js";
 import { CUSTOM_ID_PREFIX } from "../../drinks/customDrink.js";
 import { RESTORE_MAX } from "../../limits.js";
+import { remembering } from "../../remembering.js";
 import { EXACT_COLUMNS, FIXED_COLUMNS } from "./columns.js";
 import { createDateOrder, utcDayOf } from "./dateCells.js";
 import { derivedId, drinkKeyOf, entryKeyOf } from "./identity.js";
-import { remembering } from "./remembering.js";
 import { createRowReader } from "./rowReader.js";
 import { DAY_MS, MINUTE_MS } from "./timeCells.js";
 

@@ -2,8 +2,8 @@ import { readDecimalCell, readMillilitresCell, readYesNoCell } from "../../csv/c
 import { unguardText } from "../../csv/writeTable.js";
 import { AMOUNT_ML, DRINK_NAME_MAX, TARGET_ML } from "../../limits.js";
 import { INGREDIENT_MAX } from "../../drinks/quality.js";
+import { remembering } from "../../remembering.js";
 import { readDateCell } from "./dateCells.js";
-import { remembering } from "./remembering.js";
 import { readInstantCell, readOffsetCell, readTimeCell } from "./timeCells.js";
 
 export const ID = /^[\w.-]{1,100}$/;

@@ -5,9 +5,9 @@ import { checkMyDay } from "../../coach/myDay.js";
 import { isDay, isTime } from "../../days.js";
 import { INGREDIENT_MAX } from "../../drinks/quality.js";
 import { AMOUNT_ML, NOTE_MAX, PLAN_MAX, TARGET_ML } from "../../limits.js";
+import { remembering } from "../../remembering.js";
 import { targetOn } from "../targets.js";
 import { mergeTargets, newEntriesOf } from "./planRestore.js";
-import { remembering } from "./remembering.js";
 import { ID } from "./rowReader.js";
 
 // A merge rule takes the file's rows, the phone's rows and { keyOf, today, file, phone }, the last two with all their

@@ -1,6 +1,7 @@
 import { IANAZone, Info } from "luxon";
 import { z } from "zod";
 import { isDay, isTime } from "../../../core/days.js";
+import { DEFAULT_TIME_ZONE } from "../../../core/services/chatHours.js";
 import { isAllowedLink } from "../../../core/services/links.js";
 import { MARKDOWN_MAX } from "../limits.js";
 import { quoted } from "../problems.js";
@@ -122,7 +123,7 @@ export const weekday = field(
 
 export const timeZone = optional(
   fieldWhere((name) => IANAZone.create(name).isValid, "a time zone", "Write it like Europe/Berlin."),
-  "Europe/Berlin",
+  DEFAULT_TIME_ZONE,
 );
 
 export const LINK_REMEDY =

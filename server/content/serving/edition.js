@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { remembering } from "../../../core/remembering.js";
 import { challengesIn } from "../sections/challenges.js";
 import { drinksIn } from "../sections/drinks.js";
 import { glossaryIn } from "../sections/glossary.js";
@@ -18,11 +19,6 @@ const hashOf = (...parts) =>
     .digest("base64url")
     .slice(0, 27);
 
-const remembered = (compute) => {
-  const results = new Map();
-  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
-};
-
 /**
  * Compiled content as it is served from `now` until the next workshop starts. The large part that all
  * programmes share is serialised once for each language, and everything is made on first request.
@@ -34,7 +30,7 @@ export const createEdition = (content, now) => {
   const programmes = new Map(content.programmes.map((programme) => [programme.code, programme]));
   const bodies = createBodyCache();
 
-  const sharedPart = remembered((language) => {
+  const sharedPart = remembering((language) => {
     const json = JSON.stringify({
       trainingUnits: trainingIn(language, content.trainingUnits),
       challenges: challengesIn(language, content.challenges ?? []),
@@ -64,7 +60,7 @@ export const createEdition = (content, now) => {
       body: (encoding) => bodies.get(tag, encoding, () => Buffer.concat([ownPart(), shared.bytes])),
     };
   };
-  const files = remembered((programme) => remembered((language) => createFile(programme, language)));
+  const files = remembering((programme) => remembering((language) => createFile(programme, language)));
 
   return {
     content,

@@ -1,4 +1,4 @@
-/** Calls `compute` once per distinct key: a log repeats a few days, drinks and amounts thousands of times. */
+/** Calls `compute` once per distinct key. */
 export const remembering = (compute) => {
   const results = new Map();
   return (key) => {
