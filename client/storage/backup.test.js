@@ -197,6 +197,13 @@ test("a backup of the first format, and one of what release 1.0 stored, both res
   expect(await rowsIn(fresh)).toEqual(await rowsIn(old));
 });
 
+test("a challenge's title may be as long as the editor made it", async () => {
+  const challengeRuns = SAMPLE.tables.challengeRuns.map((run) => ({ ...run, title: "Lang ".repeat(200) }));
+  expect(
+    await causeOf(backupText({ ...SAMPLE, tables: { ...SAMPLE.tables, challengeRuns } })),
+  ).toBeUndefined();
+});
+
 test("a file that is cut off anywhere is called so, and no changed byte of a table passes", async () => {
   const bytes = Buffer.from(FILE);
   for (const length of [

@@ -27,7 +27,7 @@ const ExportButton = ({ file: kind, as: Control = Button, ...control }) => {
   const offer = ({ refusal, day, text, count }) => {
     if (refusal) return setOutcome({ icon: "info", message: t.backup[refusal] });
     setOutcome({ message: texts.ready(t.backup.entries(count, format)) });
-    // Not awaited: iOS never answers when someone picks an app in the share sheet and then cancels there.
+    // Not awaited: the progress bar ends when the file is made, and not when the share sheet closes.
     shareFile(texts.name(day), text, MIME_TYPES[kind])
       .then(() => kind === "backup" && noteBackup(day))
       .catch(fail);

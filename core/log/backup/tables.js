@@ -133,7 +133,7 @@ const each = (names, rule) => Object.fromEntries(names.map((name) => [name, rule
  */
 export const COLUMN_RULES = {
   ...each(["drinkId", "oldDrinkId", "challengeId", "questionId", "unitKey", "vessel", "colour"], isId),
-  ...each(["name", "oldName", "cue", "title"], isName),
+  ...each(["name", "oldName", "cue"], isName),
   ...each(["day", "fromDay", "lastDay", "startDay", "stopDay"], isStoredDay),
   ...each(["time", "wakeTime", "fromTime", "beforeTime"], isTime),
   ...each(["takenAt", "createdAt", "doneAt", "answeredAt"], isInstant),
@@ -150,6 +150,8 @@ export const COLUMN_RULES = {
   targetMl: between(TARGET_ML),
   bedTime: (_, myDay) => !checkMyDay(myDay).error,
   weekdays: (text) => /^[1-7]{1,7}$/.test(text),
+  // A challenge's title is the editor's, and has no limit of its own.
+  title: (text) => text.trim() !== "",
   measure: (name) => Object.hasOwn(MEASURES, name),
   daysToWin: between({ min: 1, max: CHALLENGE_DAYS }),
   text: (text) => text.length <= 10 * NOTE_MAX,
