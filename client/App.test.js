@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { AppRegistry } from "react-native";
 import { request } from "./api/http";
 import { ensureToken } from "./api/session";
+import { wipeDatabase } from "./storage/database";
 import { chooseDrink, expectText, fill, joinFresh, NOW, pickMoment, startApp, tap } from "./testing/app";
 import { appDatabase } from "./testing/sqlite";
 
@@ -96,7 +97,8 @@ test("when Android recreates the activity, the registered root shows today's dat
 test("a session that an earlier install left in the keychain is erased on the server", async () => {
   const token = await ensureToken("Isar-4821");
   screen.unmount();
-  await joinFresh();
+  await wipeDatabase();
+  await startApp();
   await waitFor(() => expect(request("GET", "/workshops", { token })).rejects.toThrow("invalidToken"));
 });
 

@@ -31,8 +31,10 @@ export const useDeletionFollowUp = () => {
   const restart = useRestart();
   const profileId = useProfile()?.id ?? null;
   useQuery(
-    syncQuery(["deletionFollowUp", profileId], async () => {
+    syncQuery(["deletionFollowUp", profileId], async (signal) => {
       if ((await readSetting(UNFINISHED)) !== null) return restart(deleteAll);
+      // Whoever installs the app again may never join.
+      if (profileId === null && !signal.aborted) await retireSession();
       // A transfer from an old Android phone brings its scheduled notifications along, but not its consent.
       await Promise.all([profileId === null && cancelNotifications(), eraseRetiredSessions()]);
     }),
