@@ -5,7 +5,7 @@ import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
 import { deploy, openProfile, startProxy } from "./support/deploy.js";
-import { byId, chooseDrink, expectCount, expectText, fill, join, saveEntry, tap } from "./support/steps.js";
+import { chooseDrink, expectCount, expectText, fill, join, saveEntry, tap } from "./support/steps.js";
 
 const openCachedApp = async (t, url) => {
   const page = await openProfile(t);
