@@ -26,9 +26,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     ? { type: "sourceFile", filePath: REDIRECTS.get(name) }
     : context.resolveRequest(context, name, platform);
 
-// A module is evaluated when it is first used, not at start.
+// A module is evaluated when it is first used. Metro's own import transform would load every default import at once.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = config;

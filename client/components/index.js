@@ -1,4 +1,3 @@
-// Whatever is listed here loads before Home. Parts with a large library behind them are imported from their own file.
 export { default as AppText } from "./text/AppText";
 export { default as Button } from "./controls/Button";
 export { default as Card } from "./layout/Card";

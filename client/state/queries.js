@@ -26,7 +26,7 @@ export const storedQuery = (queryKey, read) => ({
   queryFn: () => withDatabase(read),
   gcTime: Infinity,
   throwOnError: true,
-  meta: { isStored: true },
+  meta: { read },
 });
 
 /**
@@ -45,9 +45,19 @@ export const syncQuery = (queryKey, sync) => ({
 export const invalidate = (...names) =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
 
+/** Fills the cache for these stored queries in one turn of the database's queue, so that they run side by side. */
+export const loadTogether = (queries) =>
+  withDatabase((db) =>
+    Promise.all(
+      queries.map((query) =>
+        query.meta.read(db).then((initialData) => queryClient.ensureQueryData({ ...query, initialData })),
+      ),
+    ),
+  );
+
 /** Reads everything in SQLite again. */
 export const invalidateStored = () =>
-  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.isStored) });
+  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.read) });
 
 /** Runs `write(db)` in a transaction. Resolves once it is committed and the queries of these names show it. */
 export const commit = async (names, write) => {

@@ -7,7 +7,7 @@ import { customDrinksQuery } from "./drinks";
 import { dayQuery, usesQuery } from "./log";
 import { planQuery } from "./plan";
 import { profileQuery } from "./profile";
-import { queryClient } from "./queries";
+import { loadTogether, queryClient } from "./queries";
 
 /** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
@@ -20,11 +20,7 @@ export const loadStartup = async () => {
     usesQuery,
     planQuery,
   ];
-  const [chosenLanguage] = await Promise.all([
-    readSetting("language"),
-    loadFonts(),
-    ...queries.map((query) => queryClient.fetchQuery(query)),
-  ]);
+  const [chosenLanguage] = await Promise.all([readSetting("language"), loadFonts(), loadTogether(queries)]);
   return { chosenLanguage };
 };
 

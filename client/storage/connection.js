@@ -3,8 +3,7 @@ import { createQueue } from "@drinking-habit/core/queue";
 /** Plain queries on an expo-sqlite database. Statements stay prepared: on the web each step is a trip to a worker. */
 export const connect = (database) => {
   const statements = new Map();
-  // A statement has one cursor, so a second run must wait until the first has been read.
-  const inTurn = createQueue();
+  const queues = new Map();
 
   const execute = async (sql, params, read) => {
     if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
@@ -19,10 +18,16 @@ export const connect = (database) => {
     }
   };
 
+  // A statement has one cursor, so its next run must wait until this one has been read.
+  const inTurn = (sql, params, read) => {
+    if (!queues.has(sql)) queues.set(sql, createQueue());
+    return queues.get(sql)(() => execute(sql, params, read));
+  };
+
   const connection = {
-    exec: (sql) => inTurn(() => database.execAsync(sql)),
-    run: (sql, params = []) => inTurn(() => execute(sql, params, ({ changes }) => changes)),
-    all: (sql, params = []) => inTurn(() => execute(sql, params, (result) => result.getAllAsync())),
+    exec: (sql) => database.execAsync(sql),
+    run: (sql, params = []) => inTurn(sql, params, ({ changes }) => changes),
+    all: (sql, params = []) => inTurn(sql, params, (result) => result.getAllAsync()),
     inTransaction: async (task) => {
       await connection.exec("BEGIN");
       try {
