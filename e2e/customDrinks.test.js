@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { eventually } from "../server/testing/eventually.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openJoinedApp } from "./support/app.js";
 import {
@@ -9,6 +8,7 @@ import {
   expectCount,
   expectShown,
   expectText,
+  expectValue,
   fill,
   logDrink,
   press,
@@ -16,11 +16,10 @@ import {
   tap,
 } from "./support/steps.js";
 
-const figures = (page) =>
-  Promise.all(["custom-sugar", "custom-caffeine", "custom-alcohol"].map((id) => byId(page, id).inputValue()));
-
-const expectValue = (page, id, value) =>
-  eventually(async () => assert.equal(await byId(page, id).inputValue(), value));
+const expectFigures = async (page, values) => {
+  for (const [index, id] of ["custom-sugar", "custom-caffeine", "custom-alcohol"].entries())
+    await expectValue(page, id, values[index]);
+};
 
 const pick = async (page, search) => {
   await fill(page, "drink-search", search);
@@ -76,7 +75,7 @@ test("catalogue, mix, serving and label each fill the form, and a missing amount
   await pick(page, "filter coffee");
   await expectValue(page, "custom-name", "Filter coffee");
   await expectText(page, "custom-class", "Red");
-  assert.deepEqual(await figures(page), ["0", "45", "0"]);
+  await expectFigures(page, ["0", "45", "0"]);
 
   await tap(page, "open-mix");
   await tap(page, "mix-add");
@@ -86,7 +85,7 @@ test("catalogue, mix, serving and label each fill the form, and a missing amount
   await tap(page, "mix-more-sugar");
   await expectAccessible(page);
   await tap(page, "apply-figures");
-  assert.deepEqual(await figures(page), ["4", "43.88", "0"]);
+  await expectFigures(page, ["4", "43.88", "0"]);
   await expectValue(page, "custom-serving", "200");
 
   await tap(page, "open-per-serving");
@@ -97,7 +96,7 @@ test("catalogue, mix, serving and label each fill the form, and a missing amount
   await fill(page, "serving-caffeineMg100", "105,6");
   await expectAccessible(page);
   await tap(page, "apply-figures");
-  assert.deepEqual(await figures(page), ["5", "32", "0"]);
+  await expectFigures(page, ["5", "32", "0"]);
 
   await tap(page, "open-label-reader");
   await fill(
@@ -109,7 +108,7 @@ test("catalogue, mix, serving and label each fill the form, and a missing amount
   await expectText(page, "label-questions", /Sugar in g per 100 ml/);
   await expectAccessible(page);
   await tap(page, "apply-figures");
-  assert.deepEqual(await figures(page), ["", "30", "0"]);
+  await expectFigures(page, ["", "30", "0"]);
   assert.equal(await byId(page, "custom-sweetener").getAttribute("aria-checked"), "true");
   await tap(page, "save-custom");
   await expectShown(page, "Please enter a value, even if it is 0.");
@@ -153,7 +152,7 @@ test("a label's questions are asked afresh for each text, and it has no class wh
   await fill(page, "label-text", "Himbeersirup. Zutaten: Zucker, Himbeersaft. Je 100 ml: Zucker 68 g");
   await fill(page, "label-water", "7");
   await tap(page, "apply-figures");
-  assert.deepEqual(await figures(page), ["8.5", "0", "0"]);
+  await expectFigures(page, ["8.5", "0", "0"]);
 });
 
 test("a rename leaves past ingredients alone, names stay distinct, and an archived drink comes back", async (t) => {

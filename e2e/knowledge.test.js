@@ -6,6 +6,8 @@ import { openJoinedApp } from "./support/app.js";
 import { DEVICE, SMALL_PHONE } from "./support/browser.js";
 import { byId, expectCount, expectText, fill, press, tap } from "./support/steps.js";
 
+const skipRetryDelay = (page) => page.clock.fastForward("01:00");
+
 // On both days, the tip names the 1.5 litres that the first question asks for.
 const JOURNEYS = {
   de: {
@@ -14,7 +16,9 @@ const JOURNEYS = {
     results: [/^9 von 9 richtig.*Level 2 ist offen/, /^0 von 10 richtig.*schon geschafft/],
     noSound: /ohne Ton/,
     other: { language: "en", notice: /follow in English once you are online/, unit: /Start by noticing/ },
-    setReachable: ({ page }, isReachable) => page.context().setOffline(!isReachable),
+    disconnect: ({ page }) => page.context().setOffline(true),
+    // The jump comes first, as it would time out the request that the connection sets off.
+    reconnect: ({ page }) => skipRetryDelay(page).then(() => page.context().setOffline(false)),
   },
   en: {
     device: { locale: "en-GB", time: "2027-01-07T10:30:00+01:00", viewport: DEVICE.viewport },
@@ -26,11 +30,14 @@ const JOURNEYS = {
       notice: /folgen auf Deutsch, sobald du wieder online/,
       unit: /Erst einmal hinschauen/,
     },
-    setReachable: ({ server }, isReachable) => (isReachable ? server.start() : server.stop()),
+    disconnect: ({ server }) => server.stop(),
+    reconnect: ({ page, server }) => server.start().then(() => skipRetryDelay(page)),
   },
 };
 
-for (const [language, { device, tip, results, noSound, other, setReachable }] of Object.entries(JOURNEYS)) {
+for (const [language, { device, tip, results, noSound, other, disconnect, reconnect }] of Object.entries(
+  JOURNEYS,
+)) {
   test(`in ${language}: the daily quiz, a replayed level, the A–Z's texts, silent videos and a language chosen offline`, async (t) => {
     const app = await openJoinedApp(t, device);
     const { page, server } = app;
@@ -80,7 +87,7 @@ for (const [language, { device, tip, results, noSound, other, setReachable }] of
     await expectAccessible(page);
     await tap(page, "leave-level");
 
-    await setReachable(app, false);
+    await disconnect(app);
     await tap(page, "tab-home");
     await tap(page, "open-settings");
     await tap(page, "open-language");
@@ -96,8 +103,7 @@ for (const [language, { device, tip, results, noSound, other, setReachable }] of
       await expectText(page, "language-pending", other.notice);
     }
     await expectAccessible(page);
-    await setReachable(app, true);
-    await page.clock.fastForward("01:00");
+    await reconnect(app);
     await expectText(page, "unit-row", other.unit);
     await expectCount(page, "language-pending", 0);
   });

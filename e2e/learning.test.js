@@ -151,6 +151,8 @@ test("a video plays with its captions, plays on without a network, and offers a 
   await video.evaluate((film, seconds) => {
     film.pause();
     film.currentTime = seconds;
+    // It must not reach its end while the test goes on.
+    film.playbackRate = 0.1;
   }, first.captions[2].fromSec + 1);
   await expectText(page, "video-caption", first.captions[2].text);
   await expectAccessible(page);

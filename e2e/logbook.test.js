@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { expectAccessible } from "./support/accessibility.js";
-import { NOW, openJoinedApp } from "./support/app.js";
+import { openJoinedApp } from "./support/app.js";
+import { NOW } from "./support/browser.js";
 import { byId, expectCount, expectShown, expectText, logDrink, scrollTo, tap } from "./support/steps.js";
 
 const reopenAt = async (page, time) => {

@@ -12,19 +12,22 @@ import {
   byId,
   chooseDrink,
   expectCount,
+  expectFocus,
   expectShown,
   expectText,
+  expectValue,
   fill,
   logDrink,
+  press,
   saveEntry,
   tap,
-  press,
 } from "./support/steps.js";
 
 test("acceptance check 1: 500 ml of still water gives 500 of 1,500 and a score of 100", async (t) => {
   const { page } = await openJoinedApp(t);
   await expectText(page, "today-score", "–");
   await tap(page, "add-drink");
+  await expectFocus(page, "drink-search");
   await page.keyboard.type("still");
   await expectText(page, "drink-option", "Still waterGreen");
   await expectAccessible(page);
@@ -104,7 +107,7 @@ test("a double tap on Save makes one entry, and one's own bottle is offered next
   await tap(page, "add-drink");
   await expectText(page, "drink-option", /^Tap water/);
   await tap(page, "drink-option");
-  assert.equal(await byId(page, "amount").inputValue(), "675");
+  await expectValue(page, "amount", "675");
   await page.goBack();
   await expectCount(page, "today-entry", 1);
 });
@@ -166,7 +169,7 @@ test("the core job works by keyboard alone", async (t) => {
   };
   await tabTo("add-drink");
   await page.keyboard.press("Enter");
-  await byId(page, "drink-search").waitFor();
+  await expectFocus(page, "drink-search");
   await page.keyboard.type("herbal tea\n");
   await byId(page, "amount").waitFor();
   await tabTo("amount-preset");
@@ -216,8 +219,10 @@ test("at 200 % text on a small phone, Save is in view and nothing is cut off", a
   });
   await expectAccessible(page);
   await chooseDrink(page, "apfelschorle");
-  const save = await byId(page, "save-entry").boundingBox();
-  assert.ok(save.y >= 0 && save.y + save.height <= 568);
+  await eventually(async () => {
+    const save = await byId(page, "save-entry").boundingBox();
+    assert.ok(save.y >= 0 && save.y + save.height <= 568);
+  });
   await expectAccessible(page);
   await saveEntry(page, { amount: 500 });
   await expectText(page, "today-amount", "500 / 1.500 ml");

@@ -24,7 +24,7 @@ test("each way that joining can fail has its message, and a retry gets through",
   await expectText(page, "join", "Try again");
   await joinWith((route) => route.fulfill({ contentType: "text/html", body: "<h1>Hotel Wi-Fi</h1>" }));
   await expectShown(page, "did not come from our server");
-  await joinWith(() => {});
+  await Promise.all([page.waitForRequest("**/content?*"), joinWith(() => {})]);
   await page.clock.fastForward(10_500);
   await expectShown(page, "The server is not answering");
   await joinWith((route) => route.continue());

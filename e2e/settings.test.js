@@ -6,7 +6,17 @@ import { DAY_MS, KEPT_MS } from "../server/periods.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { openApp, openJoinedApp } from "./support/app.js";
 import { exportCsv, pickFile, restoreCsv } from "./support/backup.js";
-import { byId, expectCount, expectShown, expectText, fill, join, logDrink, tap } from "./support/steps.js";
+import {
+  byId,
+  expectCount,
+  expectShown,
+  expectText,
+  expectValue,
+  fill,
+  join,
+  logDrink,
+  tap,
+} from "./support/steps.js";
 
 const AWKWARD_NAMES = ['Tee, "süß"; kalt', "=1+1"];
 
@@ -77,7 +87,7 @@ test("a new target counts from today, and an export restores the same log on ano
   await expectAccessible(other);
   await tap(other, "restore-confirm");
   await expectText(other, "restore-result", /5 Einträge wiederhergestellt/);
-  assert.equal(await byId(other, "daily-target").inputValue(), "2000");
+  await expectValue(other, "daily-target", "2000");
   await restoreCsv(other, text);
   await expectText(other, "restore-result", /Nichts hinzugefügt/);
   assert.equal((await exportCsv(other)).text, text);

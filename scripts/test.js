@@ -6,11 +6,15 @@ import { ensureDependencies } from "./install.js";
 import { exportPhoneBundles } from "./phoneBundles.js";
 import { CLIENT, ROOT, runNode, runTool } from "./run.js";
 
+// Ends a test that hangs. The longest file takes a fraction of this on a busy machine.
+const TIMEOUT_MS = 15 * 60_000;
+
 const runTestsIn = (folders, concurrency) => {
   const files = folders
     .flatMap((folder) => filesIn(join(ROOT, folder), /node_modules$/))
     .filter((file) => file.endsWith(".test.js"));
-  runNode(["--test", "--test-reporter=spec", `--test-concurrency=${concurrency}`, ...files]);
+  const limits = [`--test-concurrency=${concurrency}`, `--test-timeout=${TIMEOUT_MS}`];
+  runNode(["--test", "--test-reporter=spec", ...limits, ...files]);
 };
 
 const STAGES = {

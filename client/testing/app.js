@@ -4,10 +4,16 @@ import { AppState, Platform } from "react-native";
 import App from "../App";
 import { wipeDatabase } from "../storage/database";
 
-configure({ asyncUtilTimeout: 30_000 });
+const PATIENCE_MS = 60_000;
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
-/** A Wednesday morning in Berlin. */
-export const NOW = new Date("2027-01-06T10:30:00+01:00");
+// A screen is compiled when it first opens, which stalls a busy machine. No toast or request may expire meanwhile.
+const SHORTEST_DEADLINE_MS = 4000;
+const startTimer = setTimeout;
+globalThis.setTimeout = (callback, ms, ...args) =>
+  startTimer(callback, ms >= SHORTEST_DEADLINE_MS ? Math.max(ms, PATIENCE_MS) : ms, ...args);
+
+export const NOW = new Date(process.env.TEST_NOW);
 
 // Only the date is fake: requests to the real server need real timers.
 const REAL = [

@@ -1,11 +1,8 @@
 import assert from "node:assert/strict";
 import { after, before } from "node:test";
 import { startTestServer } from "../../server/testing/testServer.js";
-import { launchBrowser, newDevice } from "./browser.js";
+import { launchBrowser, newDevice, NOW } from "./browser.js";
 import { join } from "./steps.js";
-
-/** A Wednesday morning, inside both sample programmes' chat hours. */
-export const NOW = "2027-01-06T10:30:00+01:00";
 
 let browser;
 before(async () => {

@@ -1,5 +1,6 @@
 import { chromium } from "playwright-core";
 import { findChromium } from "../../scripts/chromium.js";
+import { PATIENCE_MS } from "../../server/testing/eventually.js";
 
 export const LAUNCH = {
   executablePath: findChromium(),
@@ -14,7 +15,8 @@ export const LAUNCH = {
 
 export const launchBrowser = () => chromium.launch(LAUNCH);
 
-export const PATIENCE_MS = 20_000;
+/** A Wednesday morning, inside both sample programmes' chat hours. */
+export const NOW = "2027-01-06T10:30:00+01:00";
 
 export const DEVICE = { viewport: { width: 390, height: 844 }, locale: "en-GB", timezoneId: "Europe/Berlin" };
 export const SMALL_PHONE = { width: 320, height: 568 };

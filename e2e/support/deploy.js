@@ -4,9 +4,10 @@ import { createServer, request } from "node:http";
 import { join } from "node:path";
 import { chromium } from "playwright-core";
 import { WEB_BUILD, writeServiceWorker } from "../../scripts/buildWeb.js";
+import { PATIENCE_MS } from "../../server/testing/eventually.js";
 import { tempDir } from "../../server/testing/tempDir.js";
 import { startTestServer } from "../../server/testing/testServer.js";
-import { DEVICE, LAUNCH, PATIENCE_MS } from "./browser.js";
+import { DEVICE, LAUNCH, NOW } from "./browser.js";
 
 /** A page in a profile on disk, with what other tests turn off: service workers and the back/forward cache. */
 export const openProfile = async (t) => {
@@ -17,6 +18,7 @@ export const openProfile = async (t) => {
   });
   t.after(() => context.close());
   context.setDefaultTimeout(PATIENCE_MS);
+  await context.clock.install({ time: new Date(NOW) });
   return context.pages()[0];
 };
 
@@ -36,7 +38,10 @@ const buildRelease = async (release) => {
 
 /** Starts a server with the web build, or with a later release of it. */
 export const deploy = async (t, release) => {
-  const server = await startTestServer({ env: release && { WEB_DIR: await buildRelease(release) } });
+  const server = await startTestServer({
+    time: NOW,
+    env: release && { WEB_DIR: await buildRelease(release) },
+  });
   t.after(server.stop);
   return server;
 };

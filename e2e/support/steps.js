@@ -14,7 +14,8 @@ export const press = async (locator) => {
   const box = await locator.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const last = lastPresses.get(page);
-  if (last && Math.hypot(x - last.x, y - last.y) < 80) await delay(last.at + 350 - performance.now());
+  const isNear = last && Math.hypot(x - last.x, y - last.y) < 80;
+  if (isNear) await delay(Math.max(0, last.at + 350 - performance.now()));
   await locator.click();
   lastPresses.set(page, { x, y, at: performance.now() });
 };
@@ -33,6 +34,11 @@ export const expectText = (page, id, expected) =>
 
 export const expectCount = (page, id, count) =>
   eventually(async () => assert.equal(await byId(page, id).count(), count));
+
+export const expectValue = (page, id, value) =>
+  eventually(async () => assert.equal(await byId(page, id).inputValue(), value));
+
+export const expectFocus = (page, id) => byId(page, id).and(page.locator(":focus")).waitFor();
 
 /** Waits until the screen in front, a dialog or a toast shows this text. */
 export const expectShown = (page, text) =>

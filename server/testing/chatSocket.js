@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
 import { WebSocket } from "ws";
-
-const PATIENCE_MS = 30_000;
+import { PATIENCE_MS } from "./eventually.js";
 
 /** A chat socket that keeps what it receives. */
 export const openChatSocket = async (url, token) => {

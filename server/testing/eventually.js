@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-const PATIENCE_MS = 30_000;
+/** How long a test waits for anything. Only a failing test waits that long. */
+export const PATIENCE_MS = 30_000;
 
 /** Repeats check until it stops throwing, and returns its result. */
 export const eventually = async (check) => {

@@ -37,17 +37,16 @@ export const bytesOnDisk = ({ env }) =>
  * The real server in this process, on a free port and with a new data folder, unless `env` says otherwise.
  * It has all that clientOf gives, and:
  *   url, env, logs (the lines logged so far)
- *   setTime(date)     stops the clock at that instant; it is the real clock until then, or starts at `time`
+ *   setTime(date)     stops the clock at that instant; until then it shows `time`, an instant or a function
  *   stop(), start()   the same port and data again
  *   addExpert(name)   resolves to a new expert code
  *   dump()            every row of every table
  */
-export const startTestServer = async ({ env: givenEnv, time, rates } = {}) => {
+export const startTestServer = async ({ env: givenEnv, time = Date.now, rates } = {}) => {
   const env = { PORT: "0", DATA_DIR: tempDir(), ...givenEnv };
   const logs = [];
   const logger = pino({ base: null }, { write: (line) => logs.push(line) });
-  let fixedTime = time;
-  const now = () => (fixedTime === undefined ? new Date() : new Date(fixedTime));
+  const now = () => new Date(typeof time === "function" ? time() : time);
 
   let server;
   const start = async () => {
@@ -61,7 +60,7 @@ export const startTestServer = async ({ env: givenEnv, time, rates } = {}) => {
     url: server.url,
     env,
     logs,
-    setTime: (date) => (fixedTime = date),
+    setTime: (date) => (time = date),
     start,
     stop: () => server.close(),
     addExpert: (name = "Expert") => withDatabase(env, ({ experts }) => experts.add(name)),
