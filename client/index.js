@@ -1,6 +1,8 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
 import { holdSplash } from "./device/splash";
+// Notes the zone now. Other modules are evaluated on first use, which for this one is after joining.
+import "./device/timeZone";
 import { withDatabase } from "./storage/database";
 
 holdSplash();

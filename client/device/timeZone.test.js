@@ -3,7 +3,23 @@ import { getCalendars } from "expo-localization";
 import { AppState } from "react-native";
 import { followTimeZone } from "./timeZone";
 
-jest.mock("expo", () => ({ reloadAppAsync: jest.fn() }));
+jest.mock("expo", () => ({ reloadAppAsync: jest.fn(), registerRootComponent: () => {} }));
+jest.mock("../App", () => () => null);
+jest.mock("./splash", () => ({ holdSplash: () => {} }));
+
+const travelTo = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
+
+afterEach(() => {
+  travelTo("Europe/Berlin");
+  reloadAppAsync.mockClear();
+});
+
+test("a zone that changes between the start and joining reloads the app too", () => {
+  require("../index");
+  travelTo("Europe/London");
+  followTimeZone()();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
 
 test("a new time zone reloads the app: on return to it, within a minute, or once a form is closed", () => {
   jest.useFakeTimers();
@@ -12,7 +28,7 @@ test("a new time zone reloads the app: on return to it, within a minute, or once
   onAppState("active");
   expect(reloadAppAsync).not.toHaveBeenCalled();
 
-  getCalendars.mockReturnValue([{ timeZone: "America/New_York" }]);
+  travelTo("America/New_York");
   onAppState("active");
   jest.advanceTimersByTime(60_000);
   stop();
