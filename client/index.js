@@ -11,3 +11,9 @@ holdSplash();
 withDatabase(() => {}).catch(() => {});
 
 registerRootComponent(App);
+
+// The first screen will need these, and evaluating them now fills the wait for the database.
+setTimeout(() => {
+  require("./navigation/RootNavigator");
+  require("react-native-svg");
+});

@@ -10,6 +10,7 @@ import { useChatConsentSync } from "../state/chatConsent";
 import { useContentRefresh } from "../state/content";
 import { useDeletionFollowUp } from "../state/deleteAll";
 import { useOpenLogSheet } from "../state/draft";
+import { useDrinks } from "../state/drinks";
 import { useFeedbackDelivery } from "../state/feedback";
 import { useProfile } from "../state/profile";
 import { useNotificationPlanner, useNotificationTaps } from "../state/push";
@@ -26,7 +27,19 @@ const Notifications = () => {
   return null;
 };
 
+const WARM_UP_MS = 400;
+
+/** Evaluates what the log sheet and the Logbook wait for, while the user reads Home. */
+const useWarmUp = () => {
+  const drinks = useDrinks();
+  useEffect(() => {
+    const timer = setTimeout(() => [drinks.catalogue, require("@shopify/flash-list").FlashList], WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [drinks]);
+};
+
 const ParticipantWork = () => {
+  useWarmUp();
   useEffect(keepAvailableOffline, []);
   useEffect(forgetInvitation, []);
   useEffect(discardPrint, []);

@@ -62,9 +62,24 @@
       #splash [lang] {
         display: block;
       }
+      /* The browser's own animation would keep the starting app's thread busy. */
       #splash progress {
         width: 200px;
-        accent-color: #0ea5e9;
+        height: 6px;
+        appearance: none;
+        border: 3px solid #0ea5e9;
+        border-radius: 3px;
+        animation: pulse 0.9s ease-in-out infinite alternate;
+      }
+      @keyframes pulse {
+        from {
+          transform: scaleX(0.15);
+        }
+      }
+      @media (prefers-reduced-motion) {
+        #splash progress {
+          animation: none;
+        }
       }
       #splash button {
         width: 100%;

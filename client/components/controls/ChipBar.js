@@ -1,7 +1,10 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { Platform, ScrollView, StyleSheet } from "react-native";
 import { space } from "../../constants/theme";
 import Chip from "./Chip";
+
+// The chips beyond the edge are drawn a moment later.
+const IN_VIEW = 5;
 
 /** One of many, in a line that scrolls sideways. `labels` names the `values` that do not name themselves. */
 const ChipBar = ({ label, values, labels, value, onChange, chipTestID }) => (
@@ -15,7 +18,7 @@ const ChipBar = ({ label, values, labels, value, onChange, chipTestID }) => (
     style={styles.bar}
     contentContainerStyle={styles.chips}
   >
-    {values.map((choice) => (
+    {useDeferredValue(values, values.slice(0, IN_VIEW)).map((choice) => (
       <Chip
         key={choice}
         label={labels[choice] ?? choice}
