@@ -9,9 +9,15 @@ const todayMl = async (page) =>
 
 test("closing the page in the middle of writes loses nothing that was shown", async (t) => {
   const { page, server } = await openJoinedApp(t);
+  // Each new total sets off more taps, so writes are always under way, however fast the machine is.
   await byId(page, "quick-log")
     .first()
-    .evaluate((chip) => void setInterval(() => chip.click(), 1));
+    .evaluate((chip) => {
+      const tapThrice = () => [1, 2, 3].forEach(() => chip.click());
+      const total = document.querySelector('[data-testid="today-amount"]');
+      new MutationObserver(tapThrice).observe(total, { characterData: true, childList: true, subtree: true });
+      tapThrice();
+    });
   await expectText(page, "today-amount", /^\d,\d{3}|^\d\d,/);
   const shown = await todayMl(page);
   const reopened = await page.context().newPage();
