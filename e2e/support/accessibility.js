@@ -7,6 +7,12 @@ const check = async (page) => {
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ["violations"], preload: false }),
   );
+  // Of a control that a list's edge cuts, axe reads only some of the words. The next check sees it whole.
+  const mismatch = violations.find(({ id }) => id === "label-content-name-mismatch");
+  if (mismatch) {
+    const [selector] = mismatch.nodes[0].target;
+    await page.evaluate((cut) => document.querySelector(cut)?.scrollIntoView({ block: "nearest" }), selector);
+  }
   assert.deepEqual(
     violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
     [],
