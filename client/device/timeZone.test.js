@@ -9,9 +9,12 @@ jest.mock("./splash", () => ({ holdSplash: () => {} }));
 
 const travelTo = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
 
+beforeEach(() => jest.useFakeTimers());
+
 afterEach(() => {
   travelTo("Europe/Berlin");
   reloadAppAsync.mockClear();
+  jest.clearAllTimers();
 });
 
 test("a zone that changes between the start and joining reloads the app too", () => {
@@ -22,7 +25,6 @@ test("a zone that changes between the start and joining reloads the app too", ()
 });
 
 test("a new time zone reloads the app: on return to it, within a minute, or once a form is closed", () => {
-  jest.useFakeTimers();
   const stop = followTimeZone();
   const [, onAppState] = AppState.addEventListener.mock.lastCall;
   onAppState("active");
