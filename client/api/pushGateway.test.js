@@ -5,7 +5,16 @@ import Database from "better-sqlite3";
 import { keychain } from "expo-secure-store";
 import { join } from "node:path";
 import { Linking, Platform } from "react-native";
-import { bringToFront, expectText, joinFresh, pickMoment, reopenAt, startApp, tap } from "../testing/app";
+import {
+  bringToFront,
+  expectCount,
+  expectText,
+  joinFresh,
+  pickMoment,
+  reopenAt,
+  startApp,
+  tap,
+} from "../testing/app";
 import { centre } from "../testing/notificationCentre";
 import { appDatabase } from "../testing/sqlite";
 import { fetchContent } from "./content";
@@ -34,6 +43,8 @@ const expectScheduled = (first, last) =>
     expect(centre.pending()[0]).toEqual(first);
     expect(centre.pending().at(-1)).toEqual(last);
   });
+
+const expectCancelled = () => waitFor(() => expect(centre.pending()).toEqual([]));
 
 // The 60th day from 6 January.
 const LAST = new Date("2027-03-06T10:00");
@@ -103,7 +114,7 @@ test("on, off, on and a restart give one a day, a later time no second one, and 
   await joinWithPush();
   await tap("open-settings");
   await tap("consent-push");
-  await waitFor(() => expect(centre.pending()).toEqual([]));
+  await expectCancelled();
   await tap("consent-push");
   await expectScheduled(january(7), LAST);
   await reopenAt(january(7, "11:00"));
@@ -117,6 +128,7 @@ test("on, off, on and a restart give one a day, a later time no second one, and 
   jest.setSystemTime(january(8, "16:00"));
   await tap("consent-push");
   await waitFor(() => expect(isRegistered()).toBe(false));
+  await expectCancelled();
   jest.setSystemTime(january(20));
   expect(arrivals()).toEqual([january(7), january(8, "15:00")]);
 });
@@ -132,7 +144,7 @@ test("offline, a new time and a withdrawal count at once, and the server hears o
 
   await tap("consent-push");
   await waitFor(() => expect(requests).toContain("DELETE /push/registration"));
-  expect(centre.pending()).toEqual([]);
+  await expectCancelled();
   expect(isRegistered()).toBe(true);
 
   network = realFetch;
@@ -168,5 +180,5 @@ test("a denied permission registers nothing and links to the system settings, un
   centre.status = "granted";
   await bringToFront();
   await expectScheduled(january(7), LAST);
-  expect(screen.queryByTestId("push-denied")).toBeNull();
+  await expectCount("push-denied", 0);
 });

@@ -21,6 +21,7 @@ const paramsOf = (name) =>
     Keyword: { id: content().glossary[0]?.id },
     PickDrink: { returnTo: "Mix" },
     QuizLevel: { level: 1 },
+    RestoreCode: { file: { profile: {} } },
     Unit: { unitKey: "1-1" },
     Video: { id: content().videos[0]?.id },
   })[name];
@@ -32,7 +33,7 @@ const openEach = async (routes, { navigation }) => {
     await act(async () => navigation.navigate(name, paramsOf(name)));
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     // A crash would have put the fault page in the screen's place.
-    expect([name, screen.queryByTestId("fault")]).toEqual([name, null]);
+    expect([name, screen.queryAllByTestId("fault").length]).toEqual([name, 0]);
     expect(within(mounted(load)).getAllByRole("heading")).not.toHaveLength(0);
     const own = mounted(load).props.navigation;
     if (own.canGoBack()) await act(async () => own.goBack());

@@ -37,5 +37,5 @@ test("the PDF is there while it is shared, and gone afterwards, also after a fai
       expect.stringMatching(/Łukasz Yılmaz.*21 of 28/s),
     ]),
   );
-  expect(disk.size).toBe(0);
+  await waitFor(() => expect(disk.size).toBe(0));
 });

@@ -1,8 +1,8 @@
 import { SHIFTS } from "@drinking-habit/core/coach/myDay";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { changeMyDay } from "../../state/plan";
 import { updateProfile } from "../../state/profile";
-import { expectText, fill, joinFresh, NOW, reopenAt, tap } from "../../testing/app";
+import { expectCount, expectText, fill, joinFresh, NOW, reopenAt, tap } from "../../testing/app";
 import { appDatabase } from "../../testing/sqlite";
 
 const stored = (sql) => appDatabase.raw.prepare(sql).pluck().all();
@@ -25,8 +25,8 @@ test("a challenge keeps its rule through an edit, rests under a doctor's limit, 
   await expectText("challenge-row", /on 2 of 7 days/);
 
   await act(() => changeMyDay({ myDay: SHIFTS.day, conditions: { hasFluidLimit: true }, moments: [] }));
-  await waitFor(() => expect(screen.queryByTestId("challenge-run")).toBeNull());
-  expect(screen.getAllByTestId("challenge-row")).toHaveLength(5);
+  await expectCount("challenge-run", 0);
+  await expectCount("challenge-row", 5);
   await tap("start-challenge");
   await expectText("challenge-run", /free sugar/);
   expect(stored("SELECT measure FROM challengeRuns WHERE stopDay IS NULL")).toEqual(["freeSugarG"]);
@@ -36,7 +36,7 @@ test("a note is stored as typed, and goes when it is emptied", async () => {
   const saveNote = async (text, expected) => {
     await fill("unit-note", text);
     await tap("save-note");
-    await waitFor(() => expect(screen.queryByTestId("save-note")).toBeNull());
+    await expectCount("save-note", 0);
     expect(stored("SELECT text FROM unitNotes")).toEqual(expected);
   };
   await reopenAt(new Date("2027-01-12T10:30:00+01:00"));
@@ -49,7 +49,7 @@ test("a recap that was closed comes again after a new start", async () => {
   await reopenAt(new Date("2027-01-13T10:30:00+01:00"));
   await screen.findByTestId("open-recap");
   await tap("dismiss-prompt");
-  await waitFor(() => expect(screen.queryAllByTestId("open-recap").length).toBe(0));
+  await expectCount("open-recap", 0);
 
   await act(() => updateProfile({ startDate: "2027-01-13" }));
   await reopenAt(new Date("2027-01-20T10:30:00+01:00"));
