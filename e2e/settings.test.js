@@ -7,7 +7,6 @@ import { expectAccessible } from "./support/accessibility.js";
 import { openApp, openJoinedApp } from "./support/app.js";
 import { exportCsv, pickFile, restoreCsv } from "./support/backup.js";
 import {
-  byId,
   expectCount,
   expectShown,
   expectText,
