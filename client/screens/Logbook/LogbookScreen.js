@@ -3,7 +3,7 @@ import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
 import { volumesOf, withoutAlcohol } from "@drinking-habit/core/drinks/quality";
 import { biggestLever } from "@drinking-habit/core/log/lever";
 import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Choices, EntryRow, Screen, Touchable } from "../../components";
 import List from "../../components/layout/List";
@@ -23,6 +23,7 @@ import PeriodPager from "./components/PeriodPager";
 import SummaryCard from "./components/SummaryCard";
 import TimingCard from "./components/TimingCard";
 
+const TOP_ROWS = { day: 4, weeks: 2 };
 const VIEW_IDS = { day: "view-day", week: "view-week", fourWeeks: "view-four-weeks" };
 
 const DayHeading = ({ day, entries, onOpenDay }) => {
@@ -119,9 +120,14 @@ const LogbookScreen = ({ route }) => {
     [history, drinks, references, show],
   );
 
+  // A new period shows its top at once. The list would first measure a screenful, in several passes.
+  const periodKey = history && `${history.period.firstDay} ${history.period.lastDay}`;
+  const isNewPeriod = useDeferredValue(periodKey, null) !== periodKey;
+  const isDay = history?.period.length === 1;
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [history?.period.firstDay, history?.period.lastDay]);
+  }, [periodKey]);
 
   const todayButton = lastDay && (
     <Button
@@ -151,9 +157,9 @@ const LogbookScreen = ({ route }) => {
       {history && (
         <List
           // With the day view's row heights, the list would draw many cards that are out of view.
-          key={history.period.length === 1}
+          key={isDay}
           ref={list}
-          data={rows}
+          data={isNewPeriod ? rows.slice(0, isDay ? TOP_ROWS.day : TOP_ROWS.weeks) : rows}
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
