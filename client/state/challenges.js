@@ -18,11 +18,7 @@ import { commit, storedQuery } from "./queries";
 
 const runsQuery = storedQuery(["challengeRuns"], readRuns);
 
-/**
- * The user's runs, newest first, titled in the current language. Only the first can be running, and it rests
- * while pregnancy or a doctor's limit rules it out. Undefined while they load.
- */
-export const useRuns = () => {
+const useRunsWhere = ({ rests }) => {
   const runs = useQuery(runsQuery).data;
   const { challenges } = useContent();
   const conditions = useConditions();
@@ -31,16 +27,27 @@ export const useRuns = () => {
   return useMemo(
     () =>
       runs
-        ?.filter(
-          (run) => !isRunning(run, today) || (references && isStillAllowed(run, { references, conditions })),
+        ?.filter((run) =>
+          isRunning(run, today)
+            ? references && isStillAllowed(run, { references, conditions }) !== rests
+            : !rests,
         )
         .map((run) => ({
           ...run,
           title: challenges.find(({ id }) => id === run.challengeId)?.title ?? run.title,
         })),
-    [runs, challenges, conditions, references, today],
+    [runs, challenges, conditions, references, today, rests],
   );
 };
+
+/**
+ * The user's runs, newest first, titled in the current language. Only the first can be running, and one that rests
+ * is left out. Undefined while they load.
+ */
+export const useRuns = () => useRunsWhere({ rests: false });
+
+/** The run that rests while pregnancy or a doctor's limit rules it out, if there is one. */
+export const useRestingRun = () => useRunsWhere({ rests: true })?.[0];
 
 /** See progressOf. Undefined while it loads. */
 export const useProgress = (run) => {

@@ -4,7 +4,7 @@ import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Card, ListRow } from "../../components";
 import { space } from "../../constants/theme";
-import { useProgress, useRuns } from "../../state/challenges";
+import { useProgress, useRestingRun, useRuns } from "../../state/challenges";
 import { useToday } from "../../state/clock";
 import { useLocale } from "../../state/locale";
 import Badge from "./components/Badge";
@@ -39,9 +39,27 @@ const Run = ({ run }) => {
   return progress && <Summary run={run} progress={progress} />;
 };
 
+const Resting = ({ run }) => {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <ListRow
+        icon="pause-circle"
+        title={run.title}
+        subtitle={t.challenges.restsInShort}
+        onPress={() => navigation.navigate("Training", { view: "challenges" })}
+        testID="open-resting-challenge"
+      />
+    </Card>
+  );
+};
+
 /** The seven days of the challenge that runs or has just ended, for Home. */
 const ChallengeCard = () => {
   const run = currentRun(useRuns() ?? [], useToday());
+  const resting = useRestingRun();
+  if (resting) return <Resting run={resting} />;
   return run && <Run key={run.id} run={run} />;
 };
 

@@ -6,16 +6,17 @@ import {
   proposeChallenge,
 } from "@drinking-habit/core/coach/challenges";
 import { useNavigation } from "@react-navigation/native";
-import { AppText, Card, EmptyState, ListRow } from "../../../components";
+import { AppText, Card, EmptyState, ListRow, Notice } from "../../../components";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import MissingContent from "../../../components/status/MissingContent";
-import { useRuns } from "../../../state/challenges";
+import { useRestingRun, useRuns } from "../../../state/challenges";
 import { useRecentLog } from "../../../state/coachLog";
 import { useContent } from "../../../state/content";
 import { useLocale } from "../../../state/locale";
 import Badge from "../components/Badge";
 import BadgeLine from "../components/BadgeLine";
 import DayStrip from "../components/DayStrip";
+import ToolButton from "../components/ToolButton";
 import useMeasureText from "../components/useMeasureText";
 import RunCard from "./RunCard";
 import RunHistory from "./RunHistory";
@@ -51,6 +52,7 @@ const ChallengesView = () => {
   const { ruleText } = useMeasureText();
   const content = useContent();
   const runs = useRuns();
+  const resting = useRestingRun();
   const log = useRecentLog();
   if (!content.references) return <MissingContent />;
   if (!runs || !log) return null;
@@ -63,6 +65,15 @@ const ChallengesView = () => {
 
   return (
     <>
+      {resting && (
+        <Notice
+          icon="pause-circle"
+          action={<ToolButton kind="quiet" tool="myDay" />}
+          testID="challenge-rests"
+        >
+          {t.challenges.rests(resting.title)}
+        </Notice>
+      )}
       {current && <RunCard run={current} />}
       {proposal && <Proposal {...proposal} log={log} />}
       {heavyG && <AlcoholAdvice heavyG={heavyG} />}
