@@ -11,7 +11,11 @@ export const formatFor = (tag) => {
   };
   const number = (value, digits = 0, useGrouping = true) =>
     formatter(Intl.NumberFormat, { maximumFractionDigits: digits, useGrouping }).format(value);
-  const day = (options) => (value) => formatter(Intl.DateTimeFormat, options).format(dateAt(value));
+  // A line that ended after the "6." of a German date would read as a sentence's end.
+  const day = (options) => (value) =>
+    formatter(Intl.DateTimeFormat, options)
+      .format(dateAt(value))
+      .replace(/(\d\.) /, "$1\u00a0");
   const wholeDay = day({ weekday: "short", day: "numeric", month: "short", year: "numeric" });
 
   const measure = (unit) => (value) => `${number(value, Math.abs(value) < 10 ? 1 : 0)}\u00a0${unit}`;

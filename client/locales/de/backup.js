@@ -17,7 +17,7 @@ export default {
   leftOutReason:
     "Sie gehören zu diesem Gerät. Auf einem neuen willigst du neu ein, und Erinnerungen sind zunächst aus.",
   leftOutInShort: "Ohne Chat, Buchungen, Einwilligungen, Schlüssel",
-  prompt: "Dein Logbuch liegt nur auf diesem Gerät. Mit einer Sicherung geht es nicht verloren.",
+  prompt: "Dein Logbuch liegt nur auf diesem Gerät.",
   promptAction: "Sicherung erstellen",
   entries: (count, format) => `${format.number(count)} ${count === 1 ? "Eintrag" : "Einträge"}`,
   files: {

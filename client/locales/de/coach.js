@@ -18,7 +18,7 @@ export default {
     freshDay: () => "Ein neuer Tag, es geht in Ruhe los.",
     onPace: () => "Alles gut, dein Tempo stimmt.",
   },
-  welcomeBack: "Schön, dass du wieder da bist! Mach einfach heute weiter.",
+  welcomeBack: "Schön, dass du wieder da bist!",
   todaysUnit: "Heutige Einheit",
   fillIn: "Tage nachtragen",
 };

@@ -79,7 +79,7 @@ export default {
   },
   saved: (name) => `${name} gespeichert`,
   sweetener: "Enthält Süßstoff",
-  incomplete: "Die Farbe erscheint, sobald alle drei Werte eingetragen sind.",
+  incomplete: "Die Farbe erscheint, sobald Zucker, Koffein und Alkohol eingetragen sind.",
   checkFields: (fields) => `Bitte prüfe: ${fields}.`,
   correctTitle: "Auch frühere Einträge ändern?",
   timesLogged: (count) => `Du hast dieses Getränk ${count}-mal eingetragen.`,

@@ -10,7 +10,7 @@ export default {
   paceNow: (amount) => `bei gleichmäßigem Tempo jetzt ${amount}`,
   substance: { freeSugarG: "Zucker", caffeineMg: "Koffein", alcoholG: "Alkohol" },
   overLimit: "über der Obergrenze",
-  limitsNote: "Obergrenzen, beim Zucker samt Essen",
+  limitsNote: "Obergrenzen; beim Zucker zählt Essen mit",
   dismiss: "Hinweis schließen",
   quickLog: "Schnell eintragen",
   logOf: (name, amount, quality) => `${name}, ${amount}, ${quality}, eintragen`,

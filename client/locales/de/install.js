@@ -1,5 +1,5 @@
 export default {
-  offer: "Leg die App auf den Startbildschirm. Ein Tipp öffnet sie, und dein Logbuch ist sicherer.",
+  offer: "Auf dem Startbildschirm ist die App schneller zur Hand und dein Logbuch sicherer.",
   install: "Installieren",
   offerIos: "Safari kann dein Logbuch nach einer Woche Pause löschen. Auf dem Home-Bildschirm bleibt es.",
   showHow: "So geht’s",

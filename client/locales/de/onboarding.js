@@ -19,7 +19,7 @@ export default {
   code: "Programmcode",
   codeHint: "Du bekommst ihn von deinem Betrieb oder deiner Krankenkasse.",
   join: "Programm starten",
-  privacy: "Kein Konto, kein Name, keine E-Mail-Adresse. Was du einträgst, bleibt auf diesem Gerät.",
+  privacy: "Kein Konto, kein Name, keine Mailadresse. Was du einträgst, bleibt auf diesem Gerät.",
   readPrivacy: "Datenschutz",
   expert: "Für Fachkräfte",
   blankCode: "Bitte gib deinen Programmcode ein.",

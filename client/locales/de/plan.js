@@ -106,10 +106,10 @@ export default {
   reminders: {
     title: "Erinnerungen",
     toggle: "An meine Momente erinnern",
-    rule: "Nie in der Schlafenszeit, für geschaffte Momente oder nach dem Tagesziel.",
+    rule: "Nur wenn du wach bist und Moment und Tagesziel noch offen sind.",
     needsMoment: "Dafür brauchst du einen Moment mit Uhrzeit.",
     fluidLimit: "Solange deine Trinkmenge ärztlich begrenzt ist, erinnert dich die App nicht ans Trinken.",
-    calendar: "Kalender-Datei speichern",
+    calendar: "Als Kalenderdatei",
     calendarNote:
       "Die Termine heißen nur „Kurze Pause“. Auf deinen Kalender hat die App keinen Zugriff: Ändere oder lösche sie dort selbst.",
     calendarTitle: "Kurze Pause",
@@ -128,7 +128,7 @@ export default {
     daily: (name) => `${name} am Tag`,
     before: "Vorher",
     since: (day) => `Ab ${day}`,
-    loggedDays: (count) => (count === 1 ? "1 Tag erfasst" : `${count} Tage erfasst`),
+    loggedDays: (count) => (count === 1 ? "1 Tag im Logbuch" : `${count} Tage im Logbuch`),
     end: "Tausch beenden",
     endTitle: "Diesen Tausch beenden?",
   },

@@ -1,6 +1,7 @@
 export default {
   name: { green: "Grün", yellow: "Gelb", red: "Rot" },
   score: "Qualitätswert",
+  scoreRule: "Der Qualitätswert ist der Anteil von Grün.",
   isPure: "Kein Zucker, kein Koffein, kein Alkohol, kein Süßstoff. Zählt für deinen Qualitätswert.",
   hasSweetener: "Enthält Süßstoff. Grün ist nur, was ohne auskommt.",
   reason: {

@@ -2,12 +2,12 @@ export default {
   title: (week) => `Rückblick auf Woche ${week}`,
   screenTitle: "Wochenrückblick",
   prompt: (week) => `Dein Rückblick auf Woche ${week} ist da.`,
-  open: "Ansehen",
+  open: "Rückblick ansehen",
   earlier: "Woche davor",
   later: "Woche danach",
   measure: { amountMl: "Menge", score: "Qualitätswert", freeSugarG: "Zucker", caffeineMg: "Koffein" },
   basis: (days) => `Schnitt aus ${days} eingetragenen ${days === 1 ? "Tag" : "Tagen"}`,
-  basisBefore: (days) => `, vorher aus ${days}`,
+  basisBefore: (days) => ` (vorher:\u00a0${days})`,
   was: (value) => `vorher ${value}`,
   same: "wie vorher",
   tooFew: (days) => `Für einen Vergleich braucht es in beiden Wochen mindestens ${days} eingetragene Tage.`,
@@ -25,7 +25,7 @@ export default {
     green: (value) =>
       `Dein Qualitätswert lag bei ${value}. Nimm einmal am Tag Wasser statt eines anderen Getränks.`,
     lateCaffeine: (value) =>
-      `Im Schnitt kamen ${value} Koffein am Tag spät. Leg das letzte Getränk mit Koffein früher.`,
+      `Im Schnitt hast du ${value} Koffein erst spät am Tag getrunken. Trink die letzte Tasse früher.`,
     caffeine: (value) =>
       `Mit ${value} Koffein am Tag lagst du über dem Richtwert. Trink eine Tasse koffeinfrei.`,
     alcohol: () => "Die DGE rät, keinen Alkohol zu trinken. Such dir für den nächsten Anlass etwas ohne aus.",
@@ -35,7 +35,7 @@ export default {
   },
   finish: {
     title: "Dein Abschluss",
-    prompt: "Vier Wochen liegen hinter dir. Schau, was sich getan hat.",
+    prompt: "Vier Wochen liegen hinter dir.",
     open: "Abschluss ansehen",
     headline: "Vier Wochen geschafft",
     notYet: (date) => `Dein Abschluss öffnet am ${date}`,
@@ -55,7 +55,7 @@ export default {
     kept: (days) =>
       days > 0 ? `In Woche 4 an ${days} von 7 Tagen` : "Ein Vorschlag für die nächsten Wochen",
     notes: "Deine Notizen",
-    certificate: "Teilnahmebescheinigung",
+    certificate: "Zur Bescheinigung",
     next: "So geht es weiter",
   },
 };

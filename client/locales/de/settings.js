@@ -18,7 +18,7 @@ export default {
   deviceLanguage: "Gerät",
   consents: "Einwilligungen",
   chatInShort:
-    "Nachrichten, auch zur Gesundheit, bleiben bis 30 Tage nach der letzten pseudonym gespeichert.",
+    "Dein Chat, auch zur Gesundheit, bleibt unter Pseudonym bis 30 Tage nach der letzten Nachricht gespeichert.",
   wording: "Worin du einwilligst",
   withdrawal:
     "Beides ist freiwillig und lässt sich jederzeit ausschalten. Der Chat wird dann auf unserem Server gelöscht.",

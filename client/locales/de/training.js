@@ -10,7 +10,7 @@ export default {
     completed: "Alle Einheiten bleiben offen. Plan, Challenges und Rückblicke gehen weiter.",
   },
   status: {
-    locked: (date) => `Gesperrt, öffnet ${date}`,
+    locked: (date) => `Gesperrt bis ${date}`,
     open: () => "Offen",
     current: () => "Heute",
     done: () => "Erledigt",
@@ -36,7 +36,7 @@ export default {
     caffeineToday: "Koffein von heute",
     compare: "Getränke vergleichen",
     mix: "Getränk mischen",
-    labelReader: "Etikett auslesen",
+    labelReader: "Etikett lesen",
     myDay: "Meinen Tag einstellen",
     glass: "Mein Glas anlegen",
     moment: "Moment planen",

@@ -16,7 +16,7 @@ export default {
   leftOutReason:
     "They belong to this device. On a new one you give your consents afresh, and reminders start off.",
   leftOutInShort: "No chat, bookings, consents or keys",
-  prompt: "Your log lives on this device only. A backup keeps it safe.",
+  prompt: "Your logbook is on this device only.",
   promptAction: "Make a backup",
   entries: (count, format) => `${format.number(count)} ${count === 1 ? "entry" : "entries"}`,
   files: {

@@ -19,7 +19,7 @@ export default {
     freshDay: () => "A new day, and no hurry.",
     onPace: () => "You are nicely on pace.",
   },
-  welcomeBack: "Good to have you back! Just pick up with today.",
+  welcomeBack: "Good to have you back!",
   todaysUnit: "Today’s unit",
-  fillIn: "Fill in the days",
+  fillIn: "Fill in days",
 };

@@ -79,7 +79,7 @@ export default {
   },
   saved: (name) => `${name} saved`,
   sweetener: "Contains sweetener",
-  incomplete: "The class appears once all three values are filled in.",
+  incomplete: "The class appears once sugar, caffeine and alcohol are filled in.",
   checkFields: (fields) => `Please check: ${fields}.`,
   correctTitle: "Change past entries too?",
   timesLogged: (count) => `You have logged this drink ${count === 1 ? "once" : `${count} times`}.`,

@@ -1,7 +1,7 @@
 export default {
-  offer: "Keep the app on your home screen. It opens with one tap, and your log is safer.",
+  offer: "On your home screen the app is one tap away, and your logbook is safer.",
   install: "Install",
-  offerIos: "Safari may clear your log after a week away. On the Home Screen it stays.",
+  offerIos: "Safari may clear your logbook after a week away. On the Home Screen it stays.",
   showHow: "Show me how",
   firstTitle: "Install the app first",
   first: "On the Home Screen your log stays. Safari may clear it after a week away.",

@@ -1,6 +1,7 @@
 export default {
   name: { green: "Green", yellow: "Yellow", red: "Red" },
   score: "Quality score",
+  scoreRule: "The quality score is the share of green.",
   isPure: "No sugar, caffeine, alcohol or sweetener. It counts towards your quality score.",
   hasSweetener: "Contains sweetener. Only drinks without any are green.",
   reason: {

@@ -2,12 +2,12 @@ export default {
   title: (week) => `Recap of week ${week}`,
   screenTitle: "Weekly recap",
   prompt: (week) => `Your recap of week ${week} is ready.`,
-  open: "Open",
+  open: "See the recap",
   earlier: "Week before",
   later: "Week after",
   measure: { amountMl: "Amount", score: "Quality score", freeSugarG: "Sugar", caffeineMg: "Caffeine" },
   basis: (days) => `Average of ${days} logged ${days === 1 ? "day" : "days"}`,
-  basisBefore: (days) => `, and of ${days} before`,
+  basisBefore: (days) => ` (before:\u00a0${days})`,
   was: (value) => `was ${value}`,
   same: "as before",
   tooFew: (days) => `A comparison needs at least ${days} logged days in each of the two weeks.`,
@@ -23,7 +23,7 @@ export default {
       `One drink brought the largest part of your ${value} of sugar a day: ${source}. Swap one glass of it.`,
     green: (value) => `Your quality score was ${value}. Once a day, have water in place of another drink.`,
     lateCaffeine: (value) =>
-      `On average, ${value} of caffeine a day came late. Have your last caffeine earlier.`,
+      `On average you had ${value} of caffeine late in the day. Have your last cup earlier.`,
     caffeine: (value) =>
       `At ${value} of caffeine a day, you were above the reference. Make one cup caffeine-free.`,
     alcohol: () => "The DGE advises drinking no alcohol. Pick something without it for the next occasion.",
@@ -33,7 +33,7 @@ export default {
   },
   finish: {
     title: "Your finish",
-    prompt: "Four weeks are behind you. See what has changed.",
+    prompt: "Four weeks are behind you.",
     open: "See your finish",
     headline: "Four weeks done",
     notYet: (date) => `Your finish opens on ${date}`,

@@ -29,9 +29,9 @@ export default {
   },
   tools: {
     log: "Log a drink",
-    logbookYesterday: "Yesterday’s Logbook",
-    logbookWeek: "This week’s Logbook",
-    logbookFourWeeks: "Four-week Logbook",
+    logbookYesterday: "Yesterday’s logbook",
+    logbookWeek: "This week’s logbook",
+    logbookFourWeeks: "Four-week logbook",
     sugarToday: "Today’s sugar",
     caffeineToday: "Today’s caffeine",
     compare: "Compare drinks",
