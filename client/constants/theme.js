@@ -35,7 +35,8 @@ export const gradients = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, card: 18, xl: 24 };
 
-export const radius = { control: 14, card: 18, dialog: 20, sheet: 24, pill: 999 };
+// A `button` is a pill of one line, and does not become an oval with more.
+export const radius = { control: 14, card: 18, dialog: 20, sheet: 24, button: 28, pill: 999 };
 
 export const size = { touch: 44, column: 560, dialog: 380, tabBar: 68 };
 

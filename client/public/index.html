@@ -25,6 +25,12 @@
         hyphens: auto;
         hyphenate-limit-chars: 14 5 5;
       }
+      /* With large text on a phone, shorter words fill a line too. */
+      @media (max-width: 16em) {
+        body {
+          hyphenate-limit-chars: 10 4 4;
+        }
+      }
       #root {
         display: flex;
       }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import AppText from "../text/AppText";
 import Gradient from "../layout/Gradient";
 import Icon from "../text/Icon";
@@ -9,6 +10,7 @@ const TONES = { primary: "onAccent", secondary: "text", quiet: "accentLight", da
 
 /** `kind` is primary, secondary, quiet or danger. While `busy` it shows a spinner and ignores presses. */
 const Button = ({ label, kind = "primary", icon, busy = false, onPress, ...props }) => {
+  const isLargeText = useIsLargeText();
   const tone = TONES[kind];
   const Face = kind === "primary" ? Gradient : View;
   return (
@@ -17,7 +19,7 @@ const Button = ({ label, kind = "primary", icon, busy = false, onPress, ...props
         {busy ? (
           <ActivityIndicator aria-hidden color={colors[tone]} />
         ) : (
-          icon && <Icon name={icon} size={18} tone={tone} />
+          icon && !isLargeText && <Icon name={icon} size={18} tone={tone} />
         )}
         <AppText variant={kind === "quiet" ? "label" : "button"} tone={tone} centred style={styles.label}>
           {label}
@@ -36,7 +38,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
   label: { flexShrink: 1, minWidth: 0 },
   secondary: { borderWidth: 1, borderColor: colors.outline },

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
 import { hapticSelection } from "../../device/haptics";
+import { useTextScale } from "../../device/textScale";
 import useAnimatedNumber from "../../hooks/useAnimatedNumber";
 import AppText from "../text/AppText";
 import Touchable from "./Touchable";
 
 const TRAVEL = 26;
 const SLIDE_MS = 160;
+const LABEL_WIDTH_MIN = 100;
 
 /** A switch with its label; the whole row can be tapped. */
 const Toggle = ({ leading, label, description, value, onChange, ...props }) => {
+  const flexBasis = LABEL_WIDTH_MIN * useTextScale();
   const offset = useAnimatedNumber(value ? TRAVEL : 0, SLIDE_MS);
 
   const flip = () => {
@@ -28,7 +31,7 @@ const Toggle = ({ leading, label, description, value, onChange, ...props }) => {
         {...props}
       >
         {leading}
-        <AppText variant="strong" style={styles.label}>
+        <AppText variant="strong" style={[styles.label, { flexBasis }]}>
           {label}
         </AppText>
         <View style={[styles.track, value && styles.trackOn]}>
@@ -45,11 +48,18 @@ const Toggle = ({ leading, label, description, value, onChange, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  label: { flex: 1, minWidth: 0, paddingVertical: space.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    columnGap: space.md,
+  },
+  label: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.xs },
   track: {
     width: 58,
     height: 32,
+    marginVertical: space.xs,
     padding: 3,
     borderRadius: radius.pill,
     borderWidth: 1,

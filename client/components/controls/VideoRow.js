@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, ListRow } from "..";
 import { colors, radius, space } from "../../constants/theme";
-import { useTextScale } from "../../device/textScale";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import { useLocale } from "../../state/locale";
 
 /**
@@ -13,7 +13,7 @@ const VideoRow = ({ video, hasPicture, divided, onUnreachable }) => {
   const { id, title, durationSec, isSilent, thumbUrl } = video;
   const { t } = useLocale();
   const navigation = useNavigation();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < 380;
   const thumbnail = (
     <View aria-hidden style={styles.thumbnail}>

@@ -67,7 +67,7 @@ const AmountField = ({ drink, text, offeredMl, error, onChange, onSubmit }) => {
           <Row gap="xs">
             {step(-1, "minus-circle", "fewer")}
             <AppText variant="small" centred aria-live="polite" style={styles.servings} testID="servings">
-              {t.log.servings(format.number(servings, 1))}
+              {t.log.servings(amountMl > 0 ? format.number(servings, 1) : "–")}
             </AppText>
             {step(1, "plus-circle", "more")}
           </Row>

@@ -2,6 +2,7 @@ import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { memo, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../constants/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import { useLocale } from "../../state/locale";
 import Touchable from "../controls/Touchable";
 import ResultList from "../layout/ResultList";
@@ -23,6 +24,7 @@ const noteOf = ({ drink, amountMl, brand, alias, lacks = [] }, { t, format }) =>
 
 const DrinkOption = memo(function DrinkOption({ drink, amountMl, brand, note, onPick }) {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const quality = qualityOf(drink);
   return (
     <Touchable
@@ -31,8 +33,8 @@ const DrinkOption = memo(function DrinkOption({ drink, amountMl, brand, note, on
       style={styles.option}
       testID="drink-option"
     >
-      <DrinkPicture drink={drink} />
-      <AppText style={styles.name}>
+      {!isLargeText && <DrinkPicture drink={drink} />}
+      <AppText style={isLargeText ? styles.ownLine : styles.name}>
         {drink.name}
         {note !== "" && <AppText variant="small" tone="accentLight">{`\n${note}`}</AppText>}
       </AppText>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  ownLine: { width: "100%" },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", minWidth: 0 },
 });
 

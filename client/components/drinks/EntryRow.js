@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../constants/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useQuickLog from "../../hooks/useQuickLog";
 import { useOpenLogSheet } from "../../state/draft";
 import { useDrinks } from "../../state/drinks";
@@ -27,19 +28,23 @@ const EntryRow = ({ entry, testID }) => {
   const quality = qualityOf(entry);
   const time = wallTimeOf(entry);
   const amount = format.ml(amountMl);
+  const isLargeText = useIsLargeText();
+  const picture = (
+    <Touchable
+      label={t.log.detailsOf(drink.name)}
+      onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl })}
+      style={styles.picture}
+    >
+      <DrinkPicture drink={drink} />
+    </Touchable>
+  );
   return (
-    <Row gap="xs" style={styles.row}>
-      <Touchable
-        label={t.log.detailsOf(drink.name)}
-        onPress={() => navigation.navigate("DrinkDetail", { drink, amountMl })}
-        style={styles.picture}
-      >
-        <DrinkPicture drink={drink} />
-      </Touchable>
+    <Row spread wrap={isLargeText} gap="xs" style={styles.row}>
+      {!isLargeText && picture}
       <Touchable
         label={t.log.editEntryOf(`${drink.name}, ${amount}, ${time}, ${t.quality.name[quality]}`)}
         onPress={() => openLogSheet({ entry, drink })}
-        style={styles.entry}
+        style={[styles.entry, isLargeText && styles.ownLine]}
         testID={testID}
       >
         <AppText variant="strong" style={styles.name}>
@@ -48,6 +53,7 @@ const EntryRow = ({ entry, testID }) => {
         <AppText variant="small" tone="muted">{`${amount} · ${time}`}</AppText>
         <QualityBadge quality={quality} variant="small" />
       </Touchable>
+      {isLargeText && picture}
       <IconButton
         icon="rotate-cw"
         tone="accentLight"
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.hairline },
   picture: { justifyContent: "center", marginLeft: -space.xs },
   entry: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, paddingVertical: 10 },
+  ownLine: { minWidth: "100%", paddingBottom: 0 },
   name: { width: "100%" },
   again: { marginRight: -space.md },
 });

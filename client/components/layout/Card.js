@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   flush: { gap: 0, paddingVertical: space.xs },
-  flushTitle: { paddingTop: space.md, paddingBottom: space.xs },
+  flushTitle: { paddingTop: space.card - space.xs, paddingBottom: space.sm },
 });
 
 export default Card;

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { size, space } from "../../constants/theme";
-import { useTextScale } from "../../device/textScale";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import { useLocale } from "../../state/locale";
 import AppText from "../text/AppText";
 import IconButton from "../controls/IconButton";
@@ -23,7 +23,7 @@ const BackButton = ({ onPress }) => {
 
 /** A screen's title, with a back button unless `isRoot`, and an optional `action` at the end. */
 const Header = ({ title, isRoot, onBack, action }) => {
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="xs" style={[styles.header, isRoot && styles.root]}>
       {!isRoot && <BackButton onPress={onBack} />}

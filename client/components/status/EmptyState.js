@@ -13,7 +13,7 @@ const EmptyState = ({ icon, title, message, children, testID }) => (
       {title}
     </AppText>
     {message && (
-      <AppText variant="small" tone="muted" centred style={styles.text}>
+      <AppText variant="small" tone="muted" centred style={[styles.text, styles.message]}>
         {message}
       </AppText>
     )}
@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
   empty: { alignItems: "center", gap: space.sm, paddingVertical: space.xl },
   halo: { padding: space.lg, borderRadius: radius.pill, backgroundColor: colors.accentWash },
   text: { maxWidth: "100%" },
+  message: { marginBottom: space.sm },
 });
 
 export default EmptyState;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../constants/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import AppText from "../text/AppText";
 import Icon from "../text/Icon";
 
@@ -7,7 +8,7 @@ import Icon from "../text/Icon";
 const Notice = ({ isError, icon = isError ? "alert-circle" : "info", action, children, testID }) => (
   <View style={[styles.notice, isError && styles.error]} testID={testID}>
     <View style={styles.line}>
-      <Icon name={icon} tone={isError ? "danger" : "accentLight"} />
+      {!useIsLargeText() && <Icon name={icon} tone={isError ? "danger" : "accentLight"} />}
       <AppText variant="small" role={isError ? "alert" : undefined} style={styles.text}>
         {children}
       </AppText>

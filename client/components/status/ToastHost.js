@@ -9,7 +9,7 @@ import Button from "../controls/Button";
 import Row from "../layout/Row";
 import { hideToast } from "./toast";
 
-const HEADER_CLEARANCE = 68;
+const HEADER_CLEARANCE = 60;
 const PLUS_BUTTON_CLEARANCE = 28;
 
 const SLIDE = { type: "timing", duration: 160 };
@@ -38,8 +38,14 @@ const Message = ({ text, action, isError }) => {
   );
 };
 
-const ToastBody = ({ isVisible, text1, props }) => (
-  <View role="status" style={styles.frame}>
+const ToastBody = ({ isVisible, position, text1, props }) => (
+  <View
+    role="status"
+    style={[
+      styles.frame,
+      position === "top" && (props.mayCoverTitle ? styles.overTitle : styles.belowHeader),
+    ]}
+  >
     {isVisible && <Message text={text1} {...props} />}
   </View>
 );
@@ -52,7 +58,7 @@ const ToastHost = () => {
     <Toast
       config={config}
       type="plain"
-      topOffset={insets.top + HEADER_CLEARANCE}
+      topOffset={insets.top + space.sm}
       bottomOffset={size.tabBar + PLUS_BUTTON_CLEARANCE + insets.bottom}
       animationConfig={useReducedMotion() ? JUMP : SLIDE}
     />
@@ -62,11 +68,14 @@ const ToastHost = () => {
 const styles = StyleSheet.create({
   passing: { pointerEvents: "none" },
   frame: { pointerEvents: "box-none", width: "100%", maxWidth: size.column, paddingHorizontal: space.lg },
+  belowHeader: { paddingTop: HEADER_CLEARANCE },
+  // The button beside the title stays free.
+  overTitle: { paddingLeft: space.sm, paddingRight: size.touch + space.sm },
   toast: {
     minHeight: 52,
     alignContent: "center",
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,

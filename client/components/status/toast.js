@@ -10,6 +10,16 @@ const SHORT_WINDOW = 800;
 // How far from the window's edge a toast can reach, with the largest safe area.
 const REACH = { near: 80, far: 210 };
 
+let mayCoverTitle = false;
+
+/** A focus effect for a screen whose figures begin right below its title: toasts at the top cover the title instead. */
+export const raiseToasts = () => {
+  mayCoverTitle = true;
+  return () => {
+    mayCoverTitle = false;
+  };
+};
+
 /** Undo must never land under the finger. */
 const freeEdge = () => {
   const { height } = Dimensions.get("window");
@@ -24,7 +34,7 @@ export const showToast = (message, { action, isError } = {}) => {
   Toast.show({
     position: freeEdge(),
     text1: message,
-    props: { action, isError },
+    props: { action, isError, mayCoverTitle },
     visibilityTime: action || isError ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
   });
 };

@@ -3,9 +3,9 @@ import { chatStatus } from "@drinking-habit/core/services/chatHours";
 import { useMemo, useState } from "react";
 import { AppText, Button, Card, Note, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";
-import { useTextScale } from "../../device/textScale";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import { useChat } from "../../state/chat";
 import { useIsErasurePending } from "../../state/chatConsent";
 import { useNow } from "../../state/clock";
@@ -56,7 +56,7 @@ const ChatScreen = () => {
   const isOnline = useIsOnline();
 
   // At the end of the thread, large text would push the latest message out of view.
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const emergency = (
     <AppText variant="caption" tone="muted" centred testID="chat-emergency">
       {t.chat.emergency}

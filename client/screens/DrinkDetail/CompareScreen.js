@@ -16,22 +16,24 @@ import {
   Touchable,
 } from "../../components";
 import { colors, radius, space } from "../../constants/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useParamChange from "../../hooks/useParamChange";
 import { useLocale } from "../../state/locale";
 import { ingredientText, PORTION_OF } from "./ingredients";
 import useLogFromHere from "./useLogFromHere";
 
 const BASES = ["per100", "perServing"];
+const SIDES = ["left", "right"];
 const EMPTY_GLASS = { category: "water" };
 
-const Slot = ({ drink, onPress }) => {
+const Slot = ({ drink, onPress, style }) => {
   const { t } = useLocale();
   const action = drink ? t.detail.change : t.log.chooseDrink;
   return (
     <Touchable
       label={drink ? `${drink.name}, ${t.quality.name[qualityOf(drink)]}, ${action}` : action}
       onPress={onPress}
-      style={[styles.slot, !drink && styles.emptySlot]}
+      style={[styles.slot, !drink && styles.emptySlot, style]}
       testID="compare-slot"
     >
       <DrinkPicture drink={drink ?? EMPTY_GLASS} size={88} fill={drink ? undefined : 0} />
@@ -125,6 +127,7 @@ const Figures = ({ drinks }) => {
           <Button
             key={side}
             kind="quiet"
+            icon="plus"
             label={t.detail.logThis}
             aria-label={`${t.detail.logThis}: ${drink.name}`}
             onPress={() => logFromHere({ drink, amountMl: servingOf(drink) })}
@@ -142,6 +145,7 @@ const CompareScreen = ({ navigation, route }) => {
   const { t } = useLocale();
   const { drink = null, picked } = route.params ?? {};
   const [drinks, setDrinks] = useState([drink, null]);
+  const isLargeText = useIsLargeText();
   const [openSide, setOpenSide] = useState(0);
 
   useParamChange(picked, () => setDrinks(drinks.map((kept, side) => (side === openSide ? picked : kept))));
@@ -153,9 +157,14 @@ const CompareScreen = ({ navigation, route }) => {
 
   return (
     <Screen title={t.detail.compare}>
-      <Row gap="md" style={styles.slots}>
+      <Row gap="md" style={[styles.slots, isLargeText && styles.stacked]}>
         {drinks.map((shown, side) => (
-          <Slot key={side} drink={shown} onPress={() => choose(side)} />
+          <Slot
+            key={side}
+            drink={shown}
+            onPress={() => choose(side)}
+            style={isLargeText ? styles[SIDES[side]] : styles.half}
+          />
         ))}
       </Row>
       {drinks.includes(null) ? <Note centred>{t.detail.compareHint}</Note> : <Figures drinks={drinks} />}
@@ -165,12 +174,15 @@ const CompareScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   slots: { alignItems: "stretch" },
+  // Stacked, each drink still leans to the side of its figures.
+  stacked: { flexDirection: "column" },
+  left: { marginRight: space.xl },
+  right: { marginLeft: space.xl },
   slot: {
-    flex: 1,
     alignItems: "center",
     gap: space.xs,
     paddingVertical: space.md,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.hairline,

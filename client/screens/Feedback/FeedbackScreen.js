@@ -1,7 +1,7 @@
 import { FEEDBACK_TEXT_MAX } from "@drinking-habit/core/limits";
 import { readFeedbackText } from "@drinking-habit/core/services/messages";
 import { useState } from "react";
-import { AppText, Button, Card, EmptyState, Field, Notice, Screen } from "../../components";
+import { Button, Card, EmptyState, Field, Note, Notice, Screen } from "../../components";
 import { useIsOnline } from "../../device/connection";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
@@ -29,7 +29,7 @@ const FeedbackForm = ({ onSubmit }) => {
 
   return (
     <>
-      <AppText tone="muted">{t.feedback.intro}</AppText>
+      <Note>{t.feedback.intro}</Note>
       <Card>
         <RatingField
           value={rating}

@@ -1,4 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { Deferred, Screen } from "../../components";
+import LanguageNotice from "../../components/status/LanguageNotice";
+import { raiseToasts } from "../../components/status/toast";
 import DailyQuizCard from "../Knowledge/DailyQuizCard";
 import SponsorCard from "../Sponsor/SponsorCard";
 import ChallengeCard from "../Training/ChallengeCard";
@@ -10,25 +13,29 @@ import QuickLog from "./components/QuickLog";
 import TodayCard from "./components/TodayCard";
 import TodayEntries from "./components/TodayEntries";
 
-const HomeScreen = () => (
-  <Screen isTab>
-    <ProgrammeHeader />
-    <TodayCard />
-    <QuickLog />
-    <Deferred>
-      {() => (
-        <>
-          <Prompt />
-          <DailyTaskCard />
-          <ChallengeCard />
-          <TodayEntries />
-          <DailyQuizCard />
-          <MoreLinks />
-          <SponsorCard />
-        </>
-      )}
-    </Deferred>
-  </Screen>
-);
+const HomeScreen = () => {
+  useFocusEffect(raiseToasts);
+  return (
+    <Screen isTab>
+      <ProgrammeHeader />
+      <TodayCard />
+      <QuickLog />
+      <Deferred>
+        {() => (
+          <>
+            <Prompt />
+            <LanguageNotice />
+            <DailyTaskCard />
+            <ChallengeCard />
+            <TodayEntries />
+            <DailyQuizCard />
+            <MoreLinks />
+            <SponsorCard />
+          </>
+        )}
+      </Deferred>
+    </Screen>
+  );
+};
 
 export default HomeScreen;

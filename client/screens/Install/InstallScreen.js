@@ -1,4 +1,4 @@
-import { AppText, Button, Card, InstallSteps, Screen } from "../../components";
+import { Button, Card, InstallSteps, Note, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 
 /** For someone who has logged in a browser on iOS, whose data does not follow into the installed app. */
@@ -14,7 +14,7 @@ const InstallScreen = ({ navigation }) => {
   );
   return (
     <Screen title={t.install.moveTitle} footer={backUp}>
-      <AppText>{t.install.move}</AppText>
+      <Note>{t.install.move}</Note>
       <Card hero testID="install-steps">
         <InstallSteps steps={["backUp", "share", "restore"]} />
       </Card>

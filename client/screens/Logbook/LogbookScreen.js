@@ -173,7 +173,7 @@ const LogbookScreen = ({ route }) => {
 
 const styles = StyleSheet.create({
   today: { marginRight: space.xs },
-  views: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  views: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { paddingBottom: 40 },
   card: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   line: { paddingHorizontal: space.xl },

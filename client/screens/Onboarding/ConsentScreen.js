@@ -48,7 +48,7 @@ const ConsentScreen = ({ route }) => {
     <Screen title={t.onboarding.step(2, 2)}>
       {content.sponsor && <FundedBy sponsor={content.sponsor} />}
       <AccentTitle parts={t.consent.title} aria-level={2} />
-      <AppText tone="muted">{file ? t.backup.consentIntro : t.consent.intro}</AppText>
+      <Note>{file ? t.backup.consentIntro : t.consent.intro}</Note>
       <Card>
         <PushToggle value={pushConsent} onChange={setPushConsent} />
         <Toggle

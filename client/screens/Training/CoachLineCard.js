@@ -1,8 +1,9 @@
 import { coachLine } from "@drinking-habit/core/coach/coachLine";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, DrinkPicture, Icon, Row, Touchable } from "../../components";
 import { colors, radius, size, space } from "../../constants/theme";
 import { useTextScale } from "../../device/textScale";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useQuickLog from "../../hooks/useQuickLog";
 import { useNow } from "../../state/clock";
 import { useLocale } from "../../state/locale";
@@ -32,15 +33,16 @@ const ICONS = {
 const Offer = ({ drink, amountMl }) => {
   const { t, format } = useLocale();
   const quickLog = useQuickLog();
+  const hasRoom = useWindowDimensions().width >= 360;
   return (
     <Touchable
       label={t.home.logOf(drink.name, format.ml(amountMl), t.quality.name.green)}
       onPress={() => quickLog({ drink, amountMl })}
-      style={[styles.offer, { maxWidth: 132 * useTextScale() }]}
+      style={[styles.offer, { maxWidth: (hasRoom ? 138 : 110) * useTextScale() }]}
       testID="coach-offer"
     >
-      <DrinkPicture drink={drink} size={26} />
-      <View style={styles.shrinks}>
+      {hasRoom && <DrinkPicture drink={drink} size={26} />}
+      <View style={styles.words}>
         <AppText variant="caption" numberOfLines={1}>
           {drink.name}
         </AppText>
@@ -53,7 +55,7 @@ const Offer = ({ drink, amountMl }) => {
 /** The coach's one sentence, for Home's main card. A drink that it proposes is logged with one tap. */
 const CoachLineCard = () => {
   const { t, format } = useLocale();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const line = coachLine({
     now: useNow(),
     entries: useLatestEntries(),
@@ -86,13 +88,13 @@ const CoachLineCard = () => {
 const styles = StyleSheet.create({
   // As high without an offer as with one, so that the chips below stay under the thumb.
   line: { minHeight: size.touch },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   ownLine: { flexBasis: "100%" },
-  shrinks: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingLeft: space.xs },
   offer: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 2,
+
     paddingLeft: space.xs,
     paddingRight: 10,
     borderRadius: radius.control,

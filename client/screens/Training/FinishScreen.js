@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, EmptyState, Note, Row, Screen } from "../../components";
 import MissingContent from "../../components/status/MissingContent";
 import { colors, space } from "../../constants/theme";
-import { useTextScale } from "../../device/textScale";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import { useRuns } from "../../state/challenges";
 import { useCoachLog } from "../../state/coachLog";
 import { useContent } from "../../state/content";
@@ -22,7 +22,7 @@ import ToolButton from "./components/ToolButton";
 import WeekComparison from "./components/WeekComparison";
 
 const Count = ({ label, value, of, testID }) => (
-  <View accessible style={[styles.count, useTextScale() > 1.3 && styles.wide]} testID={testID}>
+  <View accessible style={[styles.count, useIsLargeText() && styles.wide]} testID={testID}>
     <AppText variant="figure">
       {value}
       {of && <Note>/{of}</Note>}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { AppText, Button, EmptyState, Notice, Screen } from "../../components";
+import { Button, EmptyState, Note, Notice, Screen } from "../../components";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLocale } from "../../state/locale";
 import { dismissChange, useWorkshops } from "../../state/workshops";
@@ -55,7 +55,7 @@ const WorkshopsScreen = () => {
           {t.workshops.noConnection}
         </Notice>
       )}
-      <AppText tone="muted">{t.workshops.intro}</AppText>
+      <Note>{t.workshops.intro}</Note>
       {offered.length === 0 && status === "pending" && <EmptyState icon="users" title={t.common.loading} />}
       {offered.length === 0 && status === "success" && (
         <EmptyState icon="calendar" title={t.workshops.empty} message={t.workshops.emptyHint} />

@@ -5,7 +5,7 @@ import { Path, Svg } from "react-native-svg";
 import { AppText } from "../../../components";
 import Logo from "../../../components/sponsor/Logo";
 import { colors, radius, space, type } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 
 /** The certificate in small, with the name as it is typed. Until it is earned it has no figures. */
@@ -13,7 +13,7 @@ const Preview = ({ sponsor, name, from, to, doneCount, unitCount }) => {
   const texts = useLocale().t.certificate;
   const paper = paperColoursOf(sponsor);
   // In large text it would push the form several screens down.
-  if (useTextScale() > 1.3) return null;
+  if (useIsLargeText()) return null;
   return (
     <View style={styles.sheet} testID="certificate-preview">
       <View style={styles.words}>

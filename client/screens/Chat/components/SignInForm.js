@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { AppText, Button, Card, Field, Notice } from "../../../components";
+import { Button, Card, Field, Note, Notice } from "../../../components";
 import { useLocale } from "../../../state/locale";
 
 const SignInForm = ({ error, isBusy, onSignIn }) => {
@@ -16,7 +16,7 @@ const SignInForm = ({ error, isBusy, onSignIn }) => {
 
   return (
     <Card>
-      <AppText tone="muted">{t.expert.intro}</AppText>
+      <Note>{t.expert.intro}</Note>
       <Field
         label={t.expert.code}
         hint={t.expert.codeHint}

@@ -3,6 +3,7 @@ import { swapOffers } from "@drinking-habit/core/drinks/swaps";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, DrinkPicture, Icon, Note, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, space } from "../../../constants/theme";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useSavingText from "../../../hooks/useSavingText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
@@ -11,6 +12,7 @@ import { useLocale } from "../../../state/locale";
 const SwapsCard = ({ drink, amountMl, onChoose }) => {
   const { t, format } = useLocale();
   const savingText = useSavingText();
+  const isLargeText = useIsLargeText();
   const offers = swapOffers(drink, amountMl, useDrinks().catalogue);
   if (offers.length === 0) return null;
 
@@ -22,17 +24,17 @@ const SwapsCard = ({ drink, amountMl, onChoose }) => {
         return (
           <Touchable
             key={swap.id}
-            label={`${t.detail.logThis}: ${swap.name}, ${t.quality.name[qualityOf(swap)]}, ${amount}, ${saving}`}
+            label={`${t.detail.logThis}: ${swap.name}, ${amount}, ${t.quality.name[qualityOf(swap)]}, ${saving}`}
             onPress={() => onChoose({ drink: swap, amountMl: offer.amountMl })}
             style={styles.swap}
             testID="swap"
           >
-            <DrinkPicture drink={swap} size={44} />
+            {!isLargeText && <DrinkPicture drink={swap} />}
             <View style={styles.text}>
               <AppText variant="strong">{swap.name}</AppText>
               <Row wrap>
-                <QualityBadge quality={qualityOf(swap)} variant="small" />
                 <Note>{amount}</Note>
+                <QualityBadge quality={qualityOf(swap)} variant="small" />
               </Row>
               <AppText variant="small">{saving}</AppText>
             </View>

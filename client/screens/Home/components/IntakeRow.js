@@ -4,7 +4,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Icon, ProgressBar, Row, Touchable } from "../../../components";
 import { space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import { useTodayEntries } from "../../../state/log";
 import { useReferences } from "../../../state/plan";
@@ -18,7 +18,7 @@ const SHOWN_AS = {
 const Gauge = memo(function Gauge({ substance, amount, references }) {
   const { t, format } = useLocale();
   const navigation = useNavigation();
-  const isLargeText = useTextScale() > 1.2;
+  const isLargeText = useIsLargeText();
   const { unit, testID } = SHOWN_AS[substance];
   const limit = references && dailyReference(substance, references)?.value;
   const isOver = Boolean(limit) && amount > limit;

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, IconButton, Row } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";
@@ -15,6 +16,7 @@ const ProgrammeHeader = () => {
   const today = useToday();
   const position = programmeDayOf(useProfile().startDate, today);
   const isNarrow = useWindowDimensions().width < 380;
+  const variant = useIsLargeText() ? "label" : isNarrow ? "heading" : "title";
   const shareOf = (weekStart) => Math.max(0, Math.min(1, (position.dayNumber - weekStart) / 7));
 
   return (
@@ -24,7 +26,7 @@ const ProgrammeHeader = () => {
           <AppText variant="small" tone="muted">
             {format.longDay(today)}
           </AppText>
-          <AppText variant={isNarrow ? "heading" : "title"} aria-level={1} testID="programme-day">
+          <AppText variant={variant} role="heading" aria-level={1} testID="programme-day">
             {t.home.phase[position.phase](position)}
           </AppText>
         </View>

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Icon, IconButton, Row, showToast } from "../../../components";
+import { AppText, Button, Icon, IconButton, Row, showToast, Touchable } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import { dismissPrompt, useDismissedPrompts } from "../../../state/prompts";
 import useInstallPrompt from "../../Install/useInstallPrompt";
@@ -25,6 +26,7 @@ const Prompt = () => {
     useBackupPrompt(),
     useInstallPrompt(),
   ];
+  const isLargeText = useIsLargeText();
   const dismissed = useDismissedPrompts();
   const { mutate: dismiss } = useMutation({
     mutationFn: dismissPrompt,
@@ -38,13 +40,33 @@ const Prompt = () => {
     if (!prompt.staysOpen) dismiss(prompt.id);
   };
 
+  const [action, ...otherActions] = prompt.actions;
+  // A single action follows in the sentence's own line, which keeps the day's task in view.
+  const isCompact = otherActions.length === 0;
+
   return (
     <View style={styles.prompt} testID="home-prompt">
-      <Row>
-        <Icon name={prompt.icon} tone="accentLight" />
-        <AppText variant="small" style={styles.text}>
-          {prompt.text}
-        </AppText>
+      <Row style={styles.line}>
+        {!isLargeText && <Icon name={prompt.icon} tone="accentLight" />}
+        {isCompact ? (
+          <Touchable
+            label={`${prompt.text} ${action.label}`}
+            onPress={() => follow(action)}
+            style={styles.text}
+            testID={action.testID}
+          >
+            <AppText variant="small">
+              {`${prompt.text} `}
+              <AppText variant="label" tone="accentLight">
+                {isLargeText ? action.label : action.label.replaceAll(" ", "\u00a0")}
+              </AppText>
+            </AppText>
+          </Touchable>
+        ) : (
+          <AppText variant="small" style={styles.text}>
+            {prompt.text}
+          </AppText>
+        )}
         <IconButton
           icon="x"
           tone="muted"
@@ -53,25 +75,28 @@ const Prompt = () => {
           testID="dismiss-prompt"
         />
       </Row>
-      <Row wrap gap="xs" style={styles.actions}>
-        {prompt.actions.map((action) => (
-          <Button
-            key={action.label}
-            {...action}
-            kind="quiet"
-            onPress={() => follow(action)}
-            style={styles.action}
-          />
-        ))}
-      </Row>
+      {!isCompact && (
+        <Row wrap style={styles.actions}>
+          {prompt.actions.map((offered) => (
+            <Button
+              key={offered.label}
+              {...offered}
+              kind="quiet"
+              onPress={() => follow(offered)}
+              style={styles.action}
+            />
+          ))}
+        </Row>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  prompt: { paddingLeft: space.md, borderRadius: radius.control, backgroundColor: colors.accentWash },
-  text: { flex: 1, paddingVertical: space.sm },
-  actions: { rowGap: 0, marginTop: -space.md, paddingLeft: 20, paddingRight: space.xs },
+  prompt: { marginVertical: -space.xs, borderRadius: radius.control, backgroundColor: colors.accentWash },
+  line: { paddingLeft: space.md },
+  text: { flex: 1, justifyContent: "center", marginRight: -space.sm, paddingVertical: space.sm },
+  actions: { gap: 0, justifyContent: "space-evenly", marginTop: -space.md },
   action: { maxWidth: "100%" },
 });
 

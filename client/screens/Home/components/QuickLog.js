@@ -4,8 +4,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, DrinkPicture, QualityBadge, Row, Touchable } from "../../../components";
-import { colors, radius, space } from "../../../constants/theme";
+import { colors, fonts, radius, size, space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useQuickLog from "../../../hooks/useQuickLog";
 import { useNow } from "../../../state/clock";
 import { useDrinks } from "../../../state/drinks";
@@ -14,6 +15,11 @@ import { useUses } from "../../../state/log";
 import { useMySwap } from "../../../state/plan";
 
 const SETTLE_MS = 120_000;
+
+// A name is set smaller if its longest word would not fit beside the picture.
+const SCREEN_MARGINS = 40;
+const CHIP_MARGINS = 12;
+const LETTER_WIDTH = 7.8;
 
 /** The uses and the hour, held still after a drink is logged until Home is left or the finger is surely gone. */
 const useSettledHabits = () => {
@@ -34,8 +40,12 @@ const useSettledHabits = () => {
 const QuickChip = memo(function QuickChip({ drink, amountMl }) {
   const { t, format } = useLocale();
   const quickLog = useQuickLog();
-  const isLargeText = useTextScale() > 1.2;
-  const isNarrow = useWindowDimensions().width < 380;
+  const isLargeText = useIsLargeText();
+  const width = Math.min(useWindowDimensions().width, size.column);
+  const pictureSize = width < 380 ? 28 : 36;
+  const nameRoom = (width - SCREEN_MARGINS) / (isLargeText ? 1 : 2) - CHIP_MARGINS - pictureSize;
+  const longestWord = Math.max(...drink.name.split(/[ -]/).map((word) => word.length));
+  const isTight = longestWord * LETTER_WIDTH * useTextScale() > nameRoom;
   const quality = qualityOf(drink);
   return (
     <Touchable
@@ -45,8 +55,12 @@ const QuickChip = memo(function QuickChip({ drink, amountMl }) {
       testID="quick-log"
     >
       <View style={styles.drink}>
-        <DrinkPicture drink={drink} size={isNarrow ? 30 : 38} />
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <DrinkPicture drink={drink} size={pictureSize} />
+        <AppText
+          variant={isTight ? "caption" : "label"}
+          numberOfLines={isLargeText ? undefined : 2}
+          style={styles.name}
+        >
           {drink.name}
         </AppText>
       </View>
@@ -86,7 +100,7 @@ const styles = StyleSheet.create({
   },
   wideChip: { flexBasis: "100%" },
   drink: { minHeight: 40, flexDirection: "row", alignItems: "center", gap: 2 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0, fontFamily: fonts.semibold },
   facts: { paddingHorizontal: 6 },
 });
 

@@ -2,7 +2,7 @@ import { alcoholFreeMl, QUALITIES, volumesOf } from "@drinking-habit/core/drinks
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import { useStreak, useTodayEntries } from "../../../state/log";
 import { useConditions, usePace, useTargetMl } from "../../../state/plan";
@@ -23,7 +23,7 @@ const RingAndFigures = () => {
   const { hasFluidLimit } = useConditions();
   const room = useWindowDimensions().width - BESIDE_RING;
   // With large text the figures move below the ring.
-  const diameter = useTextScale() > 1.3 ? RING.withLargeText : Math.max(RING.min, Math.min(RING.max, room));
+  const diameter = useIsLargeText() ? RING.withLargeText : Math.max(RING.min, Math.min(RING.max, room));
 
   return (
     <Row wrap gap="lg" style={styles.top}>

@@ -1,6 +1,6 @@
 import { dailyAmounts } from "@drinking-habit/core/log/statistics";
 import { useRef } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card, Note, Row } from "../../../components";
 import { isStrayTap } from "../../../components/controls/lastTap";
 import { colors, space } from "../../../constants/theme";
@@ -26,6 +26,7 @@ const AmountChart = ({ history: { entries, period, earlierDay }, onOpenDay }) =>
   const scale = scaleOf(Math.max(...targetsMl, ...days.map(({ total }) => total)));
   const topMl = scale.at(-1) * 1.04;
   const isWeek = days.length === 7;
+  const daysPerDate = useWindowDimensions().width < 360 ? 14 : 7;
   // Days before the log began were not missed.
   const counted = earlierDay ? days : days.slice(days.findIndex(({ total }) => total > 0));
   const summary = t.logbook.metDays(counted.filter(({ met }) => met).length, counted.length);
@@ -65,7 +66,7 @@ const AmountChart = ({ history: { entries, period, earlierDay }, onOpenDay }) =>
         </Pressable>
         <View aria-hidden style={styles.axis}>
           {days
-            .filter((_, index) => isWeek || index % 7 === 0)
+            .filter((_, index) => isWeek || index % daysPerDate === 0)
             .map(({ day }) => (
               <Tick key={day} style={isWeek ? styles.weekday : styles.week}>
                 {isWeek ? format.weekday(day) : format.dayAndMonth(day)}

@@ -2,7 +2,7 @@ import { servingOf } from "@drinking-habit/core/log/draft";
 import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, Note } from "../../../components";
 import SwapPair from "../../../components/drinks/SwapPair";
 import useSavingText from "../../../hooks/useSavingText";
@@ -22,12 +22,12 @@ const LeverCard = ({ history: { entries, period }, lever }) => {
   return (
     <Card title={t.logbook.lever} testID="lever">
       <SwapPair old={drink} better={swap} />
-      <AppText centred>
-        <AppText variant="strong" tone="accentLight">
+      <View>
+        <AppText centred variant="strong" tone="accentLight">
           {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(saving, drink, swap))}
         </AppText>
-        <Note>{`\n${t.logbook[isWeekly ? "leverBasis" : "leverBasisSoFar"](format.ml(weeklyMl))}`}</Note>
-      </AppText>
+        <Note centred>{t.logbook[isWeekly ? "leverBasis" : "leverBasisSoFar"](format.ml(weeklyMl))}</Note>
+      </View>
       <Button
         kind="secondary"
         label={isTaken ? t.plan.swap.show : t.plan.swap.take}

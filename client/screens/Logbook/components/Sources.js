@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppText, DrinkPicture, Icon, Note, Touchable } from "../../../components";
 import { space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { useReferences } from "../../../state/plan";
@@ -13,7 +13,7 @@ const Sources = ({ sources, substance }) => {
   const navigation = useNavigation();
   const references = useReferences();
   const { drinkOf } = useDrinks();
-  const name = { flexGrow: 1, flexShrink: 1, flexBasis: 100 * useTextScale() };
+  const isLargeText = useIsLargeText();
   return (
     <View>
       {sources.map((source) => {
@@ -28,8 +28,8 @@ const Sources = ({ sources, substance }) => {
             style={styles.source}
             testID="intake-source"
           >
-            <DrinkPicture drink={drink} size={36} />
-            <View style={name}>
+            {!isLargeText && <DrinkPicture drink={drink} size={36} />}
+            <View style={isLargeText ? styles.ownLine : styles.name}>
               <AppText variant="label">{drink.name}</AppText>
               <Note variant="caption">{volume}</Note>
             </View>
@@ -47,9 +47,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: space.sm,
+    columnGap: space.xs,
     paddingVertical: 6,
   },
+  name: { flex: 1 },
+  ownLine: { width: "100%" },
 });
 
 export default Sources;

@@ -19,7 +19,7 @@ const CurrentStreak = () => {
 
 /** The volumes by class, as a bar that `wholeMl` fills and as figures. */
 const Classes = ({ volumes, wholeMl }) => {
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const shares = sharesOf(volumes);
   const column = { flexGrow: 1, flexBasis: 76 * useTextScale() };
   return (
@@ -41,6 +41,7 @@ const Classes = ({ volumes, wholeMl }) => {
           </View>
         ))}
       </Row>
+      <Note variant="caption">{t.quality.scoreRule}</Note>
     </>
   );
 };

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText, Icon, Note, Row, Touchable } from "../../../components";
 import { colors, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 
 /** Large text needs the icon's room. */
 export const RowIcon = ({ name, tone = "accentLight" }) =>
-  useTextScale() < 1.5 && <Icon name={name} tone={tone} />;
+  !useIsLargeText() && <Icon name={name} tone={tone} />;
 
 /** Icon, title and current value. It takes a Button's props; `mark` is the icon at its end. */
 const SettingRow = ({ icon, label, value, note, mark = "chevron-right", tone, busy, onPress, ...props }) => (
@@ -56,7 +56,7 @@ export const FoldingRow = ({ children, ...props }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1, minWidth: 0, marginRight: -space.sm },
   line: { rowGap: 0 },
   shrinking: { flexShrink: 1, minWidth: 0 },
   details: { gap: space.md, paddingBottom: space.xs },

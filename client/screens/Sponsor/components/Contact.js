@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Card } from "../../../components";
 import TextLink from "../../../components/text/Markdown/TextLink";
 import { colors, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import LinkRow from "./LinkRow";
 import Section from "./Section";
 
 const ContactText = ({ text }) => {
   // A phone number that breaks across lines reads as two, but large text leaves it no line of its own.
-  const gap = useTextScale() > 1.3 ? " " : "\u00a0";
+  const gap = useIsLargeText() ? " " : "\u00a0";
   return (
     <AppText testID="sponsor-contact-text">
       {splitContacts(text).map((piece, index) =>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, Icon, Row } from "../../../components";
 import { space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 
 const REASON_ICONS = {
@@ -16,7 +16,7 @@ const REASON_ICONS = {
 const PrivacyPromise = () => {
   const texts = useLocale().t.sponsor.privacy;
   const navigation = useNavigation();
-  const hasRoomForIcons = useTextScale() <= 1.3;
+  const hasRoomForIcons = !useIsLargeText();
   return (
     <Card hero title={texts.title} testID="sponsor-privacy">
       <Row wrap>

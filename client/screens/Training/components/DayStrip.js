@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, Icon } from "../../../components";
 import { colors, fonts, radius, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
 import useMeasureText from "./useMeasureText";
@@ -23,7 +23,7 @@ const DayStrip = ({ days, rule }) => {
   const { t, format } = useLocale();
   const { numberText, valueText } = useMeasureText();
   const today = useToday();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const describe = ({ day, status, isLogged, value }) =>
     `${format.weekday(day)}: ${t.challenges.status[status]}${rule && isLogged ? `, ${valueText(rule, value)}` : ""}`;
 

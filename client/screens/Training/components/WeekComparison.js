@@ -2,7 +2,7 @@ import { DAYS_TO_COMPARE } from "@drinking-habit/core/coach/challenges";
 import { StyleSheet, View } from "react-native";
 import { AppText, Figure, Note, ProgressBar, Row } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import useMeasureText from "./useMeasureText";
 
@@ -13,8 +13,12 @@ const Tile = ({ row }) => {
   const largest = Math.max(before, after) || 1;
 
   return (
-    <View style={[styles.tile, useTextScale() > 1.3 && styles.wide]} testID={`week-${measure}`}>
-      <Figure label={t.recap.measure[measure]} value={format.number(after)} unit={unitOf(measure) || null} />
+    <View style={[styles.tile, useIsLargeText() && styles.wide]} testID={`week-${measure}`}>
+      <Figure
+        label={t.recap.measure[measure]}
+        value={format.number(after)}
+        unit={measure === "score" ? "/ 100" : unitOf(measure)}
+      />
       {change !== null && (
         <>
           <View style={styles.bars}>

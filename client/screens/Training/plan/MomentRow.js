@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppText, DrinkPicture, Icon, IconButton, Note, Row, Touchable } from "../../../components";
 import { colors, radius, size, space } from "../../../constants/theme";
-import { useTextScale } from "../../../device/textScale";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useQuickLog from "../../../hooks/useQuickLog";
 import { useOpenLogSheet } from "../../../state/draft";
 import { useLocale } from "../../../state/locale";
@@ -44,7 +44,7 @@ const TodayMark = ({ moment, status, timing }) => {
 const MomentRow = ({ moment, days, keptCount, dueCount, timing }) => {
   const { t, format } = useLocale();
   const navigation = useNavigation();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const { status } = days.at(-1);
   const when = `${moment.time ?? t.plan.moments.anyTime} · ${t.plan.moments.status[status]}`;
   const what = `${format.ml(moment.amountMl)} ${moment.name}`;

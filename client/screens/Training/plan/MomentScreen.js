@@ -26,32 +26,40 @@ import { useLocale } from "../../../state/locale";
 import { planMoments, removeMoment, useMoments, useMyDay, useUsualGreenDrink } from "../../../state/plan";
 import PlanForm from "./PlanForm";
 
+// Where the week does not fit in one line, the weekend moves down as a whole.
+const WEEK_PARTS = [EVERY_DAY.slice(0, 5), EVERY_DAY.slice(5)];
+
 const Weekdays = ({ value, onChange, error }) => {
   const { t } = useLocale();
+  const checkbox = (weekday) => {
+    const name = t.plan.moment.weekdayNames[weekday - 1];
+    const isChosen = value.includes(weekday);
+    return (
+      <Touchable
+        key={weekday}
+        role="checkbox"
+        aria-checked={isChosen}
+        label={name}
+        onPress={() =>
+          onChange(EVERY_DAY.filter((day) => (day === weekday ? !isChosen : value.includes(day))))
+        }
+        style={[styles.weekday, isChosen && styles.chosen]}
+        testID="moment-weekday"
+      >
+        <AppText variant="label" tone={isChosen ? "onAccent" : "muted"}>
+          {name.slice(0, 2)}
+        </AppText>
+      </Touchable>
+    );
+  };
   return (
     <FieldFrame label={t.plan.moment.weekdays} error={error}>
       <Row wrap gap="xs" role="group" aria-label={t.plan.moment.weekdays}>
-        {EVERY_DAY.map((weekday) => {
-          const name = t.plan.moment.weekdayNames[weekday - 1];
-          const isChosen = value.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-checked={isChosen}
-              label={name}
-              onPress={() =>
-                onChange(EVERY_DAY.filter((day) => (day === weekday ? !isChosen : value.includes(day))))
-              }
-              style={[styles.weekday, isChosen && styles.chosen]}
-              testID="moment-weekday"
-            >
-              <AppText variant="label" tone={isChosen ? "onAccent" : "muted"}>
-                {name.slice(0, 2)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {WEEK_PARTS.map((part) => (
+          <Row key={part[0]} wrap gap="xs" style={styles.part}>
+            {part.map(checkbox)}
+          </Row>
+        ))}
       </Row>
     </FieldFrame>
   );
@@ -141,7 +149,7 @@ const MomentScreen = ({ navigation, route }) => {
                   t.plan.moment.changeDrink,
                   t.quality.name[qualityOf(form.drink)],
                 ].join(", ")}
-                trailing={<QualityBadge quality={qualityOf(form.drink)} variant="caption" />}
+                trailing={<QualityBadge quality={qualityOf(form.drink)} />}
                 onPress={() => navigation.navigate("PickDrink", { returnTo: route.name })}
                 testID="moment-drink"
               />
@@ -164,6 +172,7 @@ const MomentScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
+  part: { maxWidth: "100%" },
   weekday: {
     alignItems: "center",
     justifyContent: "center",

@@ -8,6 +8,7 @@ import StepRow from "../../../components/controls/StepRow";
 import MissingContent from "../../../components/status/MissingContent";
 import ReviewNote from "../../../components/status/ReviewNote";
 import { colors } from "../../../constants/theme";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useToday } from "../../../state/clock";
 import { useLocale } from "../../../state/locale";
 import { useProfile } from "../../../state/profile";
@@ -25,6 +26,7 @@ const Summary = ({ position, units, weeks }) => {
   const navigation = useNavigation();
   const unit = units.find(({ isToday }) => isToday);
   const phase = t.home.phase[position.phase](position);
+  const isLargeText = useIsLargeText();
   const hint = t.training.phaseHint[position.phase];
 
   return (
@@ -35,7 +37,7 @@ const Summary = ({ position, units, weeks }) => {
             {phase}
           </AppText>
         )}
-        <AppText variant="title" aria-level={2}>
+        <AppText variant={isLargeText ? "button" : "title"} role="heading" aria-level={2}>
           {unit?.title ?? phase}
         </AppText>
       </View>
