@@ -179,13 +179,14 @@ test("the core job works by keyboard alone", async (t) => {
   await expectText(page, "today-amount", "150 / 1,500 ml");
 });
 
-test("on a small phone, Undo covers neither chips nor header, and does not follow to the next screen", async (t) => {
+test("on a small phone, Undo covers neither ring nor Settings, and does not follow to the next screen", async (t) => {
   const { page } = await openJoinedApp(t, { viewport: SMALL_PHONE });
   await tap(page, "quick-log");
   const box = (id) => byId(page, id).first().boundingBox();
   await eventually(async () => {
-    const [undo, settings, chip] = await Promise.all(["undo", "open-settings", "quick-log"].map(box));
-    assert.ok(undo.y >= settings.y + settings.height && undo.y + undo.height <= chip.y);
+    const [undo, settings] = await Promise.all(["undo", "open-settings"].map(box));
+    const ring = await page.getByRole("img", { name: /^Today/ }).boundingBox();
+    assert.ok(undo.y >= 0 && undo.y + undo.height <= ring.y && undo.x + undo.width <= settings.x);
   });
   await tap(page, "open-settings");
   await expectCount(page, "undo", 0);
