@@ -38,7 +38,7 @@ test("acceptance check 5: day 1 is open and day 2 is announced as locked, with t
 
   await tap(page, "tab-training");
   await expectLocked(page, "unit-row", [false, true]);
-  await page.getByRole("button", { name: /Day 2 · Locked, opens Thu,? 7 Jan/, disabled: true }).waitFor();
+  await page.getByRole("button", { name: /Day 2 · Locked until Thu,? 7 Jan/, disabled: true }).waitFor();
   await expectText(page, "review-note", "This content has not been reviewed by an expert.");
   await expectAccessible(page);
 

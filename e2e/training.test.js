@@ -133,8 +133,8 @@ test("29 days of an office worker who drinks too little and too much cola, of wh
   await tap(page, "open-finish");
   await expectText(page, "week-amountMl", "Amount1,600mlwas 1,100 ml+500 ml");
   await expectText(page, "week-freeSugarG", "Sugar11gwas 86 g−75 g");
-  await expectText(page, "finish-units", "1/28Units");
-  await expectText(page, "finish-days", /^18\/28/);
+  await expectText(page, "finish-units", "1 / 28Units");
+  await expectText(page, "finish-days", /^18 \/ 28/);
   await expectText(page, "finish-badges", /^1/);
   await expectText(page, "finish-note", NOTE);
   await expectText(page, "finish-habit", /daily targetOn 6 of 7 days/);

@@ -15,7 +15,10 @@ const Button = ({ label, kind = "primary", icon, busy = false, onPress, ...props
   const Face = kind === "primary" ? Gradient : View;
   return (
     <Touchable label={label} aria-busy={busy} onPress={() => !busy && onPress()} {...props}>
-      <Face {...(kind === "primary" && { name: "accent" })} style={[styles.face, styles[kind]]}>
+      <Face
+        {...(kind === "primary" && { name: "accent" })}
+        style={[styles.face, styles[kind], isLargeText && styles.slim]}
+      >
         {busy ? (
           <ActivityIndicator aria-hidden color={colors[tone]} />
         ) : (
@@ -41,6 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   label: { flexShrink: 1, minWidth: 0 },
+  slim: { paddingHorizontal: 6 },
   secondary: { borderWidth: 1, borderColor: colors.outline },
   quiet: { minHeight: 44, paddingHorizontal: space.sm },
   danger: { borderWidth: 1, borderColor: colors.danger },

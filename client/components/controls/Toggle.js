@@ -8,7 +8,7 @@ import Touchable from "./Touchable";
 
 const TRAVEL = 26;
 const SLIDE_MS = 160;
-const LABEL_WIDTH_MIN = 100;
+const LABEL_WIDTH_MIN = 110;
 
 /** A switch with its label; the whole row can be tapped. */
 const Toggle = ({ leading, label, description, value, onChange, ...props }) => {

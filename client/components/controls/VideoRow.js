@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, ListRow } from "..";
 import { colors, radius, space } from "../../constants/theme";
-import useIsLargeText from "../../hooks/useIsLargeText";
 import { useLocale } from "../../state/locale";
 
 /**
@@ -13,7 +12,6 @@ const VideoRow = ({ video, hasPicture, divided, onUnreachable }) => {
   const { id, title, durationSec, isSilent, thumbUrl } = video;
   const { t } = useLocale();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < 380;
   const thumbnail = (
     <View aria-hidden style={styles.thumbnail}>
@@ -28,8 +26,8 @@ const VideoRow = ({ video, hasPicture, divided, onUnreachable }) => {
     <ListRow
       title={title}
       subtitle={t.knowledge.videoFacts(Math.round(durationSec), isSilent)}
-      leading={isLargeText ? null : thumbnail}
-      trailing={isNarrow && !isLargeText ? null : <Icon name="play-circle" size={24} tone="accentLight" />}
+      leading={thumbnail}
+      trailing={isNarrow ? null : <Icon name="play-circle" size={24} tone="accentLight" />}
       divided={divided}
       onPress={() => navigation.navigate("Video", { id })}
       style={styles.row}

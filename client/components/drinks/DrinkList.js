@@ -34,7 +34,7 @@ const DrinkOption = memo(function DrinkOption({ drink, amountMl, brand, note, on
       testID="drink-option"
     >
       {!isLargeText && <DrinkPicture drink={drink} />}
-      <AppText style={isLargeText ? styles.ownLine : styles.name}>
+      <AppText variant={isLargeText ? "small" : "body"} style={isLargeText ? styles.ownLine : styles.name}>
         {drink.name}
         {note !== "" && <AppText variant="small" tone="accentLight">{`\n${note}`}</AppText>}
       </AppText>

@@ -39,7 +39,9 @@ export default {
     start: () =>
       "Ein guter Einstieg. Sobald ein ganzer Tag eingetragen ist, richtet sich der Vorschlag nach dir.",
     gap: (won, days, mean) =>
-      `Hier ist für dich am meisten drin: Zuletzt hat das an ${won} ${ofLogged(days)} geklappt. Dein Schnitt: ${mean}.`,
+      won === 0
+        ? `Hier ist für dich am meisten drin. Dein Schnitt zuletzt: ${mean}.`
+        : `Hier ist für dich am meisten drin: Zuletzt hat das an ${won} ${ofLogged(days)} geklappt. Dein Schnitt: ${mean}.`,
     keep: (won, days) =>
       `Das hat zuletzt schon an ${won} ${ofLogged(days)} geklappt. Mach eine Gewohnheit daraus.`,
   },
@@ -50,7 +52,7 @@ export default {
   one: "Challenge",
   start: "Heute starten",
   startTomorrow: "Ab morgen starten",
-  lostToday: "Für heute lässt sich diese Regel nicht mehr erfüllen.",
+  lostToday: "Der heutige Tag ist nicht mehr zu schaffen.",
   replaceTitle: (title) => `„${title}“ dafür beenden?`,
   replaceHint: "Es läuft immer nur eine Challenge.",
   replace: "Beenden und wechseln",

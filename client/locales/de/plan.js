@@ -124,6 +124,7 @@ export default {
     becomesChip: "Das bessere Getränk steht dann auf der Startseite zum Antippen bereit.",
     begin: "Tausch beginnen",
     replaces: (pair) => `Ersetzt deinen bisherigen Tausch: ${pair}.`,
+    noneYet: "Noch kein Tausch",
     none: "Sobald dein Logbuch ein Getränk zeigt, das sich zu tauschen lohnt, steht hier ein Vorschlag.",
     daily: (name) => `${name} am Tag`,
     before: "Vorher",

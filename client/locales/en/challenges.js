@@ -38,7 +38,9 @@ export default {
   reason: {
     start: () => "A good one to begin with. Once a whole day is logged, the proposal follows your log.",
     gap: (won, days, mean) =>
-      `You have most to gain here: lately this worked on ${won} ${ofLogged(days)}. Your average: ${mean}.`,
+      won === 0
+        ? `You have most to gain here. Your average lately: ${mean}.`
+        : `You have most to gain here: lately this worked on ${won} ${ofLogged(days)}. Your average: ${mean}.`,
     keep: (won, days) => `Lately this already worked on ${won} ${ofLogged(days)}. Make it a habit.`,
   },
   lastDays: "Your last 7 days",
@@ -48,7 +50,7 @@ export default {
   one: "Challenge",
   start: "Start today",
   startTomorrow: "Start tomorrow",
-  lostToday: "This rule can no longer be kept today.",
+  lostToday: "Today can no longer be won.",
   replaceTitle: (title) => `End “${title}” for it?`,
   replaceHint: "One challenge runs at a time.",
   replace: "End and switch",
@@ -60,7 +62,7 @@ export default {
     won: () => "Today is won.",
     missed: (value) => `Today: ${value}. Tomorrow is a new day.`,
   },
-  rests: (title) => `“${title}” is paused: it does not suit what you have set about your health.`,
+  rests: (title) => `“${title}” is paused: it does not suit your health settings.`,
   restsInShort: "Challenge paused",
   alreadyWon: "The badge is already yours.",
   outOfReach: "The badge is out of reach this time. Each further day still does you good.",

@@ -38,7 +38,7 @@ export default {
     harm: "Alcohol raises the risk of several cancers. Those who drink anyway should avoid large amounts and binges. None at all for children and adolescents, in pregnancy and breastfeeding, with medication, or with an illness that it worsens.",
   },
   sources: "From these drinks",
-  noSources: "None of today’s entries holds any.",
+  noSources: "There is none in today’s drinks.",
   sourcesInTotal: "In the whole period, from",
   lever: "Your biggest lever",
   perWeek: (saving) => `Each week ${saving}`,

@@ -123,6 +123,7 @@ export default {
     becomesChip: "The better drink is then one tap away on Home.",
     begin: "Start this swap",
     replaces: (pair) => `This replaces your current swap: ${pair}.`,
+    noneYet: "No swap yet",
     none: "Once your logbook shows a drink worth swapping, you will find a suggestion here.",
     daily: (name) => `${name} a day`,
     before: "Before",

@@ -10,7 +10,7 @@ export default {
     completed: "All units stay open. Your plan, challenges and recaps go on.",
   },
   status: {
-    locked: (date) => `Locked, opens ${date}`,
+    locked: (date) => `Locked until ${date}`,
     open: () => "Open",
     current: () => "Today",
     done: () => "Done",

@@ -36,7 +36,7 @@ afterEach(() => global.fetch.mockRestore?.());
 
 test("day 2 is announced as locked, a failed save is shown, and a unit's video follows its captions", async () => {
   await tap("tab-training");
-  expect(await screen.findByRole("button", { name: /Day 2 · Locked, opens/ })).toBeDisabled();
+  expect(await screen.findByRole("button", { name: /Day 2 · Locked until/ })).toBeDisabled();
   await tap("unit-row");
 
   await withFullDisk(async () => {

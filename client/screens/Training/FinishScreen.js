@@ -25,7 +25,7 @@ const Count = ({ label, value, of, testID }) => (
   <View accessible style={[styles.count, useIsLargeText() && styles.wide]} testID={testID}>
     <AppText variant="figure">
       {value}
-      {of && <Note>/{of}</Note>}
+      {of && <Note>{`\u00a0/\u00a0${of}`}</Note>}
     </AppText>
     <Note centred>{label}</Note>
   </View>

@@ -25,6 +25,7 @@ test("a challenge keeps its rule through an edit, rests under a doctor's limit, 
   await expectText("challenge-row", /on 2 of 7 days/);
 
   await act(() => changeMyDay({ myDay: SHIFTS.day, conditions: { hasFluidLimit: true }, moments: [] }));
+  await expectText("challenge-rests", /“On target” is paused/);
   await expectCount("challenge-run", 0);
   await expectCount("challenge-row", 5);
   await tap("start-challenge");

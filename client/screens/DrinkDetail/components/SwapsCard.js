@@ -31,7 +31,7 @@ const SwapsCard = ({ drink, amountMl, onChoose }) => {
           >
             {!isLargeText && <DrinkPicture drink={swap} />}
             <View style={styles.text}>
-              <AppText variant="strong">{swap.name}</AppText>
+              <AppText variant={isLargeText ? "label" : "strong"}>{swap.name}</AppText>
               <Row wrap>
                 <Note>{amount}</Note>
                 <QualityBadge quality={qualityOf(swap)} variant="small" />

@@ -2,21 +2,35 @@ import { heavyWeekG, LOOK_BACK_DAYS } from "@drinking-habit/core/coach/challenge
 import { dailyAmountOf, newSwap, weeksBefore } from "@drinking-habit/core/coach/mySwap";
 import { addDays } from "@drinking-habit/core/days";
 import { biggestLever } from "@drinking-habit/core/log/lever";
+import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Figure, Note, Notice, ProgressBar, Row, useAsk } from "../../../components";
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Figure,
+  Note,
+  Notice,
+  ProgressBar,
+  Row,
+  useAsk,
+} from "../../../components";
 import SwapPair from "../../../components/drinks/SwapPair";
 import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
+import useSavingText from "../../../hooks/useSavingText";
 import { useCoachLog, useRecentLog } from "../../../state/coachLog";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
 import { endSwap, takeSwap, useMySwap } from "../../../state/plan";
 
 /** Offers the given { drink, swap }, or else the biggest lever of the last four weeks. */
-const Offer = ({ log, given, current }) => {
+const Offer = ({ log, given, current, isAlone }) => {
   const { t } = useLocale();
+  const savingText = useSavingText();
   const drinks = useDrinks();
   const { catalogue } = drinks;
   const lever = useMemo(
@@ -25,10 +39,16 @@ const Offer = ({ log, given, current }) => {
   );
   const taking = useGuardedMutation(() => takeSwap(newSwap({ ...lever, ...log, catalogue })));
 
-  if (!lever) return <Note>{t.plan.swap.none}</Note>;
+  if (!lever)
+    return isAlone ? (
+      <EmptyState icon="repeat" title={t.plan.swap.noneYet} message={t.plan.swap.none} />
+    ) : (
+      <Note>{t.plan.swap.none}</Note>
+    );
   // For someone who drinks heavily, a sudden stop can be dangerous.
   const heavyG = lever.drink.alcoholPct > 0 && heavyWeekG(log);
   if (heavyG) return <AlcoholAdvice heavyG={heavyG} />;
+  const isWeekly = lever.saving && daysCovered(log.entries, log.today) >= 7;
   return (
     <>
       <SwapPair
@@ -36,11 +56,16 @@ const Offer = ({ log, given, current }) => {
         old={drinks.findDrink(lever.drink.id) ?? lever.drink}
         better={lever.swap}
       />
+      {lever.saving && (
+        <AppText variant="strong" tone="accentLight">
+          {t.logbook[isWeekly ? "perWeek" : "soFar"](savingText(lever.saving, lever.drink, lever.swap))}
+        </AppText>
+      )}
       <Note>{t.plan.swap.becomesChip}</Note>
       {current && <Note>{t.plan.swap.replaces(t.plan.swap.instead(current.name, current.oldName))}</Note>}
       {taking.isError && <Notice isError>{t.common.saveFailed}</Notice>}
       <Button
-        kind={given ? "primary" : "secondary"}
+        kind={isAlone ? "primary" : "secondary"}
         label={t.plan.swap.begin}
         onPress={taking.mutate}
         testID="begin-swap"
@@ -107,7 +132,11 @@ const SwapCard = ({ title, offered }) => {
   return (
     <Card title={title} testID="my-swap">
       {log &&
-        (isTaken ? <Progress log={log} swap={swap} /> : <Offer log={log} given={offered} current={swap} />)}
+        (isTaken ? (
+          <Progress log={log} swap={swap} />
+        ) : (
+          <Offer log={log} given={offered} current={swap} isAlone={!title} />
+        ))}
     </Card>
   );
 };
