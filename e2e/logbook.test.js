@@ -11,10 +11,7 @@ const reopenAt = async (page, time) => {
 };
 
 const expectCards = async (page, cards) => {
-  for (const [id, text] of Object.entries(cards)) {
-    await scrollTo(page, id);
-    await expectText(page, id, text);
-  }
+  for (const [id, text] of Object.entries(cards)) await scrollTo(page, id, text);
   await expectAccessible(page);
 };
 
@@ -44,7 +41,7 @@ test("the week shows its score, scale, comparison, lever, intake and late caffei
   });
   await expectCards(page, { "late-caffeine": /110 mg of caffeine/, "entry-row": /Still water/ });
 
-  await page.mouse.wheel(0, -9000);
+  await scrollTo(page, "amount-chart");
   await byId(page, "amount-chart").click({ position: { x: 20, y: 100 } });
   await expectText(page, "period-title", "31 Dec 2026");
   await expectText(page, "period-amount", "1,000");

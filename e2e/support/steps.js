@@ -24,13 +24,15 @@ export const tap = (page, id) => press(byId(page, id).first());
 
 export const fill = (page, id, text) => byId(page, id).fill(String(text));
 
+const assertText = (content, expected) => {
+  const text = content.replace(/\s+/g, " ").trim();
+  if (expected instanceof RegExp) assert.match(text, expected);
+  else assert.equal(text, expected);
+};
+
 /** Waits until the first element with this id has exactly this text, or text that matches this pattern. */
 export const expectText = (page, id, expected) =>
-  eventually(async () => {
-    const text = (await byId(page, id).first().textContent()).replace(/\s+/g, " ").trim();
-    if (expected instanceof RegExp) assert.match(text, expected);
-    else assert.equal(text, expected);
-  });
+  eventually(async () => assertText(await byId(page, id).first().textContent(), expected));
 
 export const expectCount = (page, id, count) =>
   eventually(async () => assert.equal(await byId(page, id).count(), count));
@@ -79,13 +81,22 @@ export const logDrink = async (page, search, fields) => {
   await byId(page, "save-entry").waitFor({ state: "detached" });
 };
 
-/** Scrolls down a long list until it has drawn an element with this id. */
-export const scrollTo = async (page, id) => {
-  await page.mouse.move(100, 300);
-  await eventually(async () => {
-    if ((await byId(page, id).count()) > 0) return;
-    await page.mouse.wheel(0, 150);
-    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+// Runs in the page. At its end the list starts again, since on a busy machine it skips rows that pass quickly.
+const scrollOn = async () => {
+  const list = document
+    .elementsFromPoint(100, 300)
+    .find((element) => /auto|scroll/.test(getComputedStyle(element).overflowY));
+  const before = list.scrollTop;
+  list.scrollTop += 150;
+  if (list.scrollTop === before) list.scrollTop = 0;
+  await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+};
+
+/** Scrolls through a long list until it has drawn an element with this id, and with the `expected` text. */
+export const scrollTo = (page, id, expected = /^/) =>
+  eventually(async () => {
+    const texts = await byId(page, id).allTextContents();
+    if (texts.length > 0) return assertText(texts[0], expected);
+    await page.evaluate(scrollOn);
     assert.fail(`${id} is not in the list`);
   });
-};
