@@ -13,7 +13,7 @@ test("a swap logs the amount that its saving is for, keeps the typed time, and n
   await chooseDrink(page, "vodka");
   await fill(page, "taken-time", "08:15");
   await tap(page, "open-drink-detail");
-  await expectText(page, "scale-alcoholPct", /This decides the class/);
+  await expectText(page, "scale-alcoholPct", /This decides the colour/);
   await expectAccessible(page);
   const swap = byId(page, "swap")
     .filter({ hasText: /\d{3}\sml/ })

@@ -128,7 +128,7 @@ export default {
   labelIntro:
     "Füge Zutatenliste oder Nährwerttabelle ein oder tippe sie ab. Der Text bleibt auf deinem Gerät.",
   labelText: "Text vom Etikett",
-  labelExample: "Zutaten: Wasser, Zucker, Koffein (0,03 %) …",
+  labelExample: "Zutaten: Wasser, Zucker, Koffein (0,03\u00a0%)\u00a0…",
   labelTooLong: (max) => `Der Text darf höchstens ${max} Zeichen haben.`,
   labelMissing: "Bitte füge zuerst den Text vom Etikett ein.",
   found: "Je 100 ml",

@@ -2,9 +2,9 @@ export default {
   portion: (amount) => `In ${amount}`,
   cubes: (count, grams) => `About ${count} sugar ${count === 1 ? "cube" : "cubes"} of ${grams} g.`,
   milkSugar: (amount) =>
-    `${amount} of the sugar is milk’s own. That counts for the class, but not as free sugar.`,
+    `${amount} of the sugar is milk’s own. That counts for the colour, but not as free sugar.`,
   per100: "Per 100 ml",
-  decides: "This decides the class.",
+  decides: "This decides the colour.",
   thresholds: {
     sugarG100: (limit) => `Green at 0, yellow up to ${limit} g, red above.`,
     caffeineMg100: (limit) => `Green at 0, yellow up to ${limit} mg, red above.`,
