@@ -72,11 +72,7 @@ test("29 days of an office worker who drinks too little and too much cola, of wh
   await expectText(page, "next-step", /86 g of sugar a day: Cola/);
   await tap(page, "back");
   await openChallenges(page);
-  await expectText(
-    page,
-    "proposed-challenge",
-    /At most 25 g of free sugar.*0 of 7 logged days. Your average: 86 g/,
-  );
+  await expectText(page, "proposed-challenge", /At most 25 g of free sugar.*Your average lately: 86 g/);
   await expectAccessible(page);
   await tap(page, "start-challenge");
   await expectText(page, "challenge-state", "Challenge · day 1 of 7");
