@@ -13,7 +13,7 @@ import { DraftProvider } from "./state/draft";
 import { ExpertProvider } from "./state/expert";
 import { LocaleProvider } from "./state/locale";
 import { queryClient } from "./state/queries";
-import { loadStartup, Restart } from "./state/startup";
+import { loadStartup, Restart, SharedQueriesProvider } from "./state/startup";
 
 /** One run of the app. It starts in an effect, when the screens of the previous run and their work are gone. */
 const Run = ({ whileStopped }) => {
@@ -30,19 +30,21 @@ const Run = ({ whileStopped }) => {
   if (!data) return null;
   return (
     <ErrorBoundary>
-      <ClockProvider>
-        <LocaleProvider initialChoice={data.chosenLanguage}>
-          <DraftProvider>
-            <ChatProvider>
-              <ExpertProvider>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
-              </ExpertProvider>
-            </ChatProvider>
-          </DraftProvider>
-        </LocaleProvider>
-      </ClockProvider>
+      <SharedQueriesProvider>
+        <ClockProvider>
+          <LocaleProvider initialChoice={data.chosenLanguage}>
+            <DraftProvider>
+              <ChatProvider>
+                <ExpertProvider>
+                  <DialogProvider>
+                    <RootNavigator />
+                  </DialogProvider>
+                </ExpertProvider>
+              </ChatProvider>
+            </DraftProvider>
+          </LocaleProvider>
+        </ClockProvider>
+      </SharedQueriesProvider>
     </ErrorBoundary>
   );
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import ToastHost from "../components/status/ToastHost";
+import { ToastHost } from "../components";
 import { forgetInvitation } from "../device/invitation";
 import { keepAvailableOffline } from "../device/offline";
 import { discardPrint } from "../device/print";

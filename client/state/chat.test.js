@@ -10,7 +10,7 @@ import { useChatConsentSync, useIsErasurePending, withdrawChatConsent } from "./
 import { ClockProvider } from "./clock";
 import { updateProfile } from "./profile";
 import { queryClient } from "./queries";
-import { loadStartup } from "./startup";
+import { loadStartup, SharedQueriesProvider } from "./startup";
 
 const PROFILE = {
   id: "p1",
@@ -54,12 +54,14 @@ const Chat = () => void Object.assign(shown, useChat());
 
 const App = ({ isInChat }) => (
   <QueryClientProvider client={queryClient}>
-    <ClockProvider>
-      <ChatProvider>
-        <Background />
-        {isInChat && <Chat />}
-      </ChatProvider>
-    </ClockProvider>
+    <SharedQueriesProvider>
+      <ClockProvider>
+        <ChatProvider>
+          <Background />
+          {isInChat && <Chat />}
+        </ChatProvider>
+      </ClockProvider>
+    </SharedQueriesProvider>
   </QueryClientProvider>
 );
 

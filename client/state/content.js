@@ -5,7 +5,7 @@ import { readContentCache, replaceContentCache } from "../storage/content";
 import { useToday } from "./clock";
 import { useLocale } from "./locale";
 import { useProfile } from "./profile";
-import { commit, queryClient, storedQuery, syncQuery } from "./queries";
+import { commit, queryClient, storedQuery, syncQuery, useSharedQueries } from "./queries";
 
 const SHAPES = { ...SECTION_SHAPES, etag: (etag) => typeof etag === "string" };
 const SECTIONS = Object.keys(SHAPES);
@@ -42,7 +42,7 @@ export const contentQuery = {
 };
 
 /** @returns {import("@drinking-habit/core/shapes").Content} */
-export const useContent = () => useQuery(contentQuery).data;
+export const useContent = () => useSharedQueries().content;
 
 /** Fetches and caches a programme's content. A failure rejects and leaves the cache alone. */
 export const loadContent = async (code, language, signal) => {

@@ -2,7 +2,6 @@ import { mergeCatalogues } from "@drinking-habit/core/drinks/catalogue";
 import { CUSTOM_ID_PREFIX } from "@drinking-habit/core/drinks/customDrink";
 import { createDrinkSearch } from "@drinking-habit/core/drinks/drinkSearch";
 import { drinkOfEntry } from "@drinking-habit/core/log/entries";
-import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import memoizeOne from "memoize-one";
 import { useEffect } from "react";
@@ -11,7 +10,7 @@ import { withDatabase } from "../storage/database";
 import { correctEntriesOf, countEntriesOf } from "../storage/entries";
 import { useContent } from "./content";
 import { useLocale } from "./locale";
-import { commit, storedQuery } from "./queries";
+import { commit, storedQuery, useSharedQueries } from "./queries";
 
 const INDEXING_DELAY_MS = 150;
 
@@ -43,7 +42,7 @@ const drinksOf = memoizeOne((content, language, stored) => {
 });
 
 /** { catalogue, customDrinks, archivedDrinks, findDrink(id) (nothing if gone or archived), drinkOf(entry) } */
-export const useDrinks = () => drinksOf(useContent(), useLocale().language, useQuery(customDrinksQuery).data);
+export const useDrinks = () => drinksOf(useContent(), useLocale().language, useSharedQueries().customDrinks);
 
 const searchOf = memoizeOne(({ customDrinks, catalogue }) =>
   createDrinkSearch([...customDrinks, ...catalogue]),

@@ -18,7 +18,7 @@ import { useContent } from "./content";
 import { useDrinks } from "./drinks";
 import { dayQuery, logQuery, useTodayEntries, useUses } from "./log";
 import { useTargets } from "./profile";
-import { commit, storedQuery } from "./queries";
+import { commit, storedQuery, useSharedQueries } from "./queries";
 
 const today = () => dayOf(new Date());
 
@@ -35,7 +35,7 @@ export const planQuery = storedQuery(["plan"], async (db) => {
   return { myDays, switches, glasses, swap, moments };
 });
 
-const usePlan = () => useQuery(planQuery).data;
+const usePlan = () => useSharedQueries().plan;
 
 /** [{ fromDay, wakeTime, bedTime }], oldest first, and empty while the default holds. */
 export const useMyDays = () => usePlan().myDays;

@@ -1,12 +1,11 @@
 import { dayOf } from "@drinking-habit/core/days";
 import { withTarget } from "@drinking-habit/core/log/targets";
 import { pseudonymFrom } from "@drinking-habit/core/services/pseudonym";
-import { useQuery } from "@tanstack/react-query";
 import { getRandomValues, randomUUID } from "expo-crypto";
 import { retireSession } from "../api/erasure";
 import { readProfile, saveProfile } from "../storage/profile";
 import { readTargets, replaceTargets } from "../storage/targets";
-import { commit, storedQuery } from "./queries";
+import { commit, storedQuery, useSharedQueries } from "./queries";
 
 const DEFAULT_PUSH_TIME = "10:00";
 
@@ -17,10 +16,10 @@ export const profileQuery = storedQuery(["profile"], async (db) => {
 });
 
 /** @returns {import("@drinking-habit/core/shapes").Profile | null} null before joining */
-export const useProfile = () => useQuery(profileQuery).data.profile;
+export const useProfile = () => useSharedQueries().profile;
 
 /** [{ fromDay, targetMl }], oldest first. */
-export const useTargets = () => useQuery(profileQuery).data.targets;
+export const useTargets = () => useSharedQueries().targets;
 
 const saveTargetFromToday = async (db, targetMl) =>
   replaceTargets(db, withTarget(await readTargets(db), dayOf(new Date()), targetMl));

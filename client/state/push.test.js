@@ -9,7 +9,7 @@ import { LocaleProvider } from "./locale";
 import { ClockProvider } from "./clock";
 import { useNotificationPlanner, useNotificationTaps } from "./push";
 import { queryClient } from "./queries";
-import { loadStartup } from "./startup";
+import { loadStartup, SharedQueriesProvider } from "./startup";
 
 jest.mock("../api/pushGateway", () => ({ PushGateway: {} }));
 
@@ -43,11 +43,13 @@ const start = async ({ pushConsent = true, permission = "granted" } = {}) => {
   });
   const app = render(
     <QueryClientProvider client={queryClient}>
-      <ClockProvider>
-        <LocaleProvider initialChoice="en">
-          <PushWork />
-        </LocaleProvider>
-      </ClockProvider>
+      <SharedQueriesProvider>
+        <ClockProvider>
+          <LocaleProvider initialChoice="en">
+            <PushWork />
+          </LocaleProvider>
+        </ClockProvider>
+      </SharedQueriesProvider>
     </QueryClientProvider>,
   );
   await wait(100);

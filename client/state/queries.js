@@ -1,4 +1,5 @@
 import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { createContext, useContext } from "react";
 import { AppState } from "react-native";
 import { backoffMs } from "../api/backoff";
 import { onConnectionChange } from "../device/connection";
@@ -54,6 +55,11 @@ export const loadTogether = (queries) =>
       ),
     ),
   );
+
+export const SharedQueries = createContext(null);
+
+/** The data of the four queries that nearly every component reads. An observer in each would cost a third of a tap. */
+export const useSharedQueries = () => useContext(SharedQueries);
 
 /** Reads everything in SQLite again. */
 export const invalidateStored = () =>

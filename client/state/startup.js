@@ -1,5 +1,6 @@
 import { dayOf } from "@drinking-habit/core/days";
-import { createContext, useContext } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { createContext, useContext, useMemo } from "react";
 import { loadFonts } from "../device/fonts";
 import { readSetting } from "../device/settings";
 import { contentQuery } from "./content";
@@ -7,7 +8,7 @@ import { customDrinksQuery } from "./drinks";
 import { dayQuery, usesQuery } from "./log";
 import { planQuery } from "./plan";
 import { profileQuery } from "./profile";
-import { loadTogether, queryClient } from "./queries";
+import { loadTogether, queryClient, SharedQueries } from "./queries";
 
 /** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
@@ -22,6 +23,19 @@ export const loadStartup = async () => {
   ];
   const [chosenLanguage] = await Promise.all([readSetting("language"), loadFonts(), loadTogether(queries)]);
   return { chosenLanguage };
+};
+
+/** Needs loadStartup to have finished. */
+export const SharedQueriesProvider = ({ children }) => {
+  const { profile, targets } = useQuery(profileQuery).data;
+  const content = useQuery(contentQuery).data;
+  const customDrinks = useQuery(customDrinksQuery).data;
+  const plan = useQuery(planQuery).data;
+  const value = useMemo(
+    () => ({ profile, targets, content, customDrinks, plan }),
+    [profile, targets, content, customDrinks, plan],
+  );
+  return <SharedQueries value={value}>{children}</SharedQueries>;
 };
 
 export const Restart = createContext(null);

@@ -24,7 +24,28 @@ export const connect = (database) => {
     return queues.get(sql)(() => execute(sql, params, read));
   };
 
+  let batch = null;
+
+  /** A query's single value. Those asked for in the same tick share one statement, and so its trips. */
+  const value = async (sql, params = []) => {
+    batch ??= {
+      queries: [],
+      rows: Promise.resolve().then(() => {
+        const { queries } = batch;
+        batch = null;
+        const columns = queries.map((query, place) => `(${query.sql}) AS value${place}`);
+        return connection.all(
+          `SELECT ${columns.join(", ")}`,
+          queries.flatMap((query) => query.params),
+        );
+      }),
+    };
+    const place = batch.queries.push({ sql, params }) - 1;
+    return (await batch.rows)[0][`value${place}`];
+  };
+
   const connection = {
+    value,
     exec: (sql) => database.execAsync(sql),
     run: (sql, params = []) => inTurn(sql, params, ({ changes }) => changes),
     all: (sql, params = []) => inTurn(sql, params, (result) => result.getAllAsync()),

@@ -6,9 +6,8 @@ export const defineTable = (name, { columns, flags = [] }) => {
   // Rows travel as one JSON text, which crosses to the database far faster than cell by cell.
   return {
     select: async (db, clause = "", params = []) => {
-      const sql = `SELECT json_group_array(json_object(${pairs})) AS json FROM (SELECT * FROM ${name} ${clause})`;
-      const [{ json }] = await db.all(sql, params);
-      const rows = JSON.parse(json);
+      const sql = `SELECT json_group_array(json_object(${pairs})) FROM (SELECT * FROM ${name} ${clause})`;
+      const rows = JSON.parse(await db.value(sql, params));
       for (const row of rows) for (const flag of flags) row[flag] = row[flag] === 1;
       return rows;
     },

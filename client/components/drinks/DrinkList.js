@@ -44,7 +44,7 @@ const DrinkOption = memo(function DrinkOption({ drink, amountMl, brand, note, on
 });
 
 /** `rows` are the search's matches, with plain strings for headings. */
-const DrinkList = ({ rows, onPick, ref }) => {
+const DrinkList = ({ rows, onPick }) => {
   const locale = useLocale();
   const renderRow = useCallback(
     (row) =>
@@ -63,7 +63,7 @@ const DrinkList = ({ rows, onPick, ref }) => {
       ),
     [locale, onPick],
   );
-  return <ResultList ref={ref} rows={rows} renderRow={renderRow} />;
+  return <ResultList rows={rows} renderRow={renderRow} />;
 };
 
 const styles = StyleSheet.create({

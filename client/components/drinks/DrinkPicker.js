@@ -1,6 +1,6 @@
 import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
 import { recentDrinks } from "@drinking-habit/core/log/usualDrinks";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { startTransition, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
 import { useDrinkSearch, useDrinks } from "../../state/drinks";
@@ -22,13 +22,13 @@ const section = (heading, drinks) => (drinks.length > 0 ? [heading, ...rowsOf(dr
  * Search, categories and the list of drinks, the recent ones first. `onPick(drink, { amountMl, brand })` must be
  * memoised. With `onCreate(name)` and `onManage()`, it offers to make and to look after the user's own drinks.
  */
-const DrinkPicker = ({ query, onQueryChange, onPick, onCreate, onManage }) => {
+const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onManage }) => {
   const { t } = useLocale();
   const { catalogue, customDrinks, archivedDrinks, findDrink } = useDrinks();
   const search = useDrinkSearch();
   const uses = useUses();
   const [category, setCategory] = useState("all");
-  const list = useRef(null);
+  const [query, setQuery] = useState(initialQuery);
   const wanted = query.trim();
   const hasOwn = customDrinks.length + archivedDrinks.length > 0;
 
@@ -51,22 +51,27 @@ const DrinkPicker = ({ query, onQueryChange, onPick, onCreate, onManage }) => {
     ];
   }, [category, categories, catalogue, customDrinks, uses, findDrink, t]);
 
-  const chooseCategory = useCallback(
-    (name) => {
-      onQueryChange("");
-      setCategory(name);
+  const type = useCallback(
+    (text) => {
+      setQuery(text);
+      // The list answers first.
+      startTransition(() => onQueryChange?.(text));
     },
     [onQueryChange],
+  );
+
+  const chooseCategory = useCallback(
+    (name) => {
+      type("");
+      setCategory(name);
+    },
+    [type],
   );
 
   const pickBest = () => {
     const [best] = found?.isSure ? found.matches : [];
     if (best) onPick(best.drink, { amountMl: best.amountMl, brand: best.brand });
   };
-
-  useEffect(() => {
-    list.current?.scrollTo({ y: 0, animated: false });
-  }, [wanted, category]);
 
   return (
     <View style={styles.picker}>
@@ -75,7 +80,7 @@ const DrinkPicker = ({ query, onQueryChange, onPick, onCreate, onManage }) => {
         label={t.log.search}
         placeholder={t.log.searchExample}
         value={query}
-        onChangeText={onQueryChange}
+        onChangeText={type}
         onSubmitEditing={pickBest}
         style={styles.search}
         testID="drink-search"
@@ -95,7 +100,7 @@ const DrinkPicker = ({ query, onQueryChange, onPick, onCreate, onManage }) => {
           {found.missingVariant ? t.log.noVariant(found.missingVariant) : t.log.onlySimilar}
         </AppText>
       )}
-      <DrinkList ref={list} rows={found?.matches ?? listed} onPick={onPick} />
+      <DrinkList rows={found?.matches ?? listed} onPick={onPick} />
       {onManage && category === "custom" && !found && (
         <Button
           kind="quiet"

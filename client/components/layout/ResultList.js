@@ -1,4 +1,4 @@
-import { Fragment, memo, useDeferredValue, useState } from "react";
+import { Fragment, memo, useDeferredValue, useEffect, useRef, useState } from "react";
 import { Platform, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { size } from "../../constants/theme";
 
@@ -14,14 +14,19 @@ const Rows = memo(function Rows({ rows, from, to, renderRow }) {
 
 /**
  * The list under a search field. The first rows answer a keystroke at once; the others follow, a page at a time as
- * the list is scrolled. `renderRow` must be stable, and `children` come after the rows.
+ * the list is scrolled. `rows` and `renderRow` must be stable, and `children` come after the rows.
  */
-const ResultList = ({ rows, renderRow, children, ref }) => {
+const ResultList = ({ rows, renderRow, children }) => {
   const later = useDeferredValue(rows, NONE);
   const [grown, setGrown] = useState(null);
   // A page that did not fill a tall window could not be scrolled.
   const page = Math.max(PAGE, Math.ceil(useWindowDimensions().height / size.touch));
   const count = grown?.rows === later ? grown.count : page;
+  const list = useRef(null);
+
+  useEffect(() => {
+    list.current.scrollTo({ y: 0, animated: false });
+  }, [later]);
 
   const growNearEnd = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
@@ -30,7 +35,7 @@ const ResultList = ({ rows, renderRow, children, ref }) => {
 
   return (
     <ScrollView
-      ref={ref}
+      ref={list}
       onScroll={growNearEnd}
       scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"

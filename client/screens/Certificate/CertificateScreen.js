@@ -7,8 +7,17 @@ import {
 } from "@drinking-habit/core/services/certificate";
 import { certificatePage } from "@drinking-habit/core/services/certificatePage";
 import { useEffect, useState } from "react";
-import { AppText, Button, Card, EmptyState, Field, Notice, ProgressBar, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Field,
+  MissingContent,
+  Notice,
+  ProgressBar,
+  Screen,
+} from "../../components";
 import { discardPrint, printPage } from "../../device/print";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";

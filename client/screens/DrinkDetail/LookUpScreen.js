@@ -1,11 +1,10 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 import { DrinkPicker, IconButton, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 
 /** Any drink's detail, without logging it. */
 const LookUpScreen = ({ navigation }) => {
   const { t } = useLocale();
-  const [query, setQuery] = useState("");
   const openDetail = useCallback(
     (drink, match) => navigation.navigate("DrinkDetail", { drink, amountMl: match?.amountMl }),
     [navigation],
@@ -20,7 +19,7 @@ const LookUpScreen = ({ navigation }) => {
   );
   return (
     <Screen title={t.detail.lookUp} action={compareButton} scrolls={false}>
-      <DrinkPicker query={query} onQueryChange={setQuery} onPick={openDetail} />
+      <DrinkPicker onPick={openDetail} />
     </Screen>
   );
 };

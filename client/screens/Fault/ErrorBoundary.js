@@ -1,6 +1,5 @@
 import { Component } from "react";
-import { Button } from "../../components";
-import ExportButton from "../../components/backup/ExportButton";
+import { Button, ExportButton } from "../../components";
 import { Restart } from "../../state/startup";
 import FaultPage from "./FaultPage";
 

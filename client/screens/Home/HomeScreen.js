@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { Deferred, Screen } from "../../components";
-import LanguageNotice from "../../components/status/LanguageNotice";
+import { Deferred, LanguageNotice, Screen } from "../../components";
 import { raiseToasts } from "../../components/status/toast";
 import DailyQuizCard from "../Knowledge/DailyQuizCard";
 import SponsorCard from "../Sponsor/SponsorCard";

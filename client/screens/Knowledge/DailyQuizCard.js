@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card } from "../../components";
-import StepRow from "../../components/controls/StepRow";
+import { Card, StepRow } from "../../components";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useIsDailyQuizAnswered } from "../../state/quiz";

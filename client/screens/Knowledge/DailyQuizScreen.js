@@ -1,6 +1,4 @@
-import { AppText, Card, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
-import ReviewNote from "../../components/status/ReviewNote";
+import { AppText, Card, MissingContent, ReviewNote, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 import { answerQuestion, useDailyQuiz } from "../../state/quiz";
 import Question from "./components/Question";

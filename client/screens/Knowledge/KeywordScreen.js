@@ -1,7 +1,4 @@
-import { AppText, Card, ListRow, Screen } from "../../components";
-import Markdown from "../../components/text/Markdown";
-import MissingContent from "../../components/status/MissingContent";
-import ReviewNote from "../../components/status/ReviewNote";
+import { AppText, Card, ListRow, Markdown, MissingContent, ReviewNote, Screen } from "../../components";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 

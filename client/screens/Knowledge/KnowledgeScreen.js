@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Button, Choices, Screen } from "../../components";
-import LanguageNotice from "../../components/status/LanguageNotice";
-import ReviewNote from "../../components/status/ReviewNote";
+import { Button, Choices, LanguageNotice, ReviewNote, Screen } from "../../components";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import LevelList from "./components/LevelList";

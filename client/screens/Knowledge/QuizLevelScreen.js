@@ -1,7 +1,6 @@
 import { roundOf } from "@drinking-habit/core/learning/quiz";
 import { useState } from "react";
-import { AppText, Button, ProgressBar, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
+import { AppText, Button, MissingContent, ProgressBar, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 import { answerQuestion, useQuiz } from "../../state/quiz";
 import Question from "./components/Question";

@@ -1,6 +1,4 @@
-import { AppText, Card, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
-import ReviewNote from "../../components/status/ReviewNote";
+import { AppText, Card, MissingContent, ReviewNote, Screen } from "../../components";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
 import VideoPlayer from "./components/VideoPlayer";

@@ -1,5 +1,4 @@
-import { Card, ListRow, Screen } from "../../components";
-import LegalTexts from "../../components/text/LegalTexts";
+import { Card, LegalTexts, ListRow, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 
 const LegalScreen = ({ navigation }) => {

@@ -53,7 +53,7 @@ const LogDrinkScreen = ({ navigation }) => {
         onBack={entry && (() => dispatch({ type: "pickerClosed" }))}
       >
         <DrinkPicker
-          query={query}
+          initialQuery={query}
           onQueryChange={search}
           onPick={pick}
           onCreate={(name) => navigation.navigate("CustomDrink", { name })}

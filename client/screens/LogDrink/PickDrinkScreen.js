@@ -1,12 +1,10 @@
-import { useCallback, useState } from "react";
-import { Sheet } from "../../components";
+import { useCallback } from "react";
+import { DrinkPicker, Sheet } from "../../components";
 import { useLocale } from "../../state/locale";
-import DrinkPicker from "../../components/drinks/DrinkPicker";
 
 /** Hands the chosen drink to the screen `returnTo` as its `picked` param. */
 const PickDrinkScreen = ({ navigation, route }) => {
   const { t } = useLocale();
-  const [query, setQuery] = useState("");
   const { returnTo } = route.params;
   // A copy, so that picking the same drink again is a change too.
   const pick = useCallback(
@@ -15,7 +13,7 @@ const PickDrinkScreen = ({ navigation, route }) => {
   );
   return (
     <Sheet title={t.log.chooseDrink}>
-      <DrinkPicker query={query} onQueryChange={setQuery} onPick={pick} />
+      <DrinkPicker onPick={pick} />
     </Sheet>
   );
 };

@@ -1,7 +1,6 @@
 import { intakeOf, SUBSTANCES, topSources } from "@drinking-habit/core/drinks/intake";
 import { periodEnding } from "@drinking-habit/core/log/statistics";
-import { Card, Choices, Figure, Note, Screen, SugarCubes } from "../../components";
-import AlcoholAdvice from "../../components/status/AlcoholAdvice";
+import { AlcoholAdvice, Card, Choices, Figure, Note, Screen, SugarCubes } from "../../components";
 import { useToday } from "../../state/clock";
 import { useHistory } from "../../state/history";
 import { useLocale } from "../../state/locale";

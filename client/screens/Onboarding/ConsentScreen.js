@@ -2,17 +2,27 @@ import { TARGET_ML } from "@drinking-habit/core/limits";
 import { readMillilitres } from "@drinking-habit/core/numbers";
 import { isAllowedStartDate } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
-import { AppText, Button, Card, Choices, Note, Notice, Screen, TargetField, Toggle } from "../../components";
-import StartDateField from "../../components/controls/StartDateField";
+import {
+  AppText,
+  Button,
+  Card,
+  Choices,
+  FundedBy,
+  Note,
+  Notice,
+  Progress,
+  PushToggle,
+  Screen,
+  StartDateField,
+  TargetField,
+  Toggle,
+} from "../../components";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { joinProgramme } from "../../state/profile";
 import { useRestore } from "../../state/restore";
-import Progress from "../../components/backup/Progress";
-import PushToggle from "../../components/controls/PushToggle";
-import FundedBy from "../../components/sponsor/FundedBy";
 import AccentTitle from "./components/AccentTitle";
 
 const readTarget = (text) =>

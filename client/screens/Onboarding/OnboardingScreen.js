@@ -1,7 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { AppText, Button, Card, InstallFirst, Notice, Row, Screen } from "../../components";
-import ProgrammeCodeForm from "../../components/controls/ProgrammeCodeForm";
-import SponsorBanner from "../../components/sponsor/SponsorBanner";
+import {
+  AppText,
+  Button,
+  Card,
+  InstallFirst,
+  Notice,
+  ProgrammeCodeForm,
+  Row,
+  Screen,
+  SponsorBanner,
+} from "../../components";
 import { colors, radius, space } from "../../constants/theme";
 import { loadContent } from "../../state/content";
 import { useLocale } from "../../state/locale";

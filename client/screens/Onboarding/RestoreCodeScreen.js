@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { AppText, Notice, Screen } from "../../components";
-import ProgrammeCodeForm from "../../components/controls/ProgrammeCodeForm";
+import { AppText, Notice, ProgrammeCodeForm, Screen } from "../../components";
 import { loadContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 

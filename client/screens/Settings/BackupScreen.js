@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Card, Icon, Note, Row, Screen } from "../../components";
-import ExportButton from "../../components/backup/ExportButton";
+import { AppText, Card, ExportButton, Icon, Note, Row, Screen } from "../../components";
 import { useLastBackup } from "../../state/backup";
 import { useLocale } from "../../state/locale";
 

@@ -1,5 +1,4 @@
-import { Notice, Screen } from "../../components";
-import LegalTexts from "../../components/text/LegalTexts";
+import { LegalTexts, Notice, Screen } from "../../components";
 import { useLocale } from "../../state/locale";
 import TextSection from "./components/TextSection";
 

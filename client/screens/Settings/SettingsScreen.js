@@ -1,8 +1,15 @@
 import { View } from "react-native";
-import { AppText, Choices, Note, Notice, Screen, useAsk } from "../../components";
-import ExportButton from "../../components/backup/ExportButton";
-import ChatConsentToggle from "../../components/controls/ChatConsentToggle";
-import LanguageNotice from "../../components/status/LanguageNotice";
+import {
+  AppText,
+  ChatConsentToggle,
+  Choices,
+  ExportButton,
+  LanguageNotice,
+  Note,
+  Notice,
+  Screen,
+  useAsk,
+} from "../../components";
 import { installsWithoutData, useInstallDialog } from "../../device/install";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useLastBackup } from "../../state/backup";

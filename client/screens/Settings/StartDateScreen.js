@@ -1,7 +1,6 @@
 import { isAllowedStartDate, programmeDayOf } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
-import { AppText, Button, Card, Notice, Screen, showToast } from "../../components";
-import StartDateField from "../../components/controls/StartDateField";
+import { AppText, Button, Card, Notice, Screen, showToast, StartDateField } from "../../components";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { useToday } from "../../state/clock";

@@ -1,7 +1,5 @@
 import { useState } from "react";
-import { AppText, Card, Notice, Screen, showToast } from "../../components";
-import ProgrammeCodeForm from "../../components/controls/ProgrammeCodeForm";
-import FundedBy from "../../components/sponsor/FundedBy";
+import { AppText, Card, FundedBy, Notice, ProgrammeCodeForm, Screen, showToast } from "../../components";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
 import { useProfile } from "../../state/profile";

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Card, Icon, ListRow, Touchable } from "../../components";
+import { Card, FundedBy, Icon, ListRow, Touchable } from "../../components";
 import { space } from "../../constants/theme";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
-import FundedBy from "../../components/sponsor/FundedBy";
 
 /** The way to the sponsor from Home. It is the same for everyone, whatever they log. */
 const SponsorCard = () => {

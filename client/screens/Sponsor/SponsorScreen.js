@@ -1,8 +1,6 @@
 import { currentOffers } from "@drinking-habit/core/services/sponsor";
 import { useNavigation } from "@react-navigation/native";
-import { Card, ListRow, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
-import Markdown from "../../components/text/Markdown";
+import { Card, ListRow, Markdown, MissingContent, Screen } from "../../components";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";

@@ -1,8 +1,7 @@
 import { challengesFor, lastWeekBy } from "@drinking-habit/core/coach/challenges";
 import { MEASURES } from "@drinking-habit/core/coach/dayRules";
 import { lateHoursOf, myDayOn } from "@drinking-habit/core/coach/myDay";
-import { AppText, Card, Note, Screen } from "../../components";
-import MissingContent from "../../components/status/MissingContent";
+import { AppText, Card, MissingContent, Note, Screen } from "../../components";
 import { useRecentLog } from "../../state/coachLog";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Card, Note } from "../../components";
-import StepRow from "../../components/controls/StepRow";
+import { AppText, Card, Note, StepRow } from "../../components";
 import { space } from "../../constants/theme";
 import { useLocale } from "../../state/locale";
 import { useConditions } from "../../state/plan";

@@ -4,9 +4,17 @@ import { addDays } from "@drinking-habit/core/days";
 import { weeksOver } from "@drinking-habit/core/learning/programmeDay";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, EmptyState, IconButton, Note, Row, Screen } from "../../components";
-import AlcoholAdvice from "../../components/status/AlcoholAdvice";
-import MissingContent from "../../components/status/MissingContent";
+import {
+  AlcoholAdvice,
+  AppText,
+  Card,
+  EmptyState,
+  IconButton,
+  MissingContent,
+  Note,
+  Row,
+  Screen,
+} from "../../components";
 import { useToday } from "../../state/clock";
 import { useCoachLog } from "../../state/coachLog";
 import { useDrinks } from "../../state/drinks";

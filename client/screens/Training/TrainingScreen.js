@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Choices, Screen } from "../../components";
-import LanguageNotice from "../../components/status/LanguageNotice";
+import { Choices, LanguageNotice, Screen } from "../../components";
 import { space } from "../../constants/theme";
 import { useRuns } from "../../state/challenges";
 import { useLocale } from "../../state/locale";

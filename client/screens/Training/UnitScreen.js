@@ -1,8 +1,4 @@
-import { AppText, Card, Screen } from "../../components";
-import VideoRow from "../../components/controls/VideoRow";
-import MissingContent from "../../components/status/MissingContent";
-import ReviewNote from "../../components/status/ReviewNote";
-import Markdown from "../../components/text/Markdown";
+import { AppText, Card, Markdown, MissingContent, ReviewNote, Screen, VideoRow } from "../../components";
 import { useVideos } from "../../state/knowledge";
 import { useLocale } from "../../state/locale";
 import { useNotes, useTraining } from "../../state/training";

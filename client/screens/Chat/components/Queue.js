@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, EmptyState, ListRow } from "../../../components";
-import List from "../../../components/layout/List";
+import { AppText, EmptyState, List, ListRow } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
 import { useNow } from "../../../state/clock";
 import { hasUnsentText, waitingOf } from "../../../state/expert";

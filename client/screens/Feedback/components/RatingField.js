@@ -1,7 +1,6 @@
 import { RATINGS } from "@drinking-habit/core/services/messages";
 import { StyleSheet } from "react-native";
-import { Chip, Row } from "../../../components";
-import FieldFrame from "../../../components/controls/FieldFrame";
+import { Chip, FieldFrame, Row } from "../../../components";
 import { useLocale } from "../../../state/locale";
 
 const RatingField = ({ value, error, onChange }) => {

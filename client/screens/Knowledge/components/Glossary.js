@@ -1,12 +1,16 @@
 import { whyFound } from "@drinking-habit/core/learning/glossary";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState, ListRow, SearchField } from "../../../components";
-import ChipBar from "../../../components/controls/ChipBar";
-import ResultList from "../../../components/layout/ResultList";
-import MissingContent from "../../../components/status/MissingContent";
-import ReviewNote from "../../../components/status/ReviewNote";
+import {
+  ChipBar,
+  EmptyState,
+  ListRow,
+  MissingContent,
+  ResultList,
+  ReviewNote,
+  SearchField,
+} from "../../../components";
 import { space } from "../../../constants/theme";
 import { useGlossary } from "../../../state/knowledge";
 import { useLocale } from "../../../state/locale";
@@ -42,13 +46,9 @@ const NoMatch = () => {
 };
 
 const Keywords = ({ keywords, query }) => {
-  const list = useRef(null);
   const rows = useMemo(() => keywords.map((keyword) => ({ keyword, query })), [keywords, query]);
-  useEffect(() => {
-    list.current.scrollTo({ y: 0, animated: false });
-  }, [rows]);
   return (
-    <ResultList ref={list} rows={rows} renderRow={renderRow}>
+    <ResultList rows={rows} renderRow={renderRow}>
       {rows.length === 0 && <NoMatch />}
       <ReviewNote style={styles.note} />
     </ResultList>

@@ -1,9 +1,7 @@
 import { UNLOCK_PERCENT } from "@drinking-habit/core/learning/quiz";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, ProgressBar } from "../../../components";
-import MissingContent from "../../../components/status/MissingContent";
-import StepRow from "../../../components/controls/StepRow";
+import { AppText, Card, MissingContent, ProgressBar, StepRow } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { useQuiz } from "../../../state/quiz";

@@ -1,10 +1,8 @@
 import { useCallback, useState } from "react";
-import { Card, Notice } from "../../../components";
-import MissingContent from "../../../components/status/MissingContent";
+import { Card, MissingContent, Notice, VideoRow } from "../../../components";
 import { useIsOnline } from "../../../device/connection";
 import { useVideos } from "../../../state/knowledge";
 import { useLocale } from "../../../state/locale";
-import VideoRow from "../../../components/controls/VideoRow";
 
 const Videos = ({ videos, isOnline }) => {
   const { t } = useLocale();

@@ -6,14 +6,13 @@ import { readMillilitres } from "@drinking-habit/core/numbers";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Button, DateTimeField, Notice, QualityVerdict, Row } from "../../../components";
+import { AmountField, Button, DateTimeField, Notice, QualityVerdict, Row } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useTextScale } from "../../../device/textScale";
 import { useToday } from "../../../state/clock";
 import { useDraft, useDraftDispatch } from "../../../state/draft";
 import { useDrinks } from "../../../state/drinks";
 import { useLocale } from "../../../state/locale";
-import AmountField from "../../../components/drinks/AmountField";
 
 /** Amount and time for the draft's drink. `saving` is the mutation that `onSave` and `onDelete` start. */
 const EntryForm = ({ saving, onSave, onDelete }) => {

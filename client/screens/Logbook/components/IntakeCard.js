@@ -1,7 +1,6 @@
 import { intakeOf, topSources } from "@drinking-habit/core/drinks/intake";
 import { alcoholRisk, dailyMeans, periodsCovered, weeksCovered } from "@drinking-habit/core/log/statistics";
-import { AppText, Card, Note, Row } from "../../../components";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
+import { AlcoholAdvice, AppText, Card, Note, Row } from "../../../components";
 import { useLocale } from "../../../state/locale";
 import { useReferences } from "../../../state/plan";
 import IntakeReference from "./IntakeReference";

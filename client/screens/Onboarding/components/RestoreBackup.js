@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import RestoreButton from "../../../components/backup/RestoreButton";
+import { RestoreButton } from "../../../components";
 import { loadContent } from "../../../state/content";
 import { useLocale } from "../../../state/locale";
 

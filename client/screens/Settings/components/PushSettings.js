@@ -3,13 +3,12 @@ import { isTime } from "@drinking-habit/core/days";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, DateTimeField, Notice } from "../../../components";
+import { Button, DateTimeField, Notice, PushToggle } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import { useMyDay } from "../../../state/plan";
 import { updateProfile, useProfile } from "../../../state/profile";
 import { useNotificationPermission, usePushSync } from "../../../state/push";
-import PushToggle from "../../../components/controls/PushToggle";
 import { RowIcon } from "./SettingRow";
 
 /** The daily push's consent and time, for a row in Settings. Each change is saved at once. */

@@ -1,5 +1,4 @@
-import { Button, Notice } from "../../../components";
-import RestoreButton from "../../../components/backup/RestoreButton";
+import { Button, Notice, RestoreButton } from "../../../components";
 import { hapticSuccess } from "../../../device/haptics";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useLocale } from "../../../state/locale";

@@ -1,7 +1,6 @@
 import { linksOfContact, splitContacts } from "@drinking-habit/core/services/contacts";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card } from "../../../components";
-import TextLink from "../../../components/text/Markdown/TextLink";
+import { AppText, Card, TextLink } from "../../../components";
 import { colors, space } from "../../../constants/theme";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";

@@ -1,8 +1,7 @@
 import { schemeOf } from "@drinking-habit/core/services/links";
 import { shortcutsOf } from "@drinking-habit/core/services/sponsor";
 import { StyleSheet } from "react-native";
-import { AppText, Card, Icon, Row, Touchable } from "../../../components";
-import SponsorBanner from "../../../components/sponsor/SponsorBanner";
+import { AppText, Card, Icon, Row, SponsorBanner, Touchable } from "../../../components";
 import { space } from "../../../constants/theme";
 import useOpenLink from "../../../hooks/useOpenLink";
 import { useLocale } from "../../../state/locale";

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card, Icon, ListRow } from "../../../components";
-import Markdown from "../../../components/text/Markdown";
+import { Card, Icon, ListRow, Markdown } from "../../../components";
 import { space } from "../../../constants/theme";
 import { useLocale } from "../../../state/locale";
 import Section from "./Section";

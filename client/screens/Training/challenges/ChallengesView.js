@@ -6,9 +6,15 @@ import {
   proposeChallenge,
 } from "@drinking-habit/core/coach/challenges";
 import { useNavigation } from "@react-navigation/native";
-import { AppText, Card, EmptyState, ListRow, Notice } from "../../../components";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
-import MissingContent from "../../../components/status/MissingContent";
+import {
+  AlcoholAdvice,
+  AppText,
+  Card,
+  EmptyState,
+  ListRow,
+  MissingContent,
+  Notice,
+} from "../../../components";
 import { useRestingRun, useRuns } from "../../../state/challenges";
 import { useRecentLog } from "../../../state/coachLog";
 import { useContent } from "../../../state/content";

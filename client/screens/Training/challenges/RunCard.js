@@ -8,8 +8,17 @@ import { appliesTo, MEASURES } from "@drinking-habit/core/coach/dayRules";
 import { addDays, daysBetween } from "@drinking-habit/core/days";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Note, Notice, ProgressBar, Row, useAsk } from "../../../components";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
+import {
+  AlcoholAdvice,
+  AppText,
+  Button,
+  Card,
+  Note,
+  Notice,
+  ProgressBar,
+  Row,
+  useAsk,
+} from "../../../components";
 import { colors, space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { giveUpChallenge } from "../../../state/challenges";

@@ -1,7 +1,6 @@
 import { heavyWeekG, isLostToday, isRunning } from "@drinking-habit/core/coach/challenges";
 import { addDays, timeOf } from "@drinking-habit/core/days";
-import { Button, Note, Notice, useAsk } from "../../../components";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
+import { AlcoholAdvice, Button, Note, Notice, useAsk } from "../../../components";
 import { hapticSuccess } from "../../../device/haptics";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { startChallenge, useRuns } from "../../../state/challenges";

@@ -5,11 +5,13 @@ import { PLAN_MAX } from "@drinking-habit/core/limits";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
+  AmountField,
   AppText,
   Card,
   DateTimeField,
   EmptyState,
   Field,
+  FieldFrame,
   ListRow,
   Notice,
   QualityBadge,
@@ -18,8 +20,6 @@ import {
   Toggle,
   Touchable,
 } from "../../../components";
-import FieldFrame from "../../../components/controls/FieldFrame";
-import AmountField from "../../../components/drinks/AmountField";
 import { colors, radius, space } from "../../../constants/theme";
 import useParamChange from "../../../hooks/useParamChange";
 import { useLocale } from "../../../state/locale";

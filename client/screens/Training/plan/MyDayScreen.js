@@ -11,8 +11,17 @@ import {
   SHIFTS,
 } from "@drinking-habit/core/coach/myDay";
 import { useState } from "react";
-import { Card, Choices, DateTimeField, Fact, Note, Notice, Row, Toggle } from "../../../components";
-import FieldFrame from "../../../components/controls/FieldFrame";
+import {
+  Card,
+  Choices,
+  DateTimeField,
+  Fact,
+  FieldFrame,
+  Note,
+  Notice,
+  Row,
+  Toggle,
+} from "../../../components";
 import { useTextScale } from "../../../device/textScale";
 import { useLocale } from "../../../state/locale";
 import { changeMyDay, useConditions, useMoments, useMyDay } from "../../../state/plan";

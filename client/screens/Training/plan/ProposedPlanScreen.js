@@ -3,8 +3,18 @@ import { drySpellOf, proposePlan } from "@drinking-habit/core/coach/proposedPlan
 import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, EmptyState, Figure, Note, Notice, Row, Screen } from "../../../components";
-import MissingContent from "../../../components/status/MissingContent";
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Figure,
+  MissingContent,
+  Note,
+  Notice,
+  Row,
+  Screen,
+} from "../../../components";
 import { colors } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useRecentLog } from "../../../state/coachLog";

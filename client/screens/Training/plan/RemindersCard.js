@@ -1,8 +1,7 @@
 import { CALENDAR_MIME_TYPE, calendarFile } from "@drinking-habit/core/calendarFile";
 import { calendarEventsOf, currentMoments } from "@drinking-habit/core/coach/moments";
 import { useMutation } from "@tanstack/react-query";
-import { Button, Card, Note, Notice } from "../../../components";
-import PushToggle from "../../../components/controls/PushToggle";
+import { Button, Card, Note, Notice, PushToggle } from "../../../components";
 import { shareFile } from "../../../device/files";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import { useToday } from "../../../state/clock";

@@ -6,6 +6,7 @@ import { daysCovered } from "@drinking-habit/core/log/statistics";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
+  AlcoholAdvice,
   AppText,
   Button,
   Card,
@@ -15,10 +16,9 @@ import {
   Notice,
   ProgressBar,
   Row,
+  SwapPair,
   useAsk,
 } from "../../../components";
-import SwapPair from "../../../components/drinks/SwapPair";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { space } from "../../../constants/theme";
 import useGuardedMutation from "../../../hooks/useGuardedMutation";
 import useSavingText from "../../../hooks/useSavingText";

@@ -8,6 +8,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
+  AlcoholAdvice,
   AppText,
   DrinkPicture,
   ListRow,
@@ -16,9 +17,8 @@ import {
   QualityMark,
   Row,
   SugarCubes,
+  SwapPair,
 } from "../../../components";
-import SwapPair from "../../../components/drinks/SwapPair";
-import AlcoholAdvice from "../../../components/status/AlcoholAdvice";
 import { colors, space } from "../../../constants/theme";
 import useSavingText from "../../../hooks/useSavingText";
 import { useCoachLog, useRecentLog } from "../../../state/coachLog";

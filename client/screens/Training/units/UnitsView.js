@@ -3,10 +3,18 @@ import { countDone } from "@drinking-habit/core/learning/training";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Icon, ListRow, Note, Row } from "../../../components";
-import StepRow from "../../../components/controls/StepRow";
-import MissingContent from "../../../components/status/MissingContent";
-import ReviewNote from "../../../components/status/ReviewNote";
+import {
+  AppText,
+  Button,
+  Card,
+  Icon,
+  ListRow,
+  MissingContent,
+  Note,
+  ReviewNote,
+  Row,
+  StepRow,
+} from "../../../components";
 import { colors } from "../../../constants/theme";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useToday } from "../../../state/clock";
