@@ -1,6 +1,5 @@
 import { dayOf } from "@drinking-habit/core/days";
 import { showToast } from "../components";
-import { afterNextFrame } from "../device/frames";
 import { hapticSuccess } from "../device/haptics";
 import { useLocale } from "../state/locale";
 import { changeEntry, removeEntry, saveEntry } from "../state/log";
@@ -15,8 +14,7 @@ const useLogFeedback = () => {
     const day = entry.day === dayOf(new Date()) ? "" : ` (${format.shortDay(entry.day)})`;
     const message = text(entry.name, format.ml(entry.amountMl)) + day;
     const action = { label: t.common.undo, onPress: () => undo().catch(reportFailure), testID: "undo" };
-    // The new total is drawn first, and the toast a frame later.
-    afterNextFrame(() => showToast(message, { action }));
+    showToast(message, { action });
   };
 
   return {

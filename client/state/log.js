@@ -4,6 +4,7 @@ import { streakOf, streakToYesterday } from "@drinking-habit/core/log/streak";
 import { isMet } from "@drinking-habit/core/log/targets";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { afterNextFrame } from "../device/frames";
 import { withDatabase } from "../storage/database";
 import {
   deleteEntry,
@@ -60,12 +61,19 @@ export const useStreak = () => {
   return data === undefined ? null : streakOf(data, isMet(targets, today, totalMl));
 };
 
-const refreshDays = (...days) =>
-  queryClient.invalidateQueries({
-    queryKey: ["entries"],
-    predicate: ({ queryKey: [, { firstDay, lastDay }] }) =>
-      days.some((day) => day >= (firstDay ?? day) && day <= (lastDay ?? day)),
-  });
+/** The day's own total is drawn first, and all that only follows from it after that frame. */
+const refreshDays = async (...days) => {
+  const refresh = (isOneDay) =>
+    queryClient.invalidateQueries({
+      queryKey: ["entries"],
+      predicate: ({ queryKey: [, { firstDay, lastDay }] }) =>
+        isOneDay === (firstDay !== undefined && firstDay === lastDay) &&
+        days.some((day) => day >= (firstDay ?? day) && day <= (lastDay ?? day)),
+    });
+  await refresh(true);
+  await new Promise((resolve) => afterNextFrame(resolve));
+  await refresh(false);
+};
 
 // Each of these writes is one statement, and so needs no transaction.
 
