@@ -1,4 +1,5 @@
 const { execFileSync } = require("node:child_process");
+const { readFileSync } = require("node:fs");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
@@ -25,6 +26,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
   REDIRECTS.has(name)
     ? { type: "sourceFile", filePath: REDIRECTS.get(name) }
     : context.resolveRequest(context, name, platform);
+
+// Metro's cache does not notice a change to Babel's settings.
+config.cacheVersion = readFileSync(path.join(__dirname, "babel.config.js"), "utf8");
 
 // A module is evaluated when it is first used. Metro's own import transform would load every default import at once.
 config.transformer.getTransformOptions = async () => ({

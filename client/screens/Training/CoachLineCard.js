@@ -1,4 +1,5 @@
 import { coachLine } from "@drinking-habit/core/coach/coachLine";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, DrinkPicture, Icon, Row, Touchable } from "../../components";
 import { colors, radius, size, space } from "../../constants/theme";
@@ -30,7 +31,7 @@ const ICONS = {
   noHurry: "clock",
 };
 
-const Offer = ({ drink, amountMl }) => {
+const Offer = memo(function Offer({ drink, amountMl }) {
   const { t, format } = useLocale();
   const quickLog = useQuickLog();
   const hasRoom = useWindowDimensions().width >= 360;
@@ -50,7 +51,7 @@ const Offer = ({ drink, amountMl }) => {
       </View>
     </Touchable>
   );
-};
+});
 
 /** The coach's one sentence, for Home's main card. A drink that it proposes is logged with one tap. */
 const CoachLineCard = () => {

@@ -1,7 +1,7 @@
 import { alcoholFreeMl, QUALITIES, volumesOf } from "@drinking-habit/core/drinks/quality";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText, Card, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
-import { colors, radius, space } from "../../../constants/theme";
+import { AppText, Card, Deferred, Figure, QualityBadge, Row, ScoreFigure } from "../../../components";
+import { colors, radius, size, space } from "../../../constants/theme";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
 import { useStreak, useTodayEntries } from "../../../state/log";
@@ -72,7 +72,7 @@ const TodayCard = () => (
     <Legend />
     <IntakeRow />
     <View style={styles.coach}>
-      <CoachLineCard />
+      <Deferred>{() => <CoachLineCard />}</Deferred>
     </View>
   </Card>
 );
@@ -83,7 +83,12 @@ const styles = StyleSheet.create({
   figures: { gap: space.md, maxWidth: "100%" },
   legend: { justifyContent: "center", rowGap: 0, marginBottom: space.xs },
   paceMark: { width: 3, height: 12, borderRadius: radius.pill, backgroundColor: colors.paper },
-  coach: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+  coach: {
+    minHeight: size.touch + space.sm + 1,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 });
 
 export default TodayCard;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EntryRow } from "../../../components";
 import { space } from "../../../constants/theme";
@@ -8,10 +8,8 @@ import { useTodayEntries } from "../../../state/log";
 
 const SHOWN = 3;
 
-const TodayEntries = () => {
+const Entries = memo(function Entries({ entries }) {
   const { t } = useLocale();
-  // After a tap the ring is drawn first, and this list a moment later.
-  const entries = useDeferredValue(useTodayEntries());
   const navigation = useNavigation();
   return (
     <Card flush title={t.home.entries}>
@@ -32,7 +30,10 @@ const TodayEntries = () => {
       )}
     </Card>
   );
-};
+});
+
+// After a tap the ring is drawn first, and this list a moment later.
+const TodayEntries = () => <Entries entries={useDeferredValue(useTodayEntries())} />;
 
 const styles = StyleSheet.create({ empty: { paddingBottom: space.md } });
 
