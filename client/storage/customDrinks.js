@@ -1,19 +1,8 @@
+import { DRINK_COLUMNS } from "./entries";
 import { defineTable } from "./table";
 
 const table = defineTable("customDrinks", {
-  columns: [
-    "id",
-    "name",
-    "sugarG100",
-    "milkSugarG100",
-    "caffeineMg100",
-    "alcoholPct",
-    "sweetener",
-    "archived",
-    "servingMl",
-    "vessel",
-    "colour",
-  ],
+  columns: ["id", ...DRINK_COLUMNS, "archived", "servingMl", "vessel", "colour"],
   flags: ["sweetener", "archived"],
 });
 
