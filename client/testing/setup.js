@@ -67,3 +67,7 @@ console.error = (...args) => /not wrapped in act/.test(args[0]) || reportError(.
 
 // The cache's timers would keep Jest from ending.
 afterAll(() => require("../state/queries").queryClient.clear());
+
+// Jest's window has text at 200 %, where pictures and icons make way.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require("react-native").Dimensions.set({ window: PHONE, screen: PHONE });
