@@ -8,12 +8,20 @@ const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem
 const optional = (is) => (value) => value == null || is(value);
 const textOrNull = (value) => value === null || text(value);
 const recordOf = (fields) => {
-  const checks = Object.entries(fields);
+  const keys = Object.keys(fields);
   return (value) =>
-    typeof value === "object" && value !== null && checks.every(([key, is]) => is(value[key]));
+    typeof value === "object" && value !== null && keys.every((key) => fields[key](value[key]));
 };
 
-const reference = recordOf({ value: amount, source: text });
+/** The same `rule` under the name of every reference value. */
+export const eachReference = (rule) => ({
+  freeSugarDayG: rule,
+  freeSugarBetterDayG: rule,
+  caffeineDayMg: rule,
+  caffeineNearBedtimeMg: rule,
+  alcoholLowRiskWeekG: rule,
+  alcoholRiskyWeekG: rule,
+});
 
 /** For each section of the content file, whether a value has the shape that the app relies on. */
 export const SECTION_SHAPES = {
@@ -102,14 +110,7 @@ export const SECTION_SHAPES = {
     }),
   ),
   workshops: listOf(recordOf({ id: text, topic: text, startsAt: text })),
-  references: recordOf({
-    freeSugarDayG: reference,
-    freeSugarBetterDayG: reference,
-    caffeineDayMg: reference,
-    caffeineNearBedtimeMg: reference,
-    alcoholLowRiskWeekG: reference,
-    alcoholRiskyWeekG: reference,
-  }),
+  references: recordOf(eachReference(recordOf({ value: amount, source: text }))),
   legal: optional(
     recordOf({
       imprint: textOrNull,

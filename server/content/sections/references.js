@@ -1,3 +1,4 @@
+import { eachReference } from "../../../core/contentShape.js";
 import { fault, group, positiveNumber, translated } from "../reading/fields.js";
 import { readYaml } from "../reading/yamlFile.js";
 
@@ -8,14 +9,7 @@ const notAbove = (lower, upper) => [
   { path: [lower], ...fault(`is higher than "${upper}"`, "Check whether the two values are swapped.") },
 ];
 
-const references = group({
-  freeSugarDayG: reference,
-  freeSugarBetterDayG: reference,
-  caffeineDayMg: reference,
-  caffeineNearBedtimeMg: reference,
-  alcoholLowRiskWeekG: reference,
-  alcoholRiskyWeekG: reference,
-})
+const references = group(eachReference(reference))
   .refine(...notAbove("freeSugarBetterDayG", "freeSugarDayG"))
   .refine(...notAbove("caffeineNearBedtimeMg", "caffeineDayMg"))
   .refine(...notAbove("alcoholLowRiskWeekG", "alcoholRiskyWeekG"));
