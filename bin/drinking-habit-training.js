@@ -3,7 +3,6 @@ import { Command } from "commander";
 import { adminCommand } from "../server/cli/adminCommand.js";
 import { checkContentCommand } from "../server/cli/checkContent.js";
 import { reportFailure } from "../server/errors.js";
-import { serve } from "../server/serve.js";
 
 const NAME = "drinking-habit-training";
 
@@ -12,7 +11,11 @@ await new Command(NAME)
     "Serves the app and its API. Settings such as PORT and DATA_DIR come from the environment or .env.",
   )
   .showHelpAfterError()
-  .action(() => serve({ adminCommand: `${NAME} admin` }))
+  .action(async () => {
+    // The other commands start sooner without it.
+    const { serve } = await import("../server/serve.js");
+    await serve({ adminCommand: `${NAME} admin` });
+  })
   .addCommand(adminCommand())
   .addCommand(checkContentCommand())
   .parseAsync()

@@ -1,16 +1,15 @@
 import { Command } from "commander";
 import { DateTime } from "luxon";
-import { literal, writeTable } from "../../core/csv/writeTable.js";
 import { DEFAULT_TIME_ZONE } from "../../core/services/chatHours.js";
 import { PSEUDONYM_MAX, readPseudonym } from "../../core/services/messages.js";
 import { supportedLanguage } from "../content/languages.js";
 import { loadLastGood } from "../content/lastGood.js";
-import { findSession } from "../content/sections/workshops.js";
 import { openDatabase } from "../database/openDatabase.js";
 import { OperatorError } from "../errors.js";
 import { createModels } from "../models/index.js";
 import { loadSettings } from "../settings.js";
-import { checkReadiness } from "./checkReadiness.js";
+
+// A command imports the large modules that only it needs, since loading them takes longer than its work.
 
 const withModels =
   (action) =>
@@ -31,6 +30,7 @@ const printLines = (lines, remarkIfNone) =>
   lines.length > 0 ? console.log(lines.join("\n")) : console.error(remarkIfNone);
 
 const check = async ({ experts }) => {
+  const { checkReadiness } = await import("./checkReadiness.js");
   const { isReady, report } = checkReadiness({
     settings: loadSettings(),
     experts: await experts.list(),
@@ -61,6 +61,7 @@ const revokeExpert = async ({ experts }, name) => {
 };
 
 const listWorkshops = async ({ seats }, { lang }) => {
+  const { findSession } = await import("../content/sections/workshops.js");
   const schedule = (await loadLastGood(loadSettings().dataDir))?.workshops ?? [];
   const lineOf = ({ id, startsAt, registered }) => {
     const session = findSession(schedule, id);
@@ -81,6 +82,7 @@ const listNicknames = async ({ seats }, id) => {
 };
 
 const exportFeedback = async ({ feedback }) => {
+  const { literal, writeTable } = await import("../../core/csv/writeTable.js");
   const rows = (await feedback.list()).map(({ day, rating, text }) => [literal(day), rating, text]);
   process.stdout.write(writeTable(["date", "rating", "text"], rows));
 };
