@@ -1,7 +1,10 @@
-/** The cached content as { section: JSON text }. Sections are parsed one by one, when a screen needs them. */
-export const readContentCache = async (db) => {
-  const rows = await db.all("SELECT section, json FROM content");
-  return Object.fromEntries(rows.map(({ section, json }) => [section, json]));
+/** The cached content as { section: JSON text or null }. Sections are parsed one by one, when a screen needs them. */
+export const readContentCache = async (db, sections) => {
+  const read = async (section) => [
+    section,
+    await db.value("SELECT json FROM content WHERE section = ?", [section]),
+  ];
+  return Object.fromEntries(await Promise.all(sections.map(read)));
 };
 
 export const saveContentSection = (db, section, json) =>

@@ -1,4 +1,4 @@
-import { defineTable } from "./table";
+import { defineTable, selectRows } from "./table";
 
 export const DRINK_COLUMNS = [
   "name",
@@ -37,13 +37,15 @@ export const readEntriesAfter = (db, entry, limit) =>
     limit,
   ]);
 
-export const countEntries = async (db) => (await db.all("SELECT count(*) AS count FROM entries"))[0].count;
+export const countEntries = (db) => db.value("SELECT count(*) FROM entries");
 
 /** { earlierDay, laterDay }: the nearest logged days outside a period, each null if there is none. */
 export const readNearestDays = async (db, { firstDay, lastDay }) => {
-  const sql = `SELECT (SELECT max(day) FROM entries WHERE day < ?) AS earlierDay,
-                      (SELECT min(day) FROM entries WHERE day > ?) AS laterDay`;
-  return (await db.all(sql, [firstDay, lastDay]))[0];
+  const [earlierDay, laterDay] = await Promise.all([
+    db.value("SELECT max(day) FROM entries WHERE day < ?", [firstDay]),
+    db.value("SELECT min(day) FROM entries WHERE day > ?", [lastDay]),
+  ]);
+  return { earlierDay, laterDay };
 };
 
 /** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */
@@ -56,15 +58,17 @@ export const readDayTotals = (db, today, limit) =>
 
 /** [{ drinkId, amountMl, hour, count, lastAt }] for each drink, amount and hour of the day in use. */
 export const readUses = (db) =>
-  db.all(
+  selectRows(
+    db,
+    ["drinkId", "amountMl", "hour", "count", "lastAt"],
     `SELECT drinkId, amountMl, (takenAt / 60000 + utcOffsetMin) / 60 % 24 AS hour, count(*) AS count,
        max(createdAt) AS lastAt
      FROM (SELECT * FROM entries ORDER BY day DESC, takenAt DESC LIMIT ${HABIT_WINDOW})
      GROUP BY drinkId, amountMl, hour`,
   );
 
-export const countEntriesOf = async (db, drinkId) =>
-  (await db.all("SELECT count(*) AS count FROM entries WHERE drinkId = ?", [drinkId]))[0].count;
+export const countEntriesOf = (db, drinkId) =>
+  db.value("SELECT count(*) FROM entries WHERE drinkId = ?", [drinkId]);
 
 /** Columns that `changes` does not name keep their values. */
 export const correctEntriesOf = (db, drinkId, changes) =>

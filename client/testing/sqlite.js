@@ -28,7 +28,11 @@ export const openTestDatabase = (file = ":memory:") => {
               if (!statement.reader) return statement.run(params.map(bindable));
               // As in SQLite, a second run moves the one cursor.
               rows = statement.all(params.map(bindable)).map((row) => ({ ...row }));
-              return { getAllAsync: async () => rows };
+              return {
+                getAllAsync: async () => rows,
+                getFirstAsync: async () => rows[0],
+                resetAsync: async () => {},
+              };
             }),
         };
       }),
