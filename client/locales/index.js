@@ -1,5 +1,5 @@
-import de from "./de";
-import en from "./en";
+import * as de from "./de";
+import * as en from "./en";
 import { formatFor } from "./format";
 
 // Functions, so that only the language in use is evaluated.

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import de from "./de";
-import en from "./en";
+import * as de from "./de";
+import * as en from "./en";
 
 const shapeOf = (texts) =>
   typeof texts === "object"

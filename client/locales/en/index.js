@@ -1,65 +1,31 @@
-import backup from "./backup";
-import challenges from "./challenges";
-import certificate from "./certificate";
-import chat from "./chat";
-import coach from "./coach";
-import common from "./common";
-import consent from "./consent";
-import credits from "./credits";
-import expert from "./expert";
-import feedback from "./feedback";
-import figures from "./figures";
-import custom from "./custom";
-import detail from "./detail";
-import logbook from "./logbook";
-import home from "./home";
-import install from "./install";
-import knowledge from "./knowledge";
-import legal from "./legal";
-import links from "./links";
-import log from "./log";
-import onboarding from "./onboarding";
-import plan from "./plan";
-import privacy from "./privacy";
-import push from "./push";
-import quality from "./quality";
-import quiz from "./quiz";
-import recap from "./recap";
-import settings from "./settings";
-import workshops from "./workshops";
-import sponsor from "./sponsor";
-import training from "./training";
-
-export default {
-  backup,
-  challenges,
-  certificate,
-  chat,
-  coach,
-  common,
-  consent,
-  credits,
-  expert,
-  feedback,
-  figures,
-  custom,
-  detail,
-  logbook,
-  home,
-  install,
-  knowledge,
-  legal,
-  links,
-  log,
-  onboarding,
-  plan,
-  privacy,
-  push,
-  quality,
-  quiz,
-  recap,
-  settings,
-  workshops,
-  sponsor,
-  training,
-};
+export { default as backup } from "./backup";
+export { default as certificate } from "./certificate";
+export { default as challenges } from "./challenges";
+export { default as chat } from "./chat";
+export { default as coach } from "./coach";
+export { default as common } from "./common";
+export { default as consent } from "./consent";
+export { default as credits } from "./credits";
+export { default as custom } from "./custom";
+export { default as detail } from "./detail";
+export { default as expert } from "./expert";
+export { default as feedback } from "./feedback";
+export { default as figures } from "./figures";
+export { default as home } from "./home";
+export { default as install } from "./install";
+export { default as knowledge } from "./knowledge";
+export { default as legal } from "./legal";
+export { default as links } from "./links";
+export { default as log } from "./log";
+export { default as logbook } from "./logbook";
+export { default as onboarding } from "./onboarding";
+export { default as plan } from "./plan";
+export { default as privacy } from "./privacy";
+export { default as push } from "./push";
+export { default as quality } from "./quality";
+export { default as quiz } from "./quiz";
+export { default as recap } from "./recap";
+export { default as settings } from "./settings";
+export { default as sponsor } from "./sponsor";
+export { default as training } from "./training";
+export { default as workshops } from "./workshops";
