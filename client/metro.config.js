@@ -27,8 +27,10 @@ config.resolver.resolveRequest = (context, name, platform) =>
     ? { type: "sourceFile", filePath: REDIRECTS.get(name) }
     : context.resolveRequest(context, name, platform);
 
-// Metro's cache does not notice a change to Babel's settings.
-config.cacheVersion = readFileSync(path.join(__dirname, "babel.config.js"), "utf8");
+// Metro's cache does not notice a change to Babel's settings, or to the list that they read.
+config.cacheVersion = ["babel.config.js", "components/index.js"]
+  .map((file) => readFileSync(path.join(__dirname, file), "utf8"))
+  .join();
 
 // A module is evaluated when it is first used. Metro's own import transform would load every default import at once.
 config.transformer.getTransformOptions = async () => ({

@@ -13,10 +13,10 @@ const joinAndLog = async (page) => {
   await expectText(page, "today-amount", /^250 /);
 };
 
-const answerWith = (status) => (res) =>
-  res
-    .writeHead(status, { "Content-Type": "text/html", "Cache-Control": "max-age=600" })
-    .end("<h1>Back soon</h1>");
+const BACK_SOON = "<h1>Back soon</h1>";
+const CACHED_PAGE = { "Content-Type": "text/html", "Cache-Control": "max-age=600" };
+
+const answerWith = (status) => (res) => res.writeHead(status, CACHED_PAGE).end(BACK_SOON);
 
 test("the HTML alone shows name and progress, and SQLite loads beside the main script", async (t) => {
   const proxy = await startProxy(t, await deploy(t));
@@ -51,6 +51,39 @@ test("a part that fails to load gives a message and a retry that works, and so d
   await expectShown(page, /server is not/);
   proxy.route = null;
   await joinAndLog(page);
+});
+
+test("without the second download drinks are logged, and a waiting screen opens once it arrives", async (t) => {
+  const proxy = await startProxy(t, await deploy(t));
+  const page = await openProfile(t, { serviceWorkers: "block" });
+  const session = await page.context().newCDPSession(page);
+  const startWithout = async (status) => {
+    await session.send("Network.clearBrowserCache");
+    proxy.route = (path) =>
+      path.includes("/routes-") &&
+      ((res) => res.writeHead(status, status === 200 ? CACHED_PAGE : {}).end(BACK_SOON));
+    await page.goto(proxy.url);
+  };
+
+  await startWithout(200);
+  await expectText(page, "fault", /could not be loaded/);
+  await expectAccessible(page);
+  proxy.route = null;
+  await retry(page);
+  await join(page);
+
+  for (const [control, shown] of [
+    ["tab-logbook", "entry-row"],
+    ["open-settings", "export-csv"],
+  ]) {
+    await startWithout(502);
+    for (const id of ["add-drink", "drink-option", "save-entry"]) await tap(page, id);
+    await byId(page, "undo").waitFor();
+    await tap(page, control);
+    await expectText(page, "fault", /could not be loaded/);
+    proxy.route = null;
+    await byId(page, shown).first().waitFor();
+  }
 });
 
 test("leaving for another site locks nobody out, by the address or by Back", async (t) => {

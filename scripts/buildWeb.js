@@ -22,19 +22,36 @@ const precompress = async (file) => {
 const hashOf = (file, algorithm, encoding) =>
   createHash(algorithm).update(readFileSync(file)).digest(encoding);
 
-const urlOf = (name) => {
-  const file = filesIn(WEB_BUILD).find((path) => name.test(basename(path)));
-  return `/${relative(WEB_BUILD, file).replaceAll(sep, "/")}`;
+const urlsOf = (name) =>
+  filesIn(WEB_BUILD)
+    .filter((file) => name.test(basename(file)))
+    .map((file) => `/${relative(WEB_BUILD, file).replaceAll(sep, "/")}`);
+
+const editPage = (from, to) => {
+  const page = join(WEB_BUILD, "index.html");
+  writeFileSync(page, readFileSync(page, "utf8").replace(from, to));
 };
 
 /** Gives start.js a name that can be cached for good, and tells it the names of the other parts. */
 const linkStartScript = () => {
   const src = `/_expo/start-${hashOf(join(WEB_BUILD, "start.js"), "md5", "hex")}.js`;
   renameSync(join(WEB_BUILD, "start.js"), join(WEB_BUILD, src));
-  const parts = Object.entries({ main: /^index-\w+\.js$/, worker: /^worker-\w+\.js$/, wasm: /\.wasm$/ });
-  const attributes = parts.map(([part, name]) => `data-${part}="${urlOf(name)}"`).join(" ");
-  const page = join(WEB_BUILD, "index.html");
-  writeFileSync(page, readFileSync(page, "utf8").replace('src="/start.js"', `src="${src}" ${attributes}`));
+  const parts = Object.entries({
+    main: /^index-\w+\.js$/,
+    routes: /^routes-\w+\.js$/,
+    worker: /^worker-\w+\.js$/,
+    wasm: /\.wasm$/,
+  });
+  const attributes = parts.map(([part, name]) => `data-${part}="${urlsOf(name)[0]}"`).join(" ");
+  editPage('src="/start.js"', `src="${src}" ${attributes}`);
+};
+
+/** The page then takes the fonts in while it waits for its script. */
+const preloadFonts = () => {
+  const links = urlsOf(/\.(woff2|ttf)$/).map(
+    (url) => `<link rel="preload" href="${url}" as="font" crossorigin fetchpriority="low">`,
+  );
+  editPage("</body>", `${links.join("")}</body>`);
 };
 
 // A version is taken only if every file is the one that was built, and not another version's or a maintenance page.
@@ -83,6 +100,7 @@ export const ensureWebBuild = () => {
       console.error("Building the web app …");
       runExpo(["export", "--platform", "web", "--output-dir", WEB_BUILD]);
       linkStartScript();
+      preloadFonts();
       await writeServiceWorker(WEB_BUILD);
       await Promise.all(
         filesIn(WEB_BUILD)

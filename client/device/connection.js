@@ -1,5 +1,4 @@
 import NetInfo from "@react-native-community/netinfo";
-import { useEffect, useState } from "react";
 
 // By default NetInfo polls a Google address on iOS.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -7,10 +6,3 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Tells `listener` false only when the device knows that it has no network. Returns the way to stop. */
 export const onConnectionChange = (listener) =>
   NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-
-/** A request can still fail when this is true. */
-export const useIsOnline = () => {
-  const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => onConnectionChange(setIsOnline), []);
-  return isOnline;
-};

@@ -14,6 +14,7 @@ import { useDrinks } from "../state/drinks";
 import { useFeedbackDelivery } from "../state/feedback";
 import { useProfile } from "../state/profile";
 import { useNotificationPlanner, useNotificationTaps } from "../state/push";
+import { warmUpLogSheet } from "./warmUp";
 
 // A component of its own, since it follows the log and would otherwise draw its neighbours again at every entry.
 const Notifications = () => {
@@ -27,19 +28,9 @@ const Notifications = () => {
   return null;
 };
 
-const WARM_UP_MS = 400;
-
-/** Evaluates what the log sheet and the Logbook wait for, while the user reads Home. */
-const useWarmUp = () => {
-  const drinks = useDrinks();
-  useEffect(() => {
-    const timer = setTimeout(() => [drinks.catalogue, require("@shopify/flash-list").FlashList], WARM_UP_MS);
-    return () => clearTimeout(timer);
-  }, [drinks]);
-};
-
 const ParticipantWork = () => {
-  useWarmUp();
+  const drinks = useDrinks();
+  useEffect(() => warmUpLogSheet(drinks), [drinks]);
   useEffect(keepAvailableOffline, []);
   useEffect(forgetInvitation, []);
   useEffect(discardPrint, []);

@@ -12,11 +12,11 @@ const TabBar = ({ state, navigation }) => {
   const openLogSheet = useOpenLogSheet();
   const insets = useSafeAreaInsets();
 
-  const tabs = state.routes.map(({ key, name }, index) => {
-    const isActive = index === state.index;
+  const tabs = Object.keys(ICONS).map((name) => {
+    const isActive = name === state.routes[state.index].name;
     return (
       <Touchable
-        key={key}
+        key={name}
         label={t.common.tabs[name]}
         aria-current={isActive ? "page" : undefined}
         accessibilityState={{ selected: isActive }}

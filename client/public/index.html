@@ -53,8 +53,8 @@
         font: 1rem/1.5 sans-serif;
         text-align: center;
       }
-      /* A quick start shows none of this, and spends no time on it. */
-      #splash > * {
+      /* A quick start shows none of this. start.js takes over, since a waiting animation costs every frame. */
+      #splash:not([data-state]) > * {
         animation: stay-hidden 0s 1s backwards;
       }
       #splash h1,
@@ -109,6 +109,7 @@
           visibility: hidden;
         }
       }
+      #splash[hidden],
       [lang="de"] #splash[data-state] [lang="en"],
       [lang="en"] #splash[data-state] [lang="de"],
       #splash[data-state="loading"] [role="alert"],

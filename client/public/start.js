@@ -1,20 +1,26 @@
 // Runs before the app's own script has arrived. It looks after the loading page, and gets SQLite ready meanwhile.
 {
+  const QUIET_MS = 1000;
   const splash = document.getElementById("splash");
   // The build fills these in. Under the dev server, expo-sqlite starts its worker by itself.
-  const { main, worker: workerUrl, wasm } = document.currentScript.dataset;
+  const { main, routes, worker: workerUrl, wasm } = document.currentScript.dataset;
+
+  // A maintenance page may lie in the browser's cache under a script's name, and a plain reload would keep it.
+  // Without a server this rejects, as the browser's error page would be of less use than ours.
+  window.reloadApp = async () => {
+    // eslint-disable-next-line no-restricted-globals -- These are the app's own files.
+    const renew = async (url) => (await fetch(url, { cache: "no-cache" })).blob();
+    await Promise.all([main, routes, workerUrl, wasm].map(renew));
+    location.reload();
+  };
 
   const showFailure = () => {
     splash.dataset.state = "failed";
     splash.querySelector("[role=alert]").dataset.testid = "fault";
-    splash.querySelector("form").onsubmit = async (event) => {
+    splash.querySelector("form").onsubmit = (event) => {
       event.preventDefault();
       splash.dataset.state = "loading";
-      // A maintenance page may lie in the browser's cache under a script's name, and a reload would keep it.
-      // eslint-disable-next-line no-restricted-globals -- These are the app's own files.
-      const renew = async (url) => (await fetch(url, { cache: "no-cache" })).blob();
-      await Promise.allSettled([main, workerUrl, wasm].map(renew));
-      location.reload();
+      window.reloadApp().catch(showFailure);
     };
   };
 
@@ -46,6 +52,8 @@
   };
 
   splash.dataset.state = "loading";
+  splash.hidden = true;
+  setTimeout(() => (splash.hidden = false), QUIET_MS - performance.now());
   if (!/^de\b/i.test(navigator.language)) {
     document.documentElement.lang = "en";
     document.querySelector("link[rel=manifest]").href = "/manifest.en.json";

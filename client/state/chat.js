@@ -4,13 +4,12 @@ import { randomUUID } from "expo-crypto";
 import { createContext, useContext, useEffect, useMemo, useReducer, useState } from "react";
 import { createChatSocket } from "../api/chatSocket";
 import { existingToken } from "../api/session";
-import { useIsOnline } from "../device/connection";
 import * as stored from "../storage/chat";
 import { withDatabase } from "../storage/database";
 import { syncChatConsent } from "./chatConsent";
 import { useNow } from "./clock";
 import { useProfile } from "./profile";
-import { commit, storedQuery } from "./queries";
+import { commit, storedQuery, useIsOnline } from "./queries";
 
 const chatQuery = storedQuery(["chat"], async (db) => ({
   threadId: await stored.readThreadId(db),

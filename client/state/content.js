@@ -37,7 +37,7 @@ const contentOf = (cache) => {
 };
 
 export const contentQuery = {
-  ...storedQuery(["content"], async (db) => contentOf(await readContentCache(db))),
+  ...storedQuery(["content"], async (db) => contentOf(await readContentCache(db, SECTIONS))),
   structuralSharing: false,
 };
 

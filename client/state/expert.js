@@ -2,7 +2,7 @@ import { changedBy, isSent, newMessage, withMessages } from "@drinking-habit/cor
 import { randomUUID } from "expo-crypto";
 import { createContext, useContext, useEffect, useMemo, useReducer } from "react";
 import { createChatSocket } from "../api/chatSocket";
-import { useIsOnline } from "../device/connection";
+import { useIsOnline } from "./queries";
 
 // Each thread that is kept over a reconnect costs one request, and those are limited.
 const MAX_KEPT_THREADS = 100;

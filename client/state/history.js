@@ -8,16 +8,20 @@ import { logQuery } from "./log";
 import { useProfile } from "./profile";
 
 const readHistory = async (db, period, weeks) => {
-  const nearbyEntries = await readEntries(db, withAdjoiningDays(period));
+  const [nearbyEntries, nearestDays, firstWeek] = await Promise.all([
+    readEntries(db, withAdjoiningDays(period)),
+    readNearestDays(db, period),
+    weeks && readEntries(db, weeks.first),
+  ]);
   const entries = within(nearbyEntries, period);
   const comparison = weeks && {
-    firstWeek: await readEntries(db, weeks.first),
+    firstWeek,
     latestDays: within(entries, weeks.latest),
     dayCount: weeks.latest.length,
   };
   const hasAlcohol = entries.some(({ alcoholPct }) => alcoholPct > 0);
   const lookBack = hasAlcohol ? await readEntries(db, periodEnding(period.lastDay, LOOK_BACK_DAYS + 1)) : [];
-  return { period, entries, nearbyEntries, lookBack, comparison, ...(await readNearestDays(db, period)) };
+  return { period, entries, nearbyEntries, lookBack, comparison, ...nearestDays };
 };
 
 /**

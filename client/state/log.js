@@ -1,4 +1,5 @@
 import { addDays } from "@drinking-habit/core/days";
+import { volumesOf } from "@drinking-habit/core/drinks/quality";
 import { changedFields, newEntry } from "@drinking-habit/core/log/entries";
 import { streakOf, streakToYesterday } from "@drinking-habit/core/log/streak";
 import { isMet } from "@drinking-habit/core/log/targets";
@@ -20,6 +21,7 @@ import { queryClient, storedQuery } from "./queries";
 
 const FIRST_STREAK_PAGE = 64;
 const UNUSED_KEPT_MS = 60_000;
+const URGENT = "urgent";
 const NONE = [];
 
 /**
@@ -37,6 +39,14 @@ export const entriesQuery = (period) => logQuery(period, "list", (db) => readEnt
 export const dayQuery = (day) => entriesQuery({ firstDay: day, lastDay: day });
 
 export const useTodayEntries = () => useQuery(dayQuery(useToday())).data ?? NONE;
+
+export const urgentDayQuery = (day) => {
+  const period = { firstDay: day, lastDay: day };
+  return logQuery(period, URGENT, (db) => readEntries(db, period));
+};
+
+/** Today's entries for the figures that answer a tap. They show a change one frame before all else. */
+export const useUrgentEntries = () => useQuery(urgentDayQuery(useToday())).data ?? NONE;
 
 export const usesQuery = logQuery({}, "uses", readUses);
 
@@ -56,18 +66,17 @@ const streakQuery = (today, targets) =>
 export const useStreak = () => {
   const today = useToday();
   const targets = useTargets();
-  const totalMl = useTodayEntries().reduce((sum, { amountMl }) => sum + amountMl, 0);
+  const totalMl = volumesOf(useUrgentEntries()).total;
   const { data } = useQuery(streakQuery(today, targets));
   return data === undefined ? null : streakOf(data, isMet(targets, today, totalMl));
 };
 
-/** The day's own total is drawn first, and all that only follows from it after that frame. */
 const refreshDays = async (...days) => {
-  const refresh = (isOneDay) =>
+  const refresh = (isUrgent) =>
     queryClient.invalidateQueries({
       queryKey: ["entries"],
-      predicate: ({ queryKey: [, { firstDay, lastDay }] }) =>
-        isOneDay === (firstDay !== undefined && firstDay === lastDay) &&
+      predicate: ({ queryKey: [, { firstDay, lastDay }, details] }) =>
+        isUrgent === (details === URGENT) &&
         days.some((day) => day >= (firstDay ?? day) && day <= (lastDay ?? day)),
     });
   await refresh(true);

@@ -5,7 +5,7 @@ import { copyOfDrink } from "@drinking-habit/core/log/entries";
 import { targetOn } from "@drinking-habit/core/log/targets";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { readDayTotals } from "../storage/entries";
 import { deleteGlass, readGlasses, saveGlasses } from "../storage/glasses";
 import { endMoment, readMoments, saveMoments } from "../storage/moments";
@@ -101,8 +101,7 @@ export const useLastLoggedDay = () => {
 };
 
 export const useUsualGreenDrink = () => {
-  // Deferred, so that a new entry's total is drawn first.
-  const uses = useDeferredValue(useUses());
+  const uses = useUses();
   const { findDrink } = useDrinks();
   const hour = useNow().getHours();
   return useMemo(() => usualGreenDrink(uses, findDrink, hour), [uses, findDrink, hour]);

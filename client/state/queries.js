@@ -1,5 +1,5 @@
 import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { backoffMs } from "../api/backoff";
 import { onConnectionChange } from "../device/connection";
@@ -12,6 +12,10 @@ focusManager.setEventListener((setFocused) => {
 });
 // The default timer would show each result a frame late.
 notifyManager.setScheduler(queueMicrotask);
+
+/** A request can still fail when this is true. */
+export const useIsOnline = () =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
 /** Nothing goes stale by itself or waits for a network, since most data is the phone's own. */
 export const queryClient = new QueryClient({

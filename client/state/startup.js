@@ -5,7 +5,7 @@ import { loadFonts } from "../device/fonts";
 import { readSetting } from "../device/settings";
 import { contentQuery } from "./content";
 import { customDrinksQuery } from "./drinks";
-import { dayQuery, usesQuery } from "./log";
+import { dayQuery, urgentDayQuery, usesQuery } from "./log";
 import { planQuery } from "./plan";
 import { profileQuery } from "./profile";
 import { loadTogether, queryClient, SharedQueries } from "./queries";
@@ -13,11 +13,13 @@ import { loadTogether, queryClient, SharedQueries } from "./queries";
 /** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
   queryClient.getQueryCache().clear();
+  const today = dayOf(new Date());
   const queries = [
     profileQuery,
     contentQuery,
     customDrinksQuery,
-    dayQuery(dayOf(new Date())),
+    urgentDayQuery(today),
+    dayQuery(today),
     usesQuery,
     planQuery,
   ];

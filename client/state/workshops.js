@@ -1,13 +1,12 @@
 import { bookingsOf, syncSeats, workshopsOf } from "@drinking-habit/core/services/workshops";
 import { useQuery } from "@tanstack/react-query";
 import { bookSeat, cancelSeat, fetchWorkshops } from "../api/workshops";
-import { useIsOnline } from "../device/connection";
 import { readSeats, replaceSeats } from "../storage/seats";
 import { useNow } from "./clock";
 import { useContent } from "./content";
 import { useLocale } from "./locale";
 import { useProfile } from "./profile";
-import { commit, invalidate, queryClient, storedQuery } from "./queries";
+import { commit, invalidate, queryClient, storedQuery, useIsOnline } from "./queries";
 
 const MINUTE_MS = 60_000;
 

@@ -10,11 +10,12 @@ import { startTestServer } from "../../server/testing/testServer.js";
 import { DEVICE, LAUNCH, NOW } from "./browser.js";
 
 /** A page in a profile on disk, with what other tests turn off: service workers and the back/forward cache. */
-export const openProfile = async (t) => {
+export const openProfile = async (t, options) => {
   const context = await chromium.launchPersistentContext(tempDir(), {
     ...LAUNCH,
     ...DEVICE,
     ignoreDefaultArgs: ["--disable-back-forward-cache"],
+    ...options,
   });
   t.after(() => context.close());
   context.setDefaultTimeout(PATIENCE_MS);

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { Platform, ScrollView, StyleSheet } from "react-native";
 import { space } from "../../constants/theme";
+import useDrawnValue from "../../hooks/useDrawnValue";
 import Chip from "./Chip";
 
 // The chips beyond the edge are drawn a moment later.
@@ -18,7 +19,7 @@ const ChipBar = ({ label, values, labels, value, onChange, chipTestID }) => (
     style={styles.bar}
     contentContainerStyle={styles.chips}
   >
-    {useDeferredValue(values, values.slice(0, IN_VIEW)).map((choice) => (
+    {useDrawnValue(values, values.slice(0, IN_VIEW)).map((choice) => (
       <Chip
         key={choice}
         label={labels[choice] ?? choice}

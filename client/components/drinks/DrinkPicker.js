@@ -1,8 +1,9 @@
 import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
 import { recentDrinks } from "@drinking-habit/core/log/usualDrinks";
-import { startTransition, useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
+import { afterNextFrame } from "../../device/frames";
 import { useDrinkSearch, useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import { useUses } from "../../state/log";
@@ -55,7 +56,7 @@ const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onMan
     (text) => {
       setQuery(text);
       // The list answers first.
-      startTransition(() => onQueryChange?.(text));
+      afterNextFrame(() => onQueryChange?.(text));
     },
     [onQueryChange],
   );

@@ -1,11 +1,6 @@
-import { startTransition, useEffect, useState } from "react";
-import { afterNextFrame } from "../../device/frames";
+import useDrawnValue from "../../hooks/useDrawnValue";
 
 /** Calls `children()` once the screen around it has been drawn, so that their code does not delay its first frame. */
-const Deferred = ({ children }) => {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => afterNextFrame(() => startTransition(() => setIsDue(true))), []);
-  return isDue ? children() : null;
-};
+const Deferred = ({ children }) => (useDrawnValue(true, false) ? children() : null);
 
 export default Deferred;

@@ -1,9 +1,10 @@
-import { Fragment, memo, useDeferredValue, useEffect, useRef, useState } from "react";
+import { Fragment, memo, useEffect, useRef, useState } from "react";
 import { Platform, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { size } from "../../constants/theme";
+import useDrawnValue from "../../hooks/useDrawnValue";
 
 // As many as show above a phone's keyboard.
-const FIRST_ROWS = 5;
+const FIRST_ROWS = 4;
 const PAGE = 20;
 const NONE = [];
 
@@ -17,7 +18,7 @@ const Rows = memo(function Rows({ rows, from, to, renderRow }) {
  * the list is scrolled. `rows` and `renderRow` must be stable, and `children` come after the rows.
  */
 const ResultList = ({ rows, renderRow, children }) => {
-  const later = useDeferredValue(rows, NONE);
+  const later = useDrawnValue(rows, NONE);
   const [grown, setGrown] = useState(null);
   // A page that did not fill a tall window could not be scrolled.
   const page = Math.max(PAGE, Math.ceil(useWindowDimensions().height / size.touch));

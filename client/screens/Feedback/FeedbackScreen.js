@@ -2,11 +2,11 @@ import { FEEDBACK_TEXT_MAX } from "@drinking-habit/core/limits";
 import { readFeedbackText } from "@drinking-habit/core/services/messages";
 import { useState } from "react";
 import { Button, Card, EmptyState, Field, Note, Notice, Screen } from "../../components";
-import { useIsOnline } from "../../device/connection";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useGuardedMutation from "../../hooks/useGuardedMutation";
 import { queueFeedback, useFeedback, useFeedbackDelivery } from "../../state/feedback";
 import { useLocale } from "../../state/locale";
+import { useIsOnline } from "../../state/queries";
 import EarlierFeedback from "./components/EarlierFeedback";
 import RatingField from "./components/RatingField";
 

@@ -3,10 +3,11 @@ import { groupBy, SUBSTANCES } from "@drinking-habit/core/drinks/intake";
 import { volumesOf, withoutAlcohol } from "@drinking-habit/core/drinks/quality";
 import { biggestLever } from "@drinking-habit/core/log/lever";
 import { PERIOD_DAYS, periodEnding } from "@drinking-habit/core/log/statistics";
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Choices, EntryRow, List, Screen, Touchable } from "../../components";
 import { space } from "../../constants/theme";
+import useDrawnValue from "../../hooks/useDrawnValue";
 import useParamChange from "../../hooks/useParamChange";
 import { useToday } from "../../state/clock";
 import { useDrinks } from "../../state/drinks";
@@ -22,7 +23,8 @@ import PeriodPager from "./components/PeriodPager";
 import SummaryCard from "./components/SummaryCard";
 import TimingCard from "./components/TimingCard";
 
-const TOP_ROWS = { day: 4, weeks: 2 };
+const TOP_ENTRIES = 3;
+const NONE = [];
 const VIEW_IDS = { day: "view-day", week: "view-week", fourWeeks: "view-four-weeks" };
 
 const DayHeading = ({ day, entries, onOpenDay }) => {
@@ -51,18 +53,29 @@ const entryRow = (entry) => ({
   element: <EntryRow entry={entry} testID="entry-row" />,
 });
 
-/** The logbook as one list, cards included, so that only what is in view gets drawn. */
-const rowsOf = ({ history, drinks, references, onOpenDay }) => {
-  const { period, entries, lookBack, comparison } = history;
-  const card = (key, Part, props) => ({
-    key,
-    type: key,
-    isCard: true,
-    element: <Part history={history} {...props} />,
-  });
+const cardsOf = (history) => (key, Part, props) => ({
+  key,
+  type: key,
+  isCard: true,
+  element: <Part history={history} {...props} />,
+});
+
+/** What a period shows without scrolling. As the list's header, it is drawn without being measured first. */
+const topRowsOf = ({ history, onOpenDay }) => {
+  const { period, entries } = history;
+  const card = cardsOf(history);
   const summary = card("summary", SummaryCard);
   if (entries.length === 0) return [summary, card("empty", NoEntries, { onOpenDay })];
+  if (period.length === 1) return [summary, ...entries.slice(0, TOP_ENTRIES).map(entryRow)];
+  return [summary, card("chart", AmountChart, { onOpenDay })];
+};
 
+/** The rest as one list, cards included, so that only what is in view gets drawn. */
+const lowerRowsOf = ({ history, drinks, references, onOpenDay }) => {
+  const { period, entries, lookBack, comparison } = history;
+  if (entries.length === 0) return NONE;
+
+  const card = cardsOf(history);
   const heavyG =
     references && lookBack.length > 0 && heavyWeekG({ entries: lookBack, today: period.lastDay, references });
   const analysis = references
@@ -71,7 +84,7 @@ const rowsOf = ({ history, drinks, references, onOpenDay }) => {
         card("timing", TimingCard),
       ]
     : [];
-  if (period.length === 1) return [summary, ...entries.map(entryRow), ...analysis];
+  if (period.length === 1) return [...entries.slice(TOP_ENTRIES).map(entryRow), ...analysis];
 
   // A sudden stop can be dangerous after heavy drinking. The alcohol card then points to a doctor.
   const swappable = heavyG ? withoutAlcohol(entries) : entries;
@@ -79,8 +92,6 @@ const rowsOf = ({ history, drinks, references, onOpenDay }) => {
     references &&
     biggestLever({ entries: swappable, lastDay: period.lastDay, catalogue: drinks.catalogue, references });
   return [
-    summary,
-    card("chart", AmountChart, { onOpenDay }),
     ...(comparison ? [card("comparison", ComparisonCard)] : []),
     ...(lever ? [card("lever", LeverCard, { lever })] : []),
     ...analysis,
@@ -93,7 +104,7 @@ const rowsOf = ({ history, drinks, references, onOpenDay }) => {
 
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
-const renderRow = ({ item }) => <View style={item.isCard ? styles.card : styles.line}>{item.element}</View>;
+const Spaced = ({ item }) => <View style={item.isCard ? styles.card : styles.line}>{item.element}</View>;
 
 // Today is kept as null, which follows it across midnight.
 const choiceOf = ({ view = "day", day = null } = {}, today) => ({
@@ -114,15 +125,28 @@ const LogbookScreen = ({ route }) => {
   useParamChange(route.params, () => show(route.params));
 
   const history = useHistory(periodEnding(lastDay ?? today, PERIOD_DAYS[view]));
-  const rows = useMemo(
-    () => (history ? rowsOf({ history, drinks, references, onOpenDay: (day) => show({ day }) }) : []),
-    [history, drinks, references, show],
-  );
-
-  // A new period shows its top at once. The list would first measure a screenful, in several passes.
   const periodKey = history && `${history.period.firstDay} ${history.period.lastDay}`;
-  const isNewPeriod = useDeferredValue(periodKey, null) !== periodKey;
-  const isDay = history?.period.length === 1;
+  const isTopDrawn = useDrawnValue(periodKey, null) === periodKey;
+  const onOpenDay = useCallback((day) => show({ day }), [show]);
+  const rows = useMemo(
+    () => (history && isTopDrawn ? lowerRowsOf({ history, drinks, references, onOpenDay }) : NONE),
+    [history, isTopDrawn, drinks, references, onOpenDay],
+  );
+  const top = useMemo(
+    () =>
+      history && (
+        <>
+          <PeriodPager
+            history={history}
+            onChange={(day) => setChoice((choice) => choiceOf({ view: choice.view, day }, today))}
+          />
+          {topRowsOf({ history, onOpenDay }).map((row) => (
+            <Spaced key={row.key} item={row} />
+          ))}
+        </>
+      ),
+    [history, today, onOpenDay],
+  );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -153,19 +177,15 @@ const LogbookScreen = ({ route }) => {
           onChange={(value) => show({ view: value })}
         />
       </View>
-      {history && (
-        <List
-          // With the day view's row heights, the list would draw many cards that are out of view.
-          key={isDay}
-          ref={list}
-          data={isNewPeriod ? rows.slice(0, isDay ? TOP_ROWS.day : TOP_ROWS.weeks) : rows}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          ListHeaderComponent={<PeriodPager history={history} onChange={(day) => show({ view, day })} />}
-          contentContainerStyle={styles.content}
-        />
-      )}
+      <List
+        ref={list}
+        data={rows}
+        renderItem={Spaced}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        ListHeaderComponent={top}
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { currentOffers } from "@drinking-habit/core/services/sponsor";
 import { useNavigation } from "@react-navigation/native";
-import { Card, ListRow, Markdown, MissingContent, Screen } from "../../components";
+import { Card, Deferred, ListRow, Markdown, MissingContent, Screen } from "../../components";
 import { useToday } from "../../state/clock";
 import { useContent } from "../../state/content";
 import { useLocale } from "../../state/locale";
@@ -43,10 +43,16 @@ const SponsorPage = ({ sponsor }) => {
           <Markdown text={sponsor.description} testID="sponsor-description" />
         </Card>
       )}
-      <PrivacyPromise />
-      {sponsor.questions?.length > 0 && <Questions questions={sponsor.questions} brand={brand} />}
-      <Contact text={sponsor.contactText} contacts={sponsor.contacts ?? []} brand={brand} />
-      {sponsor.legalLinks?.length > 0 && <LegalLinks name={sponsor.name} links={sponsor.legalLinks} />}
+      <Deferred>
+        {() => (
+          <>
+            <PrivacyPromise />
+            {sponsor.questions?.length > 0 && <Questions questions={sponsor.questions} brand={brand} />}
+            <Contact text={sponsor.contactText} contacts={sponsor.contacts ?? []} brand={brand} />
+            {sponsor.legalLinks?.length > 0 && <LegalLinks name={sponsor.name} links={sponsor.legalLinks} />}
+          </>
+        )}
+      </Deferred>
     </>
   );
 };

@@ -1,6 +1,6 @@
 import { currentRun } from "@drinking-habit/core/coach/challenges";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Card, ListRow } from "../../components";
 import { space } from "../../constants/theme";
@@ -34,8 +34,7 @@ const Summary = memo(function Summary({ run, progress }) {
 });
 
 const Run = ({ run }) => {
-  // The ring answers a tap on a chip first.
-  const progress = useDeferredValue(useProgress(run));
+  const progress = useProgress(run);
   return progress && <Summary run={run} progress={progress} />;
 };
 

@@ -6,7 +6,7 @@ import { AppText, Icon, ProgressBar, Row, Touchable } from "../../../components"
 import { space } from "../../../constants/theme";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
-import { useTodayEntries } from "../../../state/log";
+import { useUrgentEntries } from "../../../state/log";
 import { useReferences } from "../../../state/plan";
 
 const SHOWN_AS = {
@@ -53,7 +53,7 @@ const Gauge = memo(function Gauge({ substance, amount, references }) {
 const IntakeRow = () => {
   const { t } = useLocale();
   const references = useReferences();
-  const intake = intakeOf(useTodayEntries());
+  const intake = intakeOf(useUrgentEntries());
   return (
     <View style={styles.intake}>
       <Row wrap gap="md" style={styles.gauges}>

@@ -1,7 +1,7 @@
 import { qualityOf } from "@drinking-habit/core/drinks/quality";
 import { usualPairs } from "@drinking-habit/core/log/usualDrinks";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useEffect, useState } from "react";
+import { memo, useEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, DrinkPicture, QualityBadge, Row, Touchable } from "../../../components";
 import { colors, fonts, radius, size, space } from "../../../constants/theme";
@@ -27,13 +27,11 @@ const useSettledHabits = () => {
   const now = useNow();
   const uses = useUses();
   const hour = now.getHours();
-  const [settled, setSettled] = useState({ uses, hour });
+  const habits = useMemo(() => ({ uses, hour }), [uses, hour]);
+  const [settled, setSettled] = useState(habits);
   const isQuiet = uses.every(({ lastAt }) => Math.abs(now - lastAt) > SETTLE_MS);
-  if (isQuiet && (settled.uses !== uses || settled.hour !== hour)) setSettled({ uses, hour });
-  useEffect(
-    () => navigation.addListener("focus", () => setSettled({ uses, hour })),
-    [navigation, uses, hour],
-  );
+  if (isQuiet && settled !== habits) setSettled(habits);
+  useEffect(() => navigation.addListener("focus", () => setSettled(habits)), [navigation, habits]);
   return settled;
 };
 

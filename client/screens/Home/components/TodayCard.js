@@ -4,7 +4,7 @@ import { AppText, Card, Deferred, Figure, QualityBadge, Row, ScoreFigure } from 
 import { colors, radius, size, space } from "../../../constants/theme";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import { useLocale } from "../../../state/locale";
-import { useStreak, useTodayEntries } from "../../../state/log";
+import { useStreak, useUrgentEntries } from "../../../state/log";
 import { useConditions, usePace, useTargetMl } from "../../../state/plan";
 import CoachLineCard from "../../Training/CoachLineCard";
 import AmountRing from "./AmountRing";
@@ -16,7 +16,7 @@ const RING = { min: 132, max: 168, withLargeText: 200 };
 
 const RingAndFigures = () => {
   const { t, format } = useLocale();
-  const entries = useTodayEntries();
+  const entries = useUrgentEntries();
   const targetMl = useTargetMl();
   const streak = useStreak();
   const volumes = volumesOf(entries);

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EntryRow } from "../../../components";
 import { space } from "../../../constants/theme";
@@ -8,9 +7,10 @@ import { useTodayEntries } from "../../../state/log";
 
 const SHOWN = 3;
 
-const Entries = memo(function Entries({ entries }) {
+const TodayEntries = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const entries = useTodayEntries();
   return (
     <Card flush title={t.home.entries}>
       {entries.length === 0 && (
@@ -30,10 +30,7 @@ const Entries = memo(function Entries({ entries }) {
       )}
     </Card>
   );
-});
-
-// After a tap the ring is drawn first, and this list a moment later.
-const TodayEntries = () => <Entries entries={useDeferredValue(useTodayEntries())} />;
+};
 
 const styles = StyleSheet.create({ empty: { paddingBottom: space.md } });
 

@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
 import { Card, MissingContent, Notice, VideoRow } from "../../../components";
-import { useIsOnline } from "../../../device/connection";
 import { useVideos } from "../../../state/knowledge";
 import { useLocale } from "../../../state/locale";
+import { useIsOnline } from "../../../state/queries";
 
 const Videos = ({ videos, isOnline }) => {
   const { t } = useLocale();

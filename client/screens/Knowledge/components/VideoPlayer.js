@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Notice } from "../../../components";
 import { colors, radius, space } from "../../../constants/theme";
-import { useIsOnline } from "../../../device/connection";
 import { useLocale } from "../../../state/locale";
+import { useIsOnline } from "../../../state/queries";
 import VideoPicture from "./VideoPicture";
 
 const CAPTION_INTERVAL_SEC = 0.25;
