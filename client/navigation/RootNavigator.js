@@ -30,8 +30,8 @@ const screensOf = (routes = {}, { Screen } = Stack) =>
 
 const TabNavigator = ({ tabs }) => {
   useFocusEffect(followTimeZone);
-  // The Logbook's empty list is half of its first opening, so it mounts while the user reads Home.
-  const isHomeDrawn = useDrawnValue(tabs, null) === tabs;
+  // The Logbook's empty list is half of its first opening, so it mounts after Home's top and lower cards.
+  const isHomeDrawn = useDrawnValue(useDrawnValue(tabs, null)) === tabs;
   const isLazy = ({ name }) => !(isHomeDrawn && name === "Logbook");
   return (
     <Tabs.Navigator

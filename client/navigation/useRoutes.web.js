@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Button, EmptyState, Screen } from "../components";
-import useDrawnValue from "../hooks/useDrawnValue";
 import { useLocale } from "../state/locale";
 import { syncQuery } from "../state/queries";
 
@@ -41,7 +40,7 @@ const FIRST_ROUTES = {
 
 /** The routes that have arrived. Navigating to another waits on the download's screen, and goes on from there. */
 const useRoutes = (navigationRef) => {
-  const { data: routes } = useQuery({ ...routesQuery, enabled: useDrawnValue(true, false) });
+  const { data: routes } = useQuery(routesQuery);
   const awaited = routes && navigationRef.getCurrentRoute()?.params?.awaited;
 
   useEffect(() => {

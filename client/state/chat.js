@@ -11,10 +11,10 @@ import { useNow } from "./clock";
 import { useProfile } from "./profile";
 import { commit, storedQuery, useIsOnline } from "./queries";
 
-const chatQuery = storedQuery(["chat"], async (db) => ({
-  threadId: await stored.readThreadId(db),
-  messages: await stored.readChatMessages(db),
-}));
+const chatQuery = storedQuery(["chat"], async (db) => {
+  const [threadId, messages] = await Promise.all([stored.readThreadId(db), stored.readChatMessages(db)]);
+  return { threadId, messages };
+});
 
 // `attempts` holds { status, error } by message id, for what was sent since the app started.
 const IDLE = { isOnScreen: false, isLost: false, hasSaveFailed: false, attempts: {} };

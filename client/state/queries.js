@@ -3,7 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { backoffMs } from "../api/backoff";
 import { onConnectionChange } from "../device/connection";
-import { withDatabase, withTransaction } from "../storage/database";
+import { withReading, withTransaction } from "../storage/database";
 
 onlineManager.setEventListener(onConnectionChange);
 focusManager.setEventListener((setFocused) => {
@@ -28,10 +28,10 @@ export const queryClient = new QueryClient({
 /** The options for reading from SQLite. `data` is undefined for a moment; a failure shows the fault page. */
 export const storedQuery = (queryKey, read) => ({
   queryKey,
-  queryFn: () => withDatabase(read),
+  queryFn: () => withReading(read),
   gcTime: Infinity,
   throwOnError: true,
-  meta: { read },
+  meta: { isStored: true },
 });
 
 /**
@@ -50,16 +50,6 @@ export const syncQuery = (queryKey, sync) => ({
 export const invalidate = (...names) =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0]) });
 
-/** Fills the cache for these stored queries in one turn of the database's queue, so that they run side by side. */
-export const loadTogether = (queries) =>
-  withDatabase((db) =>
-    Promise.all(
-      queries.map((query) =>
-        query.meta.read(db).then((initialData) => queryClient.ensureQueryData({ ...query, initialData })),
-      ),
-    ),
-  );
-
 export const SharedQueries = createContext(null);
 
 /** The data of the four queries that nearly every component reads. An observer in each would cost a third of a tap. */
@@ -67,7 +57,7 @@ export const useSharedQueries = () => useContext(SharedQueries);
 
 /** Reads everything in SQLite again. */
 export const invalidateStored = () =>
-  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.read) });
+  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.isStored) });
 
 /** Runs `write(db)` in a transaction. Resolves once it is committed and the queries of these names show it. */
 export const commit = async (names, write) => {

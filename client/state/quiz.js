@@ -9,11 +9,14 @@ import { useToday } from "./clock";
 import { useContent } from "./content";
 import { commit, storedQuery } from "./queries";
 
-const quizQuery = storedQuery(["quiz"], async (db) => ({
-  answers: await readQuizAnswers(db),
-  keptLevel: await readKeptLevel(db),
-  dailyQuestions: await readDailyQuestions(db),
-}));
+const quizQuery = storedQuery(["quiz"], async (db) => {
+  const [answers, keptLevel, dailyQuestions] = await Promise.all([
+    readQuizAnswers(db),
+    readKeptLevel(db),
+    readDailyQuestions(db),
+  ]);
+  return { answers, keptLevel, dailyQuestions };
+});
 
 // What is only remembered can be worked out again, so a failed write needs no message.
 const remember = (write) => void commit(["quiz"], write).catch(() => {});

@@ -8,13 +8,13 @@ import { customDrinksQuery } from "./drinks";
 import { dayQuery, urgentDayQuery, usesQuery } from "./log";
 import { planQuery } from "./plan";
 import { profileQuery } from "./profile";
-import { loadTogether, queryClient, SharedQueries } from "./queries";
+import { queryClient, SharedQueries } from "./queries";
 
 /** Forgets what was read before, and reads what the first screen needs: these queries always have their data. */
 export const loadStartup = async () => {
   queryClient.getQueryCache().clear();
   const today = dayOf(new Date());
-  const queries = [
+  const reads = [
     profileQuery,
     contentQuery,
     customDrinksQuery,
@@ -22,8 +22,8 @@ export const loadStartup = async () => {
     dayQuery(today),
     usesQuery,
     planQuery,
-  ];
-  const [chosenLanguage] = await Promise.all([readSetting("language"), loadFonts(), loadTogether(queries)]);
+  ].map((query) => queryClient.fetchQuery(query));
+  const [chosenLanguage] = await Promise.all([readSetting("language"), loadFonts(), ...reads]);
   return { chosenLanguage };
 };
 

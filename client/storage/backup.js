@@ -28,7 +28,7 @@ const tableOf = (name, schema) =>
 export const readTables = async (db, schema, onProgress) => {
   const names = Object.keys(schema);
   const counts = names.map((name) => `(SELECT count(*) FROM ${name})`);
-  const [{ total }] = await db.all(`SELECT ${counts.join(" + ")} AS total`);
+  const total = await db.value(`SELECT ${counts.join(" + ")}`);
   const tables = {};
   let done = 0;
   for (const name of names) {

@@ -38,17 +38,40 @@ const open = async () => {
 };
 
 let opening = null;
+const opened = () =>
+  (opening ??= open().catch((error) => {
+    opening = null;
+    throw error;
+  }));
+
 const inTurn = createQueue();
+// The reads at the end of the queue, which later ones may still join.
+let waiting = null;
 
 /** Runs `task(db)` after all earlier tasks, so nothing sees or joins another task's open transaction. */
-export const withDatabase = (task) =>
+export const withDatabase = (task) => {
+  waiting = null;
+  return inTurn(async () => task(await opened()));
+};
+
+const queueReads = (reads) =>
   inTurn(async () => {
-    opening ??= open().catch((error) => {
-      opening = null;
-      throw error;
-    });
-    return task(await opening);
+    waiting = null;
+    const db = await opened();
+    const results = reads.map(async (read) => read(db));
+    await Promise.allSettled(results);
+    return results;
   });
+
+/** Like withDatabase, for a task that only reads. Neighbouring reads share a turn, and so their trips. */
+export const withReading = async (read) => {
+  if (!waiting) {
+    const reads = [];
+    waiting = { reads, results: queueReads(reads) };
+  }
+  const place = waiting.reads.push(read) - 1;
+  return (await waiting.results)[place];
+};
 
 /** Like withDatabase, for several writes that count all or not at all. */
 export const withTransaction = (task) => withDatabase((db) => db.inTransaction(task));

@@ -50,7 +50,9 @@ export const readNearestDays = async (db, { firstDay, lastDay }) => {
 
 /** [{ day, daysAgo, totalMl }] for the latest logged days before `today`, newest first. */
 export const readDayTotals = (db, today, limit) =>
-  db.all(
+  selectRows(
+    db,
+    ["day", "daysAgo", "totalMl"],
     `SELECT day, CAST(julianday(?) - julianday(day) AS INTEGER) AS daysAgo, sum(amountMl) AS totalMl
      FROM entries WHERE day < ? GROUP BY day ORDER BY day DESC LIMIT ?`,
     [today, today, limit],

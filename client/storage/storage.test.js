@@ -3,7 +3,7 @@ import { newEntry } from "@drinking-habit/core/log/entries";
 import { streakOf, streakToYesterday } from "@drinking-habit/core/log/streak";
 import { appDatabase, openTestDatabase } from "../testing/sqlite";
 import { connect } from "./connection";
-import { wipeDatabase, withDatabase, withTransaction } from "./database";
+import { wipeDatabase, withDatabase, withReading, withTransaction } from "./database";
 import { readDayTotals, readEntries, saveEntries } from "./entries";
 import { migrate } from "./migrate";
 import migrations from "./migrations";
@@ -21,7 +21,7 @@ const ALL_TIME = { firstDay: "2000-01-01", lastDay: "2100-01-01" };
 
 const entryOn = (day) => newEntry({ id: day, drink: TEA, amountMl: 1500, now: dateAt(day, "23:30") });
 const THREE = ["2026-10-26", "2026-10-25", "2026-10-24"].map(entryOn);
-const stored = () => withDatabase((db) => readEntries(db, ALL_TIME));
+const stored = () => withReading((db) => readEntries(db, ALL_TIME));
 
 const databaseAtVersionOne = async () => {
   const db = connect(openTestDatabase());
@@ -55,6 +55,13 @@ test("the streak runs across the autumn clock change", async () => {
   await withDatabase((db) => saveEntries(db, THREE));
   const totals = await withDatabase((db) => readDayTotals(db, "2026-10-26", 64));
   expect(streakOf(streakToYesterday(totals, [{ fromDay: "2026-10-01", targetMl: 1500 }]), true)).toBe(3);
+});
+
+test("a read sees every write asked for before it and none after it, and fails alone", async () => {
+  const before = stored();
+  const failed = withReading(() => Promise.reject(new Error("unreadable"))).catch(({ message }) => message);
+  withDatabase((db) => saveEntries(db, THREE));
+  expect(await Promise.all([before, failed, stored(), stored()])).toEqual([[], "unreadable", THREE, THREE]);
 });
 
 test("a failing transaction takes no overlapping write down with it", async () => {
