@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { ToastHost } from "../components";
+import { Deferred, ToastHost } from "../components";
 import { forgetInvitation } from "../device/invitation";
 import { keepAvailableOffline } from "../device/offline";
 import { discardPrint } from "../device/print";
@@ -41,12 +41,12 @@ const ParticipantWork = () => {
   return <Notifications />;
 };
 
-/** What belongs to no screen. It mounts once the first screen has been drawn. */
+/** What belongs to no screen. It mounts after the first frame, and its work waits for Home's lower cards. */
 const Background = () => {
   useDeletionFollowUp();
   return (
     <>
-      {useProfile() && <ParticipantWork />}
+      {useProfile() && <Deferred>{() => <ParticipantWork />}</Deferred>}
       <ToastHost />
     </>
   );

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Button, EmptyState, Screen } from "../components";
+import { afterNextFrame } from "../device/frames";
 import { useLocale } from "../state/locale";
 import { syncQuery } from "../state/queries";
 
@@ -9,7 +10,10 @@ import { syncQuery } from "../state/queries";
 let downloaded;
 
 const routesQuery = {
-  ...syncQuery(["routes"], async () => (downloaded = await import("./routes"))),
+  ...syncQuery(["routes"], async () => {
+    await new Promise(afterNextFrame);
+    return (downloaded = await import("./routes"));
+  }),
   // A restart of the app clears the query, but not the code.
   initialData: () => downloaded,
   structuralSharing: false,

@@ -26,12 +26,12 @@ import TabBar from "./TabBar";
 // A module is evaluated when it is first used. Naming it here moves that work to a moment when the app only waits.
 
 /** One step per task, so that the database's answers and the user's taps get in between. Returns the way to stop. */
-const inSteps = (steps, delayMs) => {
+const inSteps = (steps) => {
   const next = (index) => {
     steps[index]();
     if (index + 1 < steps.length) timer = setTimeout(next, 0, index + 1);
   };
-  let timer = setTimeout(next, delayMs, 0);
+  let timer = setTimeout(next, 0, 0);
   return () => clearTimeout(timer);
 };
 
@@ -45,14 +45,10 @@ export const warmUpHome = () =>
     () => [Svg, ProgressBar, QualityMark],
   ]);
 
-const READING_HOME_MS = 300;
-
+/** While the user reads Home. */
 export const warmUpLogSheet = (drinks) =>
-  inSteps(
-    [
-      () => drinks.catalogue,
-      () => [Sheet, Header, TextInput, Field, FieldFrame],
-      () => [DrinkPicker, DrinkList, ChipBar, Chip],
-    ],
-    READING_HOME_MS,
-  );
+  inSteps([
+    () => drinks.catalogue,
+    () => [Sheet, Header, TextInput, Field, FieldFrame],
+    () => [DrinkPicker, DrinkList, ChipBar, Chip],
+  ]);

@@ -80,7 +80,7 @@ const refreshDays = async (...days) => {
         days.some((day) => day >= (firstDay ?? day) && day <= (lastDay ?? day)),
     });
   await refresh(true);
-  await new Promise((resolve) => afterNextFrame(resolve));
+  await new Promise(afterNextFrame);
   await refresh(false);
 };
 
