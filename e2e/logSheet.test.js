@@ -8,6 +8,7 @@ import {
   expectCount,
   expectShown,
   expectText,
+  expectValue,
   fill,
   logDrink,
   saveEntry,
@@ -53,6 +54,7 @@ test("a drink is typed as it is said, and Home shows what it brought", async (t)
   await tap(page, "close-sheet");
   await tap(page, "dialog-cancel");
   await tap(page, "back");
+  await expectValue(page, "drink-search", "2 Espresso");
   await fill(page, "drink-search", "Xyzzy");
   await expectText(page, "new-custom-drink", /„Xyzzy“ anlegen$/);
   await fill(page, "drink-search", "Krombacher");

@@ -10,7 +10,7 @@ import { copyOfDrink, readTakenAt } from "./entries.js";
  * @property {import("../shapes.js").Drink | null} drink
  * @property {string | null} brand what was typed, if the drink only stands for its kind
  * @property {boolean} isPicking whether the list shows, and not the form
- * @property {string} query
+ * @property {string} query what found the drink
  * @property {number} offeredMl the amount, unless one is typed
  * @property {{ takenAt: number, utcOffsetMin: number, day: string }} stamp the moment, unless one is typed
  * @property {string | undefined} day the past day that the sheet was opened for
@@ -63,8 +63,7 @@ const withDrink = (draft, { drink, brand = null, amountMl, lastMl, now }) => {
 
 const ACTIONS = {
   opened: (_, start) => newDraft(start),
-  searched: (draft, { query }) => ({ ...draft, query }),
-  picked: withDrink,
+  picked: (draft, { query = "", ...pick }) => withDrink({ ...draft, query }, pick),
   pickerShown: (draft) => ({ ...draft, isPicking: true }),
   pickerClosed: (draft) => ({ ...draft, isPicking: false }),
   typed: (draft, { fields }) => ({ ...draft, typed: { ...draft.typed, ...fields } }),

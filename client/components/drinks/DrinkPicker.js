@@ -1,9 +1,8 @@
 import { CATEGORIES } from "@drinking-habit/core/drinks/categories";
 import { recentDrinks } from "@drinking-habit/core/log/usualDrinks";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
-import { afterNextFrame } from "../../device/frames";
 import { useDrinkSearch, useDrinks } from "../../state/drinks";
 import { useLocale } from "../../state/locale";
 import { useUses } from "../../state/log";
@@ -20,10 +19,10 @@ const rowsOf = (drinks) => drinks.map((drink) => ({ drink }));
 const section = (heading, drinks) => (drinks.length > 0 ? [heading, ...rowsOf(drinks)] : []);
 
 /**
- * Search, categories and the list of drinks, the recent ones first. `onPick(drink, { amountMl, brand })` must be
+ * Search, categories and the list of drinks, the recent ones first. `onPick(drink, { amountMl, brand, query })` must be
  * memoised. With `onCreate(name)` and `onManage()`, it offers to make and to look after the user's own drinks.
  */
-const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onManage }) => {
+const DrinkPicker = ({ initialQuery = "", onPick, onCreate, onManage }) => {
   const { t } = useLocale();
   const { catalogue, customDrinks, archivedDrinks, findDrink } = useDrinks();
   const search = useDrinkSearch();
@@ -52,26 +51,21 @@ const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onMan
     ];
   }, [category, categories, catalogue, customDrinks, uses, findDrink, t]);
 
-  const type = useCallback(
-    (text) => {
-      setQuery(text);
-      // The list answers first.
-      afterNextFrame(() => onQueryChange?.(text));
-    },
-    [onQueryChange],
-  );
+  // Through a ref, or each key would draw every row again.
+  const typed = useRef(query);
+  useEffect(() => {
+    typed.current = query;
+  }, [query]);
+  const pick = useCallback((drink, match) => onPick(drink, { ...match, query: typed.current }), [onPick]);
 
-  const chooseCategory = useCallback(
-    (name) => {
-      type("");
-      setCategory(name);
-    },
-    [type],
-  );
+  const chooseCategory = useCallback((name) => {
+    setQuery("");
+    setCategory(name);
+  }, []);
 
   const pickBest = () => {
     const [best] = found?.isSure ? found.matches : [];
-    if (best) onPick(best.drink, { amountMl: best.amountMl, brand: best.brand });
+    if (best) pick(best.drink, { amountMl: best.amountMl, brand: best.brand });
   };
 
   return (
@@ -81,7 +75,7 @@ const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onMan
         label={t.log.search}
         placeholder={t.log.searchExample}
         value={query}
-        onChangeText={type}
+        onChangeText={setQuery}
         onSubmitEditing={pickBest}
         style={styles.search}
         testID="drink-search"
@@ -101,7 +95,7 @@ const DrinkPicker = ({ initialQuery = "", onQueryChange, onPick, onCreate, onMan
           {found.missingVariant ? t.log.noVariant(found.missingVariant) : t.log.onlySimilar}
         </AppText>
       )}
-      <DrinkList rows={found?.matches ?? listed} onPick={onPick} />
+      <DrinkList rows={found?.matches ?? listed} onPick={pick} />
       {onManage && category === "custom" && !found && (
         <Button
           kind="quiet"

@@ -21,7 +21,6 @@ const LogDrinkScreen = ({ navigation }) => {
   const release = useDiscardGuard(hasTypedChanges(draft));
   const { entry, drink, query } = draft;
 
-  const search = useCallback((text) => dispatch({ type: "searched", query: text }), [dispatch]);
   const pick = useCallback(
     (picked, match) => {
       Keyboard.dismiss();
@@ -54,7 +53,6 @@ const LogDrinkScreen = ({ navigation }) => {
       >
         <DrinkPicker
           initialQuery={query}
-          onQueryChange={search}
           onPick={pick}
           onCreate={(name) => navigation.navigate("CustomDrink", { name })}
           onManage={() => navigation.navigate("MyDrinks")}
