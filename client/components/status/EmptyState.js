@@ -13,11 +13,11 @@ const EmptyState = ({ icon, title, message, children, testID }) => (
       {title}
     </AppText>
     {message && (
-      <AppText variant="small" tone="muted" centred style={[styles.text, styles.message]}>
+      <AppText variant="small" tone="muted" centred style={styles.text}>
         {message}
       </AppText>
     )}
-    {children}
+    {children && <View style={styles.actions}>{children}</View>}
   </View>
 );
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   empty: { alignItems: "center", gap: space.sm, paddingVertical: space.xl },
   halo: { padding: space.lg, borderRadius: radius.pill, backgroundColor: colors.accentWash },
   text: { maxWidth: "100%" },
-  message: { marginBottom: space.sm },
+  actions: { maxWidth: "100%", alignItems: "center", gap: space.sm, marginTop: space.sm },
 });
 
 export default EmptyState;
