@@ -98,8 +98,8 @@ const SLIPS = {
     edited("programmes.yaml", "9:00", "25:00"),
     /^error programmes.yaml:3 "from" is "25:00", which is not a time/,
   ],
-  "a German date": [
-    sponsorWith("offers:\n  - { title: A, text: B, validUntil: 31.12.2030 }\n"),
+  "a date that can mean two days": [
+    sponsorWith("offers:\n  - { title: A, text: B, validUntil: 01/12/2030 }\n"),
     /:5 .*not a date.*year-month-day/,
   ],
   "an unknown time zone": [
@@ -238,6 +238,23 @@ test("values that look like numbers stay as written", (t) => {
   assert.equal(content.programmes[0].code, "007");
   assert.equal(content.sponsors[0].contacts[0].phone, "03023125100");
   assert.equal(content.sponsors[0].contacts[0].label.de, "1.50");
+});
+
+test("a date reads the same however it is spelled", (t) => {
+  for (const date of [
+    "2030-12-31",
+    "31.12.2030",
+    "31/12/2030",
+    "12/31/2030",
+    "2030/12/31",
+    "31. Dezember 2030",
+  ]) {
+    const { content } = compileWith(
+      t,
+      sponsorWith(`offers:\n  - { title: A, text: B, validUntil: ${date} }\n`),
+    );
+    assert.equal(content.sponsors[0].offers[0].validUntil, "2030-12-31", date);
+  }
 });
 
 test("files saved with a byte order mark and Windows line ends read the same", (t) => {

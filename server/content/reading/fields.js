@@ -1,6 +1,7 @@
 import { IANAZone, Info } from "luxon";
 import { z } from "zod";
 import { isDay, isTime } from "../../../core/days.js";
+import { createDateOrder, readDateCell } from "../../../core/log/backup/dateCells.js";
 import { DEFAULT_TIME_ZONE } from "../../../core/services/chatHours.js";
 import { isAllowedLink } from "../../../core/services/links.js";
 import { MARKDOWN_MAX } from "../limits.js";
@@ -29,7 +30,11 @@ export const fieldWhere = (isValid, what, remedy) =>
 export const matching = (pattern, what, remedy) => fieldWhere((text) => pattern.test(text), what, remedy);
 
 export const oneOf = (names, what) =>
-  fieldWhere((text) => names.includes(text), what, `Use one of these: ${names.join(", ")}.`);
+  field(
+    (text) => names.find((name) => name.toLowerCase() === text.toLowerCase()) ?? null,
+    what,
+    `Use one of these: ${names.join(", ")}.`,
+  );
 
 /** A group with exactly these keys. The message for any other key lists them. */
 export const group = (shape) => z.strictObject(shape, { error: () => Object.keys(shape).join(", ") });
@@ -90,7 +95,17 @@ export const yesOrNo = field(
   "Write true or false.",
 );
 
-export const day = fieldWhere(isDay, "a date", "Write it as year-month-day, such as 2027-03-31.");
+/** Any other spelling that has a full year and can mean only one day. */
+const spelledDay = (value) => {
+  const readings = /\b\d{4}\b/.test(value) && readDateCell(value).value;
+  return (readings && createDateOrder().dayFor(readings)) || null;
+};
+
+export const day = field(
+  (value) => (isDay(value) ? value : spelledDay(value)),
+  "a date with one meaning",
+  "Write it as year-month-day, such as 2027-03-31.",
+);
 
 const paddedTime = (value) => value.padStart(5, "0");
 const TIME_REMEDY = "Write hours and minutes, such as 09:00 or 17:30.";

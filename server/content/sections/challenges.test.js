@@ -8,7 +8,7 @@ import { trainingIn } from "./training.js";
 const entry = (rule) => `- { id: one, title: { de: Eins, en: One }, text: Text, ${rule} }\n`;
 const file = (...rules) => ({ "challenges.yaml": rules.map(entry).join("") });
 const unitWith = (keys) => edited("training/units.yaml", "task: Aufgabe", `task: Aufgabe, ${keys}`);
-const SOUND = "measure: caffeineMg, atMost: 0, from: 9:00, days: 5";
+const SOUND = "measure: CaffeineMG, atMost: 0, from: 9:00, days: 5";
 
 test("a folder needs no challenges", (t) => {
   const { content, report } = compileWith(t, {});
