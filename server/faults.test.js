@@ -98,15 +98,20 @@ onSqlite((newDatabase) => {
       return seeded;
     });
     const server = await processFor(t, { ...env, NODE_OPTIONS: "--max-old-space-size=128" });
-    const stall = async ({ token, threadId }) => {
-      const { socket, send, closed } = await server.connect(token);
+    const connect = async ({ token, threadId }) => ({ ...(await server.connect(token)), threadId });
+    const readers = await Promise.all(sessions.flatMap((session) => Array(10).fill(session)).map(connect));
+    const stall = ({ socket, send, closed, threadId }) => {
       socket.pause();
       for (let asked = 0; asked < 10; asked += 1) send({ type: "history", threadId });
       // Unasked pongs satisfy the heartbeat, and writing is how a paused socket learns that it was closed.
       const pongs = setInterval(() => socket.pong(), 100);
       return closed.finally(() => clearInterval(pongs));
     };
-    await Promise.all(sessions.flatMap((session) => Array(10).fill(session)).map(stall));
+    // A busy server finds all the requests waiting at once.
+    process.kill(server.pid, "SIGSTOP");
+    const closings = readers.map(stall);
+    process.kill(server.pid, "SIGCONT");
+    await Promise.all(closings);
 
     const [{ token, threadId }] = sessions;
     assert.equal((await (await server.connect(token)).history(threadId)).messages.length, 200);

@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from "node:timers/promises";
 import { WebSocket } from "ws";
 import { createQueue } from "../../core/queue.js";
 
@@ -53,6 +54,8 @@ export class Peer {
     return this.#inTurn(async () => {
       if (this.isOpen) await step();
       this.waitingSteps -= 1;
+      // SQLite answers at once. Without this, a burst would hold up other sockets and free none of its answers.
+      await nextLoopTurn();
     });
   }
 
