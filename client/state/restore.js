@@ -1,6 +1,7 @@
 import { dayOf } from "@drinking-habit/core/days";
 import { refusalForSize } from "@drinking-habit/core/log/backup/readLog";
 import { mergeFile, readRestoreFile, summaryOf } from "@drinking-habit/core/log/backup/restoreFile";
+import { afterNextFrame } from "../device/frames";
 import { readSchema, readTables, saveMerged } from "../storage/backup";
 import { withDatabase, withLargeTransaction } from "../storage/database";
 import { saveProfile } from "../storage/profile";
@@ -65,7 +66,8 @@ export const useRestore = () => {
     },
     restore: async (file, onProgress) => {
       await withLargeTransaction((db) => write(db, file, onProgress));
-      await invalidateStored();
+      // The screens that show the log are covered, so the result is drawn before they are.
+      afterNextFrame(invalidateStored);
     },
     joinWith: async (file, choices, onProgress) => {
       const profile = await newProfile({ ...file.profile, ...choices });

@@ -2,6 +2,7 @@ import { BACKED_UP } from "@drinking-habit/core/log/backup/tables";
 import { defineTable } from "./table";
 
 const PAGE_SIZE = 4000;
+const PAGE = "ORDER BY rowid LIMIT ? OFFSET ?";
 
 const COLUMNS = `
   SELECT tables.name AS tableName, columns.name, columns.type, "notnull" OR pk AS isRequired, pk AS isKey
@@ -29,19 +30,19 @@ export const readTables = async (db, schema, onProgress) => {
   const names = Object.keys(schema);
   const counts = names.map((name) => `(SELECT count(*) FROM ${name})`);
   const total = await db.value(`SELECT ${counts.join(" + ")}`);
-  const tables = {};
   let done = 0;
-  for (const name of names) {
+  const readRows = async (name) => {
     const rows = [];
     for (let offset = 0; offset === rows.length; offset += PAGE_SIZE) {
-      const page = "ORDER BY rowid LIMIT ? OFFSET ?";
-      rows.push(...(await tableOf(name, schema).select(db, page, [PAGE_SIZE, offset])));
-      if (rows.length >= PAGE_SIZE) onProgress((done + rows.length) / total);
+      const page = await tableOf(name, schema).select(db, PAGE, [PAGE_SIZE, offset]);
+      rows.push(...page);
+      done += page.length;
+      if (rows.length >= PAGE_SIZE) onProgress(done / total);
     }
-    tables[name] = rows;
-    done += rows.length;
-  }
-  return tables;
+    return [name, rows];
+  };
+  // Side by side, the tables' first pages share one trip.
+  return Object.fromEntries(await Promise.all(names.map(readRows)));
 };
 
 /** Writes the result of mergeFile, and deletes nothing. Needs a transaction. */

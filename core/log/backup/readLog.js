@@ -134,7 +134,7 @@ export const readLog = async (bytes, { now, onProgress = () => {} }) => {
   // Parsing the table was the first of three passes.
   const passOverRows = async (passesDone, visit) => {
     for (let index = 0; index < rows.length && problems.length < PROBLEMS_MAX; index++) {
-      if (index % SLICE_ROWS === 0) await onProgress((passesDone + index / rows.length) / 3);
+      if ((index + 1) % SLICE_ROWS === 0) await onProgress((passesDone + index / rows.length) / 3);
       visit(rows[index], index);
     }
   };

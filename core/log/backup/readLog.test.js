@@ -140,14 +140,20 @@ test("progress rises to 1 and is awaited, and equal rows stay apart", async () =
     await new Promise(setImmediate);
     fractions.push(fraction);
   };
-  const { entries } = await read(header + `\n${row}`.repeat(6000), { onProgress });
-  assert.equal(new Set(entries.map(({ id }) => id)).size, 6000);
+  const { entries } = await read(header + `\n${row}`.repeat(11_000), { onProgress });
+  assert.equal(new Set(entries.map(({ id }) => id)).size, 11_000);
   assert.deepEqual(
     fractions,
     [...new Set(fractions)].sort((a, b) => a - b),
   );
   assert.ok(fractions.length > 4);
   assert.equal(fractions.at(-1), 1);
+});
+
+test("a small file does not stop to report its progress on the way", async () => {
+  const fractions = [];
+  await read(FILE, { onProgress: (fraction) => fractions.push(fraction) });
+  assert.deepEqual(fractions, [0, 1]);
 });
 
 test("an entry that was logged with the clock a year ahead is read as it was written", async () => {
