@@ -38,14 +38,14 @@ const SponsorPage = ({ sponsor }) => {
       <Masthead sponsor={sponsor} brand={brand} />
       {offers.length > 0 && <Offers offers={offers} brand={brand} />}
       <CertificateLink />
-      {sponsor.description !== "" && (
-        <Card>
-          <Markdown text={sponsor.description} testID="sponsor-description" />
-        </Card>
-      )}
       <Deferred>
         {() => (
           <>
+            {sponsor.description !== "" && (
+              <Card>
+                <Markdown text={sponsor.description} testID="sponsor-description" />
+              </Card>
+            )}
             <PrivacyPromise />
             {sponsor.questions?.length > 0 && <Questions questions={sponsor.questions} brand={brand} />}
             <Contact text={sponsor.contactText} contacts={sponsor.contacts ?? []} brand={brand} />
