@@ -27,7 +27,7 @@ afterEach(() => globalThis.fetch.mockRestore?.());
 test("the page shows from the cache, and hands a number to the phone only after asking", async () => {
   await restartOffline();
   await expectText("sponsor-name", "Quellental Beispielkasse");
-  expect(screen.getByText("Health starts with the everyday")).toBeOnTheScreen();
+  expect(await screen.findByText("Health starts with the everyday")).toBeOnTheScreen();
   expect(screen.getAllByTestId("sponsor-offer")).toHaveLength(3);
 
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
