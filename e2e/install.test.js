@@ -42,7 +42,12 @@ test("the app is installable, offers it after the first drink, and leaves the se
   await page.waitForFunction(() => window.installOffer);
   await expectCount(page, "install-app", 0);
   await tap(page, "quick-log");
+  // Headless Chromium would cancel its dialog at once, and then make a new offer.
+  await page.evaluate(() => {
+    window.installOffer.prompt = () => (window.isDialogOpen = true);
+  });
   await tap(page, "install-app");
+  await page.waitForFunction(() => window.isDialogOpen);
   await expectCount(page, "install-app", 0);
 
   for (const path of ["/legal", "/join/DEMO/poster"]) {
