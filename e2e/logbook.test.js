@@ -118,3 +118,16 @@ test("an entry made with the clock ahead can be reached and deleted, and a day t
   await expectText(page, "entry-row", /Still water/);
   await expectCount(page, "show-future", 0);
 });
+
+test("the covered logbook does not draw the day that another screen has read", async (t) => {
+  const { page } = await openJoinedApp(t);
+  await tap(page, "quick-log");
+  await page.getByTestId("view-day").waitFor({ state: "attached" });
+  await tap(page, "today-sugar");
+  await expectText(page, "intake-amount", /0/);
+  await tap(page, "back");
+  await expectText(page, "today-amount", /^250 /);
+  assert.equal(await page.getByTestId("period-title").count(), 0);
+  await tap(page, "tab-logbook");
+  await expectCount(page, "entry-row", 1);
+});

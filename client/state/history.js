@@ -2,6 +2,7 @@ import { LOOK_BACK_DAYS } from "@drinking-habit/core/coach/challenges";
 import { periodEnding, weeksToCompare, withAdjoiningDays, within } from "@drinking-habit/core/log/statistics";
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { readEntries, readNearestDays } from "../storage/entries";
 import { useToday } from "./clock";
 import { logQuery } from "./log";
@@ -33,9 +34,14 @@ export const useHistory = (period) => {
   const { startDate } = useProfile();
   const today = useToday();
   const weeks = period.length > 1 && period.lastDay === today ? weeksToCompare(startDate, today) : null;
-  return useQuery({
+  const isFocused = useIsFocused();
+  const { data } = useQuery({
     ...logQuery({}, ["history", period, weeks], (db) => readHistory(db, period, weeks)),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-  }).data;
+    subscribed: isFocused,
+  });
+  // Even unsubscribed, a query hands over what another screen has read.
+  const [shown, setShown] = useState();
+  if (isFocused && shown !== data) setShown(data);
+  return isFocused ? data : shown;
 };
